@@ -1,11 +1,14 @@
 import { writeFile } from 'node:fs/promises';
-import { pino } from 'pino';
 import { createApp } from '../src/app.js';
-import { createDatabase } from '../src/db/database.js';
+import { parseConfig } from '../src/config.js';
+import { createDependencies } from '../src/dependencies.js';
 
-// Describing the routes runs no query, so the pool never connects.
-const logger = pino({ enabled: false });
-const app = createApp({ database: createDatabase('postgres://localhost/unused', logger), logger });
+// Describing the routes connects to neither address.
+const config = parseConfig({
+  DATABASE_URL: 'postgres://localhost/unused',
+  SMTP_URL: 'smtp://localhost',
+});
+const app = createApp(createDependencies(config, { receiptVerifiers: {} }));
 const document = app.getOpenAPI31Document({
   openapi: '3.1.0',
   info: { title: 'Takedeck API', version: '1' },

@@ -1,4 +1,8 @@
 import { parseConfig } from './config.js';
-import { runServer } from './server.js';
+import { createStoreVerifiers } from './entitlement/store-verifiers.js';
+import { startServer, waitForShutdownSignal } from './server.js';
 
-runServer(parseConfig(process.env));
+const config = parseConfig(process.env);
+const server = await startServer(config, { receiptVerifiers: createStoreVerifiers(config) });
+await waitForShutdownSignal();
+await server.close();

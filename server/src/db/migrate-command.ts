@@ -1,4 +1,4 @@
-import { parseConfig } from '../config.js';
+import { parseDatabaseUrl } from '../config.js';
 import { migrateDatabase } from './database.js';
 
-await migrateDatabase(parseConfig(process.env).databaseUrl);
+await migrateDatabase(parseDatabaseUrl(process.env));

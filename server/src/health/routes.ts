@@ -1,7 +1,7 @@
 import { createRoute, OpenAPIHono, z } from '@hono/zod-openapi';
 import { sql } from 'drizzle-orm';
 import type { Dependencies } from '../dependencies.js';
-import { ApiError, describeError, describeJson } from '../http/responses.js';
+import { describeError, describeJson } from '../http/responses.js';
 
 const statusSchema = z.object({ status: z.literal('ok') }).openapi('HealthStatus');
 
@@ -28,11 +28,7 @@ export function createHealthRoutes({ database }: Dependencies): OpenAPIHono {
   routes.openapi(healthRoute, (context) => context.json({ status: 'ok' } as const, 200));
 
   routes.openapi(readinessRoute, async (context) => {
-    try {
-      await database.execute(sql`select 1`);
-    } catch {
-      throw new ApiError(503, 'unavailable', 'The database is unreachable');
-    }
+    await database.execute(sql`select 1`);
     return context.json({ status: 'ok' } as const, 200);
   });
 

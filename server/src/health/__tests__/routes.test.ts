@@ -1,29 +1,19 @@
-import { pino } from 'pino';
-import { expect, it, onTestFinished } from 'vitest';
-import { createTestDatabase } from '../../../test/test-database.js';
-import { createApp } from '../../app.js';
-import { createDatabase } from '../../db/database.js';
+import { expect, it } from 'vitest';
+import { startTestServer } from '../../../test/test-server.js';
 
-async function createTestApp() {
-  const logger = pino({ enabled: false });
-  const testDatabase = await createTestDatabase();
-  const database = createDatabase(testDatabase.url, logger);
-  onTestFinished(() => database.$client.end().then(testDatabase.drop));
-  return { app: createApp({ database, logger }), testDatabase };
-}
+const MISSING_DATABASE_URL = new URL('/takedeck_missing', process.env.DATABASE_URL).href;
 
-it('reports health', async () => {
-  const { app } = await createTestApp();
-  expect(await (await app.request('/health')).json()).toEqual({ status: 'ok' });
+it('reports health without its database', async () => {
+  const server = await startTestServer({ environment: { DATABASE_URL: MISSING_DATABASE_URL } });
+  expect((await server.request('GET', '/health')).body).toEqual({ status: 'ok' });
 });
 
 it('is ready while the database answers', async () => {
-  const { app } = await createTestApp();
-  expect((await app.request('/ready')).status).toBe(200);
+  const server = await startTestServer();
+  expect((await server.request('GET', '/ready')).status).toBe(200);
 });
 
 it('is not ready without its database', async () => {
-  const { app, testDatabase } = await createTestApp();
-  await testDatabase.drop();
-  expect((await app.request('/ready')).status).toBe(503);
+  const server = await startTestServer({ environment: { DATABASE_URL: MISSING_DATABASE_URL } });
+  expect((await server.request('GET', '/ready')).status).toBe(503);
 });
