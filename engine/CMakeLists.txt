@@ -1,0 +1,50 @@
+cmake_minimum_required(VERSION 3.22)
+project(TakedeckEngine LANGUAGES CXX)
+
+set(CMAKE_CXX_STANDARD 20)
+set(CMAKE_CXX_STANDARD_REQUIRED ON)
+set(CMAKE_EXPORT_COMPILE_COMMANDS ON)
+set(CMAKE_POSITION_INDEPENDENT_CODE ON)
+if(NOT CMAKE_BUILD_TYPE)
+  set(CMAKE_BUILD_TYPE Release)
+endif()
+
+set(TAKEDECK_SANITIZERS "" CACHE STRING "Value for -fsanitize, such as address,undefined")
+if(TAKEDECK_SANITIZERS)
+  add_compile_options(-fsanitize=${TAKEDECK_SANITIZERS} -fno-sanitize-recover=all -g1)
+  add_link_options(-fsanitize=${TAKEDECK_SANITIZERS})
+endif()
+add_compile_options(-Wall -Wextra -Wno-missing-field-initializers)
+
+find_package(Threads REQUIRED)
+find_package(PkgConfig REQUIRED)
+find_package(glm REQUIRED)
+find_package(nlohmann_json REQUIRED)
+pkg_check_modules(FFMPEG REQUIRED IMPORTED_TARGET libavcodec libavformat libavutil libswresample libswscale)
+pkg_check_modules(EBUR128 REQUIRED IMPORTED_TARGET libebur128)
+pkg_check_modules(GLES REQUIRED IMPORTED_TARGET egl glesv2)
+
+file(GLOB_RECURSE ENGINE_SOURCES CONFIGURE_DEPENDS src/*.cpp)
+add_library(takedeck-engine STATIC ${ENGINE_SOURCES})
+target_include_directories(takedeck-engine PUBLIC src)
+target_link_libraries(takedeck-engine PUBLIC
+  PkgConfig::EBUR128 PkgConfig::FFMPEG PkgConfig::GLES
+  glm::glm nlohmann_json::nlohmann_json Threads::Threads)
+
+file(GLOB HOST_SOURCES CONFIGURE_DEPENDS host/*.cpp)
+add_executable(takedeck-host ${HOST_SOURCES})
+target_link_libraries(takedeck-host PRIVATE takedeck-engine)
+
+# Each file in benchmarks/ is a program that `npm run bench` builds by name.
+file(GLOB BENCHMARK_SOURCES CONFIGURE_DEPENDS benchmarks/*.cpp)
+foreach(BENCHMARK_SOURCE ${BENCHMARK_SOURCES})
+  get_filename_component(BENCHMARK_NAME ${BENCHMARK_SOURCE} NAME_WE)
+  add_executable(${BENCHMARK_NAME} EXCLUDE_FROM_ALL ${BENCHMARK_SOURCE})
+  target_link_libraries(${BENCHMARK_NAME} PRIVATE takedeck-engine)
+endforeach()
+
+find_package(GTest)
+if(GTest_FOUND)
+  enable_testing()
+  add_subdirectory(tests)
+endif()

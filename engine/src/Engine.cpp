@@ -1,0 +1,75 @@
+#include "Engine.h"
+
+#include "Pipeline.h"
+
+namespace takedeck {
+
+namespace {
+
+constexpr int64_t kNanosecondsPerMicrosecond = 1000;
+/** Up to this delay every frame is still rendered; beyond it, pictures repeat. */
+constexpr int64_t kLateThresholdUs = 100'000;
+/** A longer delay means that the process was suspended. The missed frames are skipped. */
+constexpr int64_t kSuspensionThresholdUs = 5'000'000;
+
+}  // namespace
+
+Engine::Engine(EngineOptions options, EventListener listener)
+    : context_(std::move(options), std::move(listener)), monitors_(context_) {
+  // FFmpeg's log lines contain stream keys. Failures are reported as events instead.
+  av_log_set_level(AV_LOG_QUIET);
+  renderThread_ = std::thread([this] {
+    try {
+      runRenderLoop();
+    } catch (const std::exception& error) {
+      context_.events.emitError(std::string("The render thread stopped: ") + error.what());
+    }
+  });
+}
+
+Engine::~Engine() {
+  isStopping_ = true;
+  renderThread_.join();
+}
+
+void Engine::sendCommand(std::string commandJson) {
+  const std::lock_guard lock(commandMutex_);
+  pendingCommands_.push_back(std::move(commandJson));
+}
+
+void Engine::dispatchCommands() {
+  std::vector<std::string> commands;
+  {
+    const std::lock_guard lock(commandMutex_);
+    commands.swap(pendingCommands_);
+  }
+  for (const auto& command : commands) {
+    context_.commands.dispatch(command);
+  }
+}
+
+void Engine::runRenderLoop() {
+  Pipeline pipeline(context_, monitors_);
+  Clock& clock = *context_.options.clock;
+  int64_t dueTimeNs = clock.getTimeUs() * kNanosecondsPerMicrosecond;
+
+  while (!isStopping_) {
+    const int64_t dueTimeUs = dueTimeNs / kNanosecondsPerMicrosecond;
+    clock.sleepUntil(dueTimeUs);
+    const int64_t delayUs = clock.getTimeUs() - dueTimeUs;
+    if (delayUs > kSuspensionThresholdUs) {
+      dueTimeNs += delayUs * kNanosecondsPerMicrosecond;
+      continue;
+    }
+    dispatchCommands();
+    try {
+      pipeline.processFrame(dueTimeUs, delayUs > kLateThresholdUs);
+    } catch (const std::exception& error) {
+      context_.events.emitError(std::string("A frame failed: ") + error.what());
+    }
+    dueTimeNs += pipeline.getFrameDurationNs();
+  }
+  dispatchCommands();
+}
+
+}  // namespace takedeck

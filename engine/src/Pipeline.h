@@ -1,0 +1,46 @@
+#pragma once
+
+#include "EngineContext.h"
+#include "audio/AudioMixer.h"
+#include "output/OutputManager.h"
+#include "source/SourceRegistry.h"
+#include "video/FeedRenderer.h"
+#include "video/MonitorPresenter.h"
+#include "video/SceneTimeline.h"
+
+namespace takedeck {
+
+/** The work of one frame: sources, scene, mix, outputs, monitors. Owned by the render thread. */
+class Pipeline {
+ public:
+  Pipeline(EngineContext& context, MonitorPresenter& monitors);
+
+  /** Processes the frame that is due at `timeUs`. */
+  void processFrame(int64_t timeUs, bool isLate);
+
+  int64_t getFrameDurationNs() const { return 1'000'000'000 / format_.frameRate; }
+
+  /** The last frame's state and master mix. */
+  const SceneSnapshot& getSnapshot() const { return *snapshot_; }
+  std::span<const float> getMasterAudio() const { return mixer_.getOutput(); }
+  FeedRenderer& getRenderer() { return renderer_; }
+
+ private:
+  void setFormat(const Json& format);
+  void reportStats(bool isLate);
+
+  EngineContext& context_;
+  MonitorPresenter& monitors_;
+  VideoFormat format_;
+  int64_t sampleIndex_ = 0;
+  int64_t frameCount_ = 0;
+  int64_t lateFrameCount_ = 0;
+  SourceRegistry sources_;
+  SceneTimeline timeline_;
+  AudioMixer mixer_;
+  FeedRenderer renderer_;
+  OutputManager outputs_;
+  std::shared_ptr<const SceneSnapshot> snapshot_;
+};
+
+}  // namespace takedeck

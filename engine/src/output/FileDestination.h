@@ -1,0 +1,32 @@
+#pragma once
+
+#include <cstdio>
+
+#include "output/Destination.h"
+
+namespace takedeck {
+
+/** A new fragmented MP4 file that stays playable if the process dies. Owned by its output thread.
+ */
+class FileDestination final : public Destination {
+ public:
+  explicit FileDestination(std::string path) : path_(std::move(path)) {}
+
+  FfmpegPtr<AVIOContext> open(const AVIOInterruptCB& interruptCallback) override;
+  const char* getMuxerName() const override { return "mp4"; }
+  FfmpegOptions getMuxerOptions() const override;
+  std::string getWriteErrorCode(int result) const override;
+  void synchronize() override;
+  bool isFile() const override { return true; }
+
+ private:
+  struct FileCloser {
+    void operator()(FILE* file) const { std::fclose(file); }
+  };
+
+  std::string path_;
+  /** A second handle to the file, because FFmpeg offers neither exclusive creation nor fsync. */
+  std::unique_ptr<FILE, FileCloser> file_;
+};
+
+}  // namespace takedeck

@@ -1,0 +1,26 @@
+#pragma once
+
+#include <future>
+#include <optional>
+
+#include "source/MediaProbe.h"
+#include "source/Source.h"
+
+namespace takedeck {
+
+/** A source whose file is opened in the background. Owned by the render thread. */
+class FileSource : public Source {
+ protected:
+  FileSource(EngineContext& context, const Json& descriptor, MediaKind kind);
+
+  /** Returns the file's description once, when it has opened. Reports success or failure. */
+  std::optional<MediaInfo> takeOpenedFile();
+
+  const std::string& getPath() const { return path_; }
+
+ private:
+  std::string path_;
+  std::future<MediaInfo> pendingInfo_;
+};
+
+}  // namespace takedeck

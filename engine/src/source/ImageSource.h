@@ -1,0 +1,24 @@
+#pragma once
+
+#include "source/FileSource.h"
+
+namespace takedeck {
+
+/** A still picture. Owned by the render thread. */
+class ImageSource final : public FileSource {
+ public:
+  ImageSource(EngineContext& context, const Json& descriptor)
+      : FileSource(context, descriptor, MediaKind::Image) {}
+
+  void advance(const FrameTick& /*tick*/) override {
+    if (const auto info = takeOpenedFile()) {
+      frame_ = info->firstFrame;
+    }
+  }
+  VideoFramePtr getFrame() const override { return frame_; }
+
+ private:
+  VideoFramePtr frame_;
+};
+
+}  // namespace takedeck

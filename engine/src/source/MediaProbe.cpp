@@ -1,0 +1,76 @@
+#include "source/MediaProbe.h"
+
+#include <cmath>
+
+#include "core/EngineError.h"
+#include "source/FrameConverter.h"
+#include "source/StreamDecoder.h"
+
+namespace takedeck {
+
+namespace {
+
+/** A file whose index points past its end was cut short, for example by an aborted copy. */
+bool isTruncated(const StreamDecoder& decoder) {
+  AVStream* stream = &decoder.getStream();
+  const AVIndexEntry* lastEntry =
+      avformat_index_get_entry(stream, avformat_index_get_entries_count(stream) - 1);
+  AVIOContext* input = decoder.getDemuxer().pb;
+  return lastEntry != nullptr && input != nullptr &&
+         lastEntry->pos + lastEntry->size > avio_size(input);
+}
+
+void readClipTiming(const StreamDecoder& decoder, MediaInfo& info) {
+  AVFormatContext& demuxer = decoder.getDemuxer();
+  AVStream& stream = decoder.getStream();
+  if ((stream.disposition & AV_DISPOSITION_ATTACHED_PIC) != 0 || demuxer.duration <= 0) {
+    throw EngineError("noVideo", "The file has a still picture and no video");
+  }
+  info.durationUs = demuxer.duration;
+  info.frameRate = av_q2d(av_guess_frame_rate(&demuxer, &stream, nullptr));
+  const AVCodec* audioCodec = nullptr;
+  info.hasAudio = av_find_best_stream(&demuxer, AVMEDIA_TYPE_AUDIO, -1, -1, &audioCodec, 0) >= 0;
+}
+
+}  // namespace
+
+void to_json(Json& json, const MediaInfo& info) {
+  json = {{"width", info.displaySize.width}, {"height", info.displaySize.height},
+          {"frameRate", info.frameRate},     {"durationUs", info.durationUs},
+          {"hasAudio", info.hasAudio},       {"hasAlpha", info.firstFrame->hasAlpha}};
+}
+
+MediaInfo probeMedia(const std::string& path, MediaKind kind) {
+  StreamDecoder decoder(path, AVMEDIA_TYPE_VIDEO);
+  auto picture = decoder.decodeFrame();
+  if (!picture || isTruncated(decoder)) {
+    throw EngineError("damagedFile", "Cannot decode " + path);
+  }
+
+  const Size storedSize{picture->width, picture->height};
+  MediaInfo info{.firstFrame = FrameConverter().convert(std::move(picture), decoder.getStream())};
+  const int height =
+      info.firstFrame->orientation[0][0] == 0.0F ? storedSize.width : storedSize.height;
+  info.displaySize = {static_cast<int>(std::lround(height * info.firstFrame->aspectRatio)), height};
+  if (kind == MediaKind::Clip) {
+    readClipTiming(decoder, info);
+  }
+  return info;
+}
+
+void startMediaProbe(EngineContext& context, const Json& command) {
+  const auto kind = readEnum<MediaKind>(command, "kind",
+                                        {{"image", MediaKind::Image}, {"media", MediaKind::Clip}});
+  context.backgroundTasks.post([&context, kind, requestId = readString(command, "requestId"),
+                                path = readString(command, "path")] {
+    try {
+      context.events.emit("mediaProbed",
+                          {{"requestId", requestId}, {"info", probeMedia(path, kind)}});
+    } catch (const std::exception& error) {
+      context.events.emit("mediaProbed", {{"requestId", requestId},
+                                          {"errorCode", getErrorCode(error, "damagedFile")}});
+    }
+  });
+}
+
+}  // namespace takedeck

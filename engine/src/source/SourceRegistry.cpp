@@ -1,0 +1,89 @@
+#include "source/SourceRegistry.h"
+
+#include "source/ColorSource.h"
+#include "source/ImageSource.h"
+#include "source/MediaProbe.h"
+#include "source/MediaSource.h"
+
+namespace takedeck {
+
+SourceRegistry::SourceRegistry(EngineContext& context) : context_(context) {
+  addSourceKind("color", [&context](const Json& descriptor) {
+    return std::make_shared<ColorSource>(context, descriptor);
+  });
+  addSourceKind("image", [&context](const Json& descriptor) {
+    return std::make_shared<ImageSource>(context, descriptor);
+  });
+  addSourceKind("media", [&context](const Json& descriptor) {
+    return std::make_shared<MediaSource>(context, descriptor);
+  });
+  context.commands.addHandler("setSources", [this](const Json& command) { setSources(command); });
+  context.commands.addHandler("controlMedia",
+                              [this](const Json& command) { controlMedia(command); });
+  context.commands.addHandler(
+      "probeMedia", [&context](const Json& command) { startMediaProbe(context, command); });
+}
+
+std::shared_ptr<Source> SourceRegistry::openSource(const Json& descriptor) {
+  const auto kind = readString(descriptor, "kind");
+  const auto factory = factories_.find(kind);
+  if (factory == factories_.end()) {
+    throw std::invalid_argument("kind has the unknown value " + kind);
+  }
+  return factory->second(descriptor);
+}
+
+void SourceRegistry::addSourceKind(const std::string& kind, SourceFactory factory) {
+  factories_.emplace(kind, std::move(factory));
+}
+
+void SourceRegistry::setSources(const Json& command) {
+  std::map<std::string, Entry> entries;
+  for (const auto& descriptor : readArray(command, "sources")) {
+    const auto id = readString(descriptor, "id");
+    const auto existing = entries_.find(id);
+    const bool isReusable =
+        existing != entries_.end() && (existing->second.descriptor == descriptor ||
+                                       existing->second.source->updateDescriptor(descriptor));
+    entries[id] = {descriptor, isReusable ? existing->second.source : openSource(descriptor)};
+  }
+  entries.swap(entries_);
+  // Closing a source joins its threads.
+  for (auto& [id, entry] : entries) {
+    if (findSource<Source>(id) != entry.source.get()) {
+      context_.backgroundTasks.dispose(std::move(entry.source));
+    }
+  }
+}
+
+void SourceRegistry::controlMedia(const Json& command) const {
+  const auto sourceId = readString(command, "sourceId");
+  auto* source = findSource<MediaSource>(sourceId);
+  if (source == nullptr) {
+    throw std::invalid_argument("sourceId " + sourceId + " is not a media source");
+  }
+  source->applyControl(command);
+}
+
+void SourceRegistry::advance(const FrameTick& tick, const SceneState& /*sceneState*/) {
+  for (auto& [id, entry] : entries_) {
+    entry.source->advance(tick);
+  }
+}
+
+std::map<std::string, VideoFramePtr> SourceRegistry::getFrames() const {
+  std::map<std::string, VideoFramePtr> frames;
+  for (const auto& [id, entry] : entries_) {
+    if (auto frame = entry.source->getFrame()) {
+      frames.emplace(id, std::move(frame));
+    }
+  }
+  return frames;
+}
+
+std::span<const float> SourceRegistry::getAudio(const std::string& sourceId) const {
+  const auto* source = findSource<Source>(sourceId);
+  return source != nullptr ? source->getAudio() : std::span<const float>();
+}
+
+}  // namespace takedeck

@@ -1,0 +1,57 @@
+#include "video/FeedRenderer.h"
+
+#include "core/PictureScaler.h"
+
+namespace takedeck {
+
+namespace {
+
+/** Whether the plan is one untouched source picture that already has the output's format. */
+bool isPassthrough(const RenderPlan& plan, Size frameSize) {
+  if (plan.base.size() != 1 || plan != RenderPlan{plan.base}) {
+    return false;
+  }
+  const DrawCall& call = plan.base.front();
+  const AVFrame& picture = *call.frame->picture;
+  return call.coversFrame() && call.textureMatrix == glm::mat3(1.0F) &&
+         picture.format != AV_PIX_FMT_RGBA && Size{picture.width, picture.height} == frameSize &&
+         getColorSpace(picture) == AVCOL_SPC_BT709 && !isFullRange(picture);
+}
+
+}  // namespace
+
+void FeedRenderer::beginFrame(std::shared_ptr<const SceneSnapshot> snapshot, bool isLate) {
+  snapshot_ = std::move(snapshot);
+  isLate_ = isLate;
+  if (!target_ || target_->getSize() != snapshot_->frameSize) {
+    target_.emplace(AV_PIX_FMT_NV12, snapshot_->frameSize);
+    feeds_.clear();
+  }
+  std::erase_if(feeds_, [](const auto& entry) { return !entry.second.isUsed; });
+  for (auto& [feedId, feed] : feeds_) {
+    feed.isUsed = false;
+  }
+  compositor_.releaseUnusedTextures(*snapshot_);
+}
+
+FeedRenderer::Picture FeedRenderer::renderPlan(const RenderPlan& plan) {
+  if (isPassthrough(plan, snapshot_->frameSize)) {
+    const VideoFramePtr& frame = plan.base.front().frame;
+    return {frame, frame->picture.get()};
+  }
+  compositor_.drawPlan(plan, target_->getTargetPlanes());
+  return target_->download();
+}
+
+FeedRenderer::Picture FeedRenderer::renderFeed(const std::string& feedId) {
+  auto& feed = feeds_[feedId];
+  feed.isUsed = true;
+  auto plan = planFeed(*snapshot_, feedId);
+  if (!feed.picture || (!isLate_ && plan != feed.plan)) {
+    feed.picture = renderPlan(plan);
+    feed.plan = std::move(plan);
+  }
+  return feed.picture;
+}
+
+}  // namespace takedeck

@@ -1,0 +1,39 @@
+#pragma once
+
+#include "video/Compositor.h"
+#include "video/GlContext.h"
+
+namespace takedeck {
+
+/** Renders the feeds that outputs ask for, each once a frame at most. Owned by the render thread.
+ */
+class FeedRenderer {
+ public:
+  using Picture = std::shared_ptr<const AVFrame>;
+
+  explicit FeedRenderer(std::unique_ptr<GlContext> glContext) : glContext_(std::move(glContext)) {}
+
+  /** With `isLate`, feeds repeat their previous picture. */
+  void beginFrame(std::shared_ptr<const SceneSnapshot> snapshot, bool isLate);
+
+  /** Returns an NV12 or YUV420P picture of the frame size in BT.709 limited range. */
+  Picture renderFeed(const std::string& feedId);
+
+ private:
+  struct RenderedFeed {
+    RenderPlan plan;
+    Picture picture;
+    bool isUsed = false;
+  };
+
+  Picture renderPlan(const RenderPlan& plan);
+
+  std::unique_ptr<GlContext> glContext_;
+  Compositor compositor_;
+  std::optional<GlPicture> target_;
+  std::shared_ptr<const SceneSnapshot> snapshot_;
+  bool isLate_ = false;
+  std::map<std::string, RenderedFeed> feeds_;
+};
+
+}  // namespace takedeck

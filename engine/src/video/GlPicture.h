@@ -1,0 +1,47 @@
+#pragma once
+
+#include <glm/mat4x4.hpp>
+#include <vector>
+
+#include "core/Ffmpeg.h"
+#include "video/GlObjects.h"
+
+namespace takedeck {
+
+/** One framebuffer to draw into. */
+struct TargetPlane {
+  GLuint framebuffer = 0;
+  Size size;
+  /** Maps premultiplied RGBA to the values that the plane stores. */
+  glm::mat4 fromRgb{1.0F};
+  /** Window surfaces show their first row at the bottom. */
+  bool isBottomUp = false;
+};
+
+/** A YUV420P, NV12 or RGBA picture in textures. Owned by the thread of its context. */
+class GlPicture {
+ public:
+  /** Until the first upload, a YUV picture is BT.709 limited range. */
+  GlPicture(AVPixelFormat pixelFormat, Size size);
+
+  bool hasLayout(AVPixelFormat pixelFormat, Size size) const {
+    return pixelFormat == pixelFormat_ && size == getSize();
+  }
+  AVPixelFormat getPixelFormat() const { return pixelFormat_; }
+  Size getSize() const { return planes_.front().getSize(); }
+  const glm::mat4& getToRgbMatrix() const { return toRgb_; }
+
+  void upload(const AVFrame& picture);
+  FfmpegPtr<AVFrame> download();
+  void bindTextures() const;
+  /** For NV12 and RGBA pictures. */
+  std::vector<TargetPlane> getTargetPlanes();
+
+ private:
+  AVPixelFormat pixelFormat_;
+  std::vector<GlTexture> planes_;
+  std::vector<GlHandle> framebuffers_;
+  glm::mat4 toRgb_{1.0F};
+};
+
+}  // namespace takedeck

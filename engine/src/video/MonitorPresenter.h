@@ -1,0 +1,58 @@
+#pragma once
+
+#include <atomic>
+
+#include "EngineContext.h"
+#include "video/Compositor.h"
+#include "video/MonitorSurface.h"
+
+namespace takedeck {
+
+/**
+ * Draws feeds into video views and thumbnails. It owns the monitor thread; any thread may call it.
+ *
+ * The thread has its own context and textures and drops the frames that it cannot keep up with,
+ * so neither a slow view nor the multiview's uploads delay Program.
+ */
+class MonitorPresenter {
+ public:
+  explicit MonitorPresenter(EngineContext& context);
+  ~MonitorPresenter();
+
+  /** Attaching an id again replaces its feed and surface. */
+  void attachMonitor(int monitorId, std::string feedId, std::shared_ptr<MonitorSurface> surface);
+  void detachMonitor(int monitorId);
+  /** Returns when all earlier calls have taken effect, such as before a window is destroyed. */
+  void waitUntilIdle() const { tasks_.waitUntilIdle(); }
+
+  /** Called by the render thread once a frame. */
+  void submitSnapshot(std::shared_ptr<const SceneSnapshot> snapshot);
+
+ private:
+  struct Monitor {
+    std::string feedId;
+    std::shared_ptr<MonitorSurface> surface;
+    std::optional<RenderPlan> presentedPlan;
+  };
+
+  struct ThumbnailRequest {
+    std::string requestId;
+    std::string feedId;
+    std::string path;
+  };
+
+  void presentMonitors(const SceneSnapshot& snapshot);
+  void captureThumbnail(const SceneSnapshot& snapshot, const ThumbnailRequest& request);
+  void drawSurface(const RenderPlan& plan, MonitorSurface& surface);
+
+  EngineContext& context_;
+  /** Owned by the render thread. */
+  std::vector<ThumbnailRequest> thumbnailRequests_;
+  std::atomic<bool> isPresenting_ = false;
+  std::unique_ptr<GlContext> glContext_;
+  std::optional<Compositor> compositor_;
+  std::map<int, Monitor> monitors_;
+  TaskQueue tasks_;
+};
+
+}  // namespace takedeck

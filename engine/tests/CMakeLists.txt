@@ -1,0 +1,16 @@
+add_compile_options(-O1)
+
+file(GLOB SUPPORT_SOURCES CONFIGURE_DEPENDS support/*.cpp)
+add_library(takedeck-test-support STATIC ${SUPPORT_SOURCES})
+target_include_directories(takedeck-test-support PUBLIC .)
+target_link_libraries(takedeck-test-support PUBLIC takedeck-engine GTest::gmock GTest::gtest_main)
+target_compile_definitions(takedeck-test-support PUBLIC
+  FIXTURE_DIRECTORY="${CMAKE_CURRENT_SOURCE_DIR}/fixtures")
+
+# One executable per area, so that a change rebuilds and reruns only its own tests.
+foreach(AREA protocol source video audio output)
+  file(GLOB AREA_SOURCES CONFIGURE_DEPENDS ${AREA}/*.cpp)
+  add_executable(${AREA}-tests ${AREA_SOURCES})
+  target_link_libraries(${AREA}-tests PRIVATE takedeck-test-support)
+  add_test(NAME ${AREA} COMMAND ${AREA}-tests --gtest_brief=1)
+endforeach()

@@ -1,0 +1,92 @@
+#include "support/EngineHarness.h"
+
+#include <algorithm>
+
+#include "video/EglContext.h"
+
+namespace takedeck::test {
+
+namespace {
+
+constexpr auto kEventTimeout = std::chrono::seconds(30);
+
+bool hasFields(const Json& event, const Json& fields) {
+  Json merged = event;
+  merged.update(fields);
+  return merged == event;
+}
+
+}  // namespace
+
+EngineHarness::EngineHarness()
+    : context_({.clock = std::make_shared<SimulatedClock>(),
+                .createGlContext = [] { return std::make_unique<EglContext>(); },
+                .videoEncoderName = "libx264"},
+               [this](const std::string& eventJson) {
+                 const std::lock_guard lock(eventMutex_);
+                 events_.push_back(Json::parse(eventJson));
+               }),
+      monitors_(context_),
+      pipeline_(context_, monitors_) {
+  av_log_set_level(AV_LOG_QUIET);
+  sendCommand(
+      {{"type", "setFormat"}, {"format", {{"width", 320}, {"height", 180}, {"frameRate", 30}}}});
+}
+
+void EngineHarness::advanceFrames(int frameCount) {
+  for (int index = 0; index < frameCount; ++index) {
+    timeNs_ += pipeline_.getFrameDurationNs();
+    context_.options.clock->sleepUntil(timeNs_ / 1000);
+    pipeline_.processFrame(timeNs_ / 1000, false);
+  }
+}
+
+void EngineHarness::showSources(const std::vector<Json>& sources) {
+  std::vector<std::string> sourceIds;
+  sourceIds.reserve(sources.size());
+  for (const auto& source : sources) {
+    sourceIds.push_back(readString(source, "id"));
+  }
+  sendCommand({{"type", "setSources"}, {"sources", sources}});
+  sendCommand(createSceneCommand(createScene(sourceIds)));
+}
+
+FeedRenderer::Picture EngineHarness::renderFeed(const std::string& feedId) {
+  return pipeline_.getRenderer().renderFeed(feedId);
+}
+
+std::vector<float> EngineHarness::recordLeftChannel(int frameCount) {
+  std::vector<float> samples;
+  for (int frameIndex = 0; frameIndex < frameCount; ++frameIndex) {
+    advanceFrames();
+    const auto block = pipeline_.getMasterAudio();
+    for (size_t index = 0; index < block.size(); index += kAudioChannelCount) {
+      samples.push_back(block[index]);
+    }
+  }
+  return samples;
+}
+
+std::vector<Json> EngineHarness::getEvents(const std::string& type) {
+  const std::lock_guard lock(eventMutex_);
+  std::vector<Json> events;
+  std::ranges::copy_if(events_, std::back_inserter(events),
+                       [&](const Json& event) { return event["type"] == type; });
+  return events;
+}
+
+Json EngineHarness::waitForEvent(const Json& fields) {
+  const auto deadline = std::chrono::steady_clock::now() + kEventTimeout;
+  while (std::chrono::steady_clock::now() < deadline) {
+    for (const auto& event : getEvents(fields.at("type"))) {
+      if (hasFields(event, fields)) {
+        return event;
+      }
+    }
+    std::this_thread::sleep_for(std::chrono::milliseconds(5));
+  }
+  throw std::runtime_error("Timeout waiting for " + fields.dump() + ", received " +
+                           Json(getEvents(fields.at("type"))).dump());
+}
+
+}  // namespace takedeck::test

@@ -1,0 +1,52 @@
+#include "support/EngineHarness.h"
+
+namespace takedeck::test {
+
+class MixTest : public testing::Test {
+ protected:
+  MixTest() {
+    engine.showSources({createColorSource("red", "#FF0000"), createColorSource("blue", "#0000FF")});
+    scene["transition"] = createTransition("mix", "red", "blue", 0);
+  }
+
+  void runScene(int frameCount) {
+    engine.sendCommand(createSceneCommand(scene));
+    engine.advanceFrames(frameCount);
+  }
+
+  EngineHarness engine;
+  Json scene = createScene({"red", "blue"});
+};
+
+TEST_F(MixTest, FollowsTheManualPosition) {
+  runScene(1);
+  engine.sendCommand(
+      {{"type", "setTransitionPosition"}, {"transitionId", "transition"}, {"position", 0.5}});
+  engine.advanceFrames();
+  EXPECT_THAT(engine.readProgramColor(), isNearColor({128, 0, 128}));
+}
+
+TEST_F(MixTest, BlendsALayeredCompositionAsOnePicture) {
+  scene["compositions"]["blue"] = {createDrawItem("red"),
+                                   createDrawItem("blue", 0.25, 0.25, 0.5, 0.5)};
+  scene["transition"]["startPosition"] = 0.5;
+  runScene(1);
+  EXPECT_THAT(engine.readProgramColor(), isNearColor({128, 0, 128}));
+}
+
+TEST_F(MixTest, CompletesAfterItsDuration) {
+  scene["transition"]["durationMs"] = 1000;
+  runScene(29);
+  EXPECT_THAT(engine.getEvents("transitionComplete"), testing::IsEmpty());
+  engine.advanceFrames(5);
+  EXPECT_EQ(engine.getEvents("transitionComplete").size(), 1);
+}
+
+TEST_F(MixTest, DoesNotRestartWhenTheSceneIsSentAgain) {
+  scene["transition"]["durationMs"] = 1000;
+  runScene(20);
+  runScene(10);
+  EXPECT_THAT(engine.readProgramColor(), isNearColor(kBlue));
+}
+
+}  // namespace takedeck::test
