@@ -1,0 +1,57 @@
+import { execFileSync } from 'node:child_process';
+
+const MAX_OUTPUT_BYTE_COUNT = 256 * 1024 * 1024;
+const SAMPLE_RATE = 48_000;
+
+export function runFfmpeg(argumentList: string[]) {
+  return execFileSync('ffmpeg', ['-nostdin', '-loglevel', 'error', ...argumentList], {
+    maxBuffer: MAX_OUTPUT_BYTE_COUNT,
+  });
+}
+
+/** Returns ffprobe's description of the first video and audio streams. */
+export function probeStreams(filePath: string) {
+  const output = execFileSync('ffprobe', [
+    '-v',
+    'error',
+    '-count_frames',
+    '-show_streams',
+    '-of',
+    'json',
+    filePath,
+  ]);
+  const { streams } = JSON.parse(output.toString());
+  const findStream = (type: string) =>
+    streams.find((stream: { codec_type: string }) => stream.codec_type === type);
+  return { video: findStream('video'), audio: findStream('audio') };
+}
+
+/** Returns the Y, U and V code values at the centre of each frame. */
+export function decodeCenterColors(filePath: string) {
+  const bytes = runFfmpeg([
+    '-i',
+    filePath,
+    '-vf',
+    'crop=2:2',
+    '-fps_mode',
+    'passthrough',
+    '-pix_fmt',
+    'yuv420p',
+    '-f',
+    'rawvideo',
+    '-',
+  ]);
+  return Array.from({ length: bytes.length / 6 }, (_, index) => [
+    bytes[index * 6],
+    bytes[index * 6 + 4],
+    bytes[index * 6 + 5],
+  ]);
+}
+
+/** Returns the left channel at 48 kHz, padded so that index 0 is the file's time 0. */
+export function decodeLeftChannel(filePath: string) {
+  const filter = `aresample=${SAMPLE_RATE}:async=1:min_hard_comp=0.005:first_pts=0,pan=mono|c0=c0`;
+  return new Float32Array(
+    Uint8Array.from(runFfmpeg(['-i', filePath, '-af', filter, '-f', 'f32le', '-'])).buffer,
+  );
+}
