@@ -1,3 +1,7 @@
+import { once } from 'node:events';
+import { request, type IncomingMessage } from 'node:http';
+import { text } from 'node:stream/consumers';
+
 export interface RequestOptions {
   token?: string;
   /** Sent as JSON. */
@@ -7,21 +11,26 @@ export interface RequestOptions {
   headers?: Record<string, string>;
 }
 
+/** Uses node:http, because in a benchmark `fetch` takes about as much CPU as the server. */
 export async function sendRequest(
   serverUrl: string,
   method: string,
   path: string,
   { token, body, rawBody = JSON.stringify(body), headers }: RequestOptions = {},
 ) {
-  const response = await fetch(serverUrl + path, {
+  const outgoing = request(serverUrl + path, {
     method,
-    body: rawBody,
     headers: {
       ...(rawBody !== undefined && { 'Content-Type': 'application/json' }),
       ...(token !== undefined && { Authorization: `Bearer ${token}` }),
       ...headers,
     },
   });
-  const text = await response.text();
-  return { status: response.status, headers: response.headers, body: text && JSON.parse(text) };
+  const [response] = (await once(outgoing.end(rawBody), 'response')) as [IncomingMessage];
+  const responseText = await text(response);
+  return {
+    status: response.statusCode ?? 0,
+    headers: response.headers,
+    body: responseText && JSON.parse(responseText),
+  };
 }

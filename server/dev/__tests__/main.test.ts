@@ -33,7 +33,7 @@ it('answers a preflight from PREVIEW_ORIGIN', async () => {
   const { headers } = await sendRequest(url, 'OPTIONS', '/documents', {
     headers: { Origin: 'http://localhost:5173', 'Access-Control-Request-Method': 'GET' },
   });
-  expect(headers.get('Access-Control-Allow-Origin')).toBe('http://localhost:5173');
+  expect(headers['access-control-allow-origin']).toBe('http://localhost:5173');
 });
 
 it('exits with code 0 on SIGTERM', async () => {

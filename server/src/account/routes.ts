@@ -8,6 +8,7 @@ import {
   type AccountEnvironment,
 } from '../auth/tokens.js';
 import type { Dependencies } from '../dependencies.js';
+import { purgeAccountDocuments } from '../documents/document-store.js';
 import { entitlementSchema, getEntitlement } from '../entitlement/purchases.js';
 import { describeJson } from '../http/responses.js';
 import { createUnauthorizedError } from '../http/secrets.js';
@@ -53,7 +54,9 @@ export function createAccountRoutes({ database }: Dependencies): OpenAPIHono<Acc
   });
 
   routes.openapi(deleteAccountRoute, async (context) => {
-    const hasUserId = eq(users.id, context.var.userId);
+    const { userId } = context.var;
+    await purgeAccountDocuments(database, userId);
+    const hasUserId = eq(users.id, userId);
     const email = database.select({ email: users.email }).from(users).where(hasUserId);
     await database.delete(signInCodes).where(eq(signInCodes.email, email));
     // Foreign keys cascade to the account's other rows.

@@ -1,4 +1,4 @@
-import { and, eq, gt, lt, lte } from 'drizzle-orm';
+import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
 import type { MiddlewareHandler } from 'hono';
 import type { Database, QueryRunner } from '../db/database.js';
 import { DAY_SECONDS, getPastTime, HOUR_SECONDS, NOW } from '../db/time.js';
@@ -39,20 +39,32 @@ export async function revokeToken(runner: QueryRunner, token: string): Promise<v
 
 /** Authenticates the bearer token and sets the `userId` variable. */
 export function requireAccount(database: Database): MiddlewareHandler<AccountEnvironment> {
+  // Prepared once, because building a query costs more CPU than sending it.
+  const findToken = database
+    .select({
+      userId: accountTokens.userId,
+      isStale: lt(accountTokens.lastUsedAt, getPastTime(LAST_USE_RESOLUTION_SECONDS)),
+    })
+    .from(accountTokens)
+    .where(
+      and(
+        eq(accountTokens.tokenHash, sql.placeholder('tokenHash')),
+        gt(accountTokens.lastUsedAt, getPastTime(IDLE_TIMEOUT_SECONDS)),
+      ),
+    )
+    .prepare('find_account_token');
+
   return async (context, next) => {
-    const hasTokenHash = eq(accountTokens.tokenHash, hashSecret(getBearerToken(context)));
-    const [token] = await database
-      .select({
-        userId: accountTokens.userId,
-        isStale: lt(accountTokens.lastUsedAt, getPastTime(LAST_USE_RESOLUTION_SECONDS)),
-      })
-      .from(accountTokens)
-      .where(and(hasTokenHash, gt(accountTokens.lastUsedAt, getPastTime(IDLE_TIMEOUT_SECONDS))));
+    const tokenHash = hashSecret(getBearerToken(context));
+    const [token] = await findToken.execute({ tokenHash });
     if (!token) {
       throw createUnauthorizedError();
     }
     if (token.isStale) {
-      await database.update(accountTokens).set({ lastUsedAt: NOW }).where(hasTokenHash);
+      await database
+        .update(accountTokens)
+        .set({ lastUsedAt: NOW })
+        .where(eq(accountTokens.tokenHash, tokenHash));
     }
     context.set('userId', token.userId);
     await next();

@@ -9,6 +9,7 @@ import { UnavailableError } from '../http/responses.js';
 
 export const CONNECTION_TIMEOUT_MS = 5000;
 export const QUERY_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 30_000;
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../drizzle', import.meta.url));
 
 /** SQLSTATEs for: connection, read-only standby, login, missing database, resources, shutdown. */
@@ -31,6 +32,8 @@ export function createDatabase(
     query_timeout: QUERY_TIMEOUT_MS,
     statement_timeout: QUERY_TIMEOUT_MS,
     idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     ...poolConfig,
   });
   // An 'error' event without a listener terminates the process. A client emits one when its

@@ -1,4 +1,4 @@
-import { and, eq, gt, isNotNull, isNull, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import { lockAccount } from '../auth/tokens.js';
 import { getOnlyRow, runTransaction, type QueryRunner } from '../db/database.js';
 import { DAY_SECONDS, getPastTime, NOW } from '../db/time.js';
@@ -10,11 +10,18 @@ import type { DocumentColumns } from './upload.js';
 
 const MAX_DOCUMENTS_PER_ACCOUNT = 1000;
 const DELETED_ROW_RETENTION_SECONDS = 30 * DAY_SECONDS;
+const PURGE_BATCH_SIZE = 100;
 
 interface DocumentKey {
   userId: string;
   id: string;
 }
+
+type DocumentSaver = (
+  key: DocumentKey,
+  baseRevision: number,
+  columns: DocumentColumns,
+) => Promise<DocumentSummary>;
 
 const SUMMARY_COLUMNS = {
   id: documents.id,
@@ -69,19 +76,38 @@ export async function getDocument(runner: QueryRunner, key: DocumentKey): Promis
   };
 }
 
-export async function saveDocument(
-  dependencies: Dependencies,
-  key: DocumentKey,
-  baseRevision: number,
-  columns: DocumentColumns,
-): Promise<DocumentSummary> {
-  // The usual autosave is one compare-and-swap statement.
-  const [summary] = await dependencies.database
+export function createDocumentSaver(dependencies: Dependencies): DocumentSaver {
+  // The usual autosave is this one prepared compare-and-swap statement.
+  const replaceRevision = dependencies.database
     .update(documents)
-    .set({ ...columns, ...NEXT_REVISION })
-    .where(and(matchDocument(key), eq(documents.revision, baseRevision), IS_LIVE))
-    .returning(SUMMARY_COLUMNS);
-  return summary ?? createDocument(dependencies, key, baseRevision, columns);
+    .set({
+      name: sql`${sql.placeholder('name')}`,
+      content: sql`${sql.placeholder('content')}`,
+      thumbnail: sql`case when ${sql.placeholder('shouldKeepThumbnail')}
+        then ${documents.thumbnail} else ${sql.placeholder('thumbnail')} end`,
+      ...NEXT_REVISION,
+    })
+    .where(
+      and(
+        eq(documents.userId, sql.placeholder('userId')),
+        eq(documents.id, sql.placeholder('id')),
+        eq(documents.revision, sql.placeholder('baseRevision')),
+        IS_LIVE,
+      ),
+    )
+    .returning(SUMMARY_COLUMNS)
+    .prepare('replace_document_revision');
+
+  return async (key, baseRevision, columns) => {
+    const shouldKeepThumbnail = columns.thumbnail === undefined;
+    const [summary] = await replaceRevision.execute({
+      ...key,
+      ...columns,
+      baseRevision,
+      shouldKeepThumbnail,
+    });
+    return summary ?? createDocument(dependencies, key, baseRevision, columns);
+  };
 }
 
 /** Creates the document or restores its deleted row, unless another save came first. */
@@ -152,6 +178,22 @@ export async function deleteDocument(
     throw createConflictError(baseRevision, current.revision);
   }
   return current;
+}
+
+/** Works in batches, because a full account holds 1.5 GB and could exceed the query timeout. */
+export async function purgeAccountDocuments(runner: QueryRunner, userId: string): Promise<void> {
+  const hasUserId = eq(documents.userId, userId);
+  const batchIds = runner
+    .select({ id: documents.id })
+    .from(documents)
+    .where(hasUserId)
+    .limit(PURGE_BATCH_SIZE);
+  let rowCount: number | null;
+  do {
+    ({ rowCount } = await runner
+      .delete(documents)
+      .where(and(hasUserId, inArray(documents.id, batchIds))));
+  } while (rowCount === PURGE_BATCH_SIZE);
 }
 
 export async function purgeDeletedDocuments(runner: QueryRunner): Promise<void> {

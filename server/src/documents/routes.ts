@@ -8,7 +8,12 @@ import {
 import type { Dependencies } from '../dependencies.js';
 import { limitBodySize } from '../http/middleware.js';
 import { describeError, describeJson, describeJsonBody } from '../http/responses.js';
-import { deleteDocument, getDocument, listDocuments, saveDocument } from './document-store.js';
+import {
+  createDocumentSaver,
+  deleteDocument,
+  getDocument,
+  listDocuments,
+} from './document-store.js';
 import {
   deleteQuerySchema,
   documentBackupSchema,
@@ -78,6 +83,7 @@ const deleteRoute = createRoute({
 
 export function createDocumentRoutes(dependencies: Dependencies): OpenAPIHono<AccountEnvironment> {
   const { database } = dependencies;
+  const saveDocument = createDocumentSaver(dependencies);
   const routes = new OpenAPIHono<AccountEnvironment>();
   // Authentication comes first, so that only an account can make the server buffer an upload.
   routes.use('/documents/*', requireAccount(database), limitBodySize(MAX_UPLOAD_BYTES));
@@ -96,7 +102,7 @@ export function createDocumentRoutes(dependencies: Dependencies): OpenAPIHono<Ac
     const key = { userId: context.var.userId, id: context.req.valid('param').id };
     const upload = context.req.valid('json');
     const columns = parseUpload(key.id, upload);
-    return context.json(await saveDocument(dependencies, key, upload.baseRevision, columns), 200);
+    return context.json(await saveDocument(key, upload.baseRevision, columns), 200);
   });
 
   routes.openapi(deleteRoute, async (context) => {

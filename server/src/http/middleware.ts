@@ -22,12 +22,15 @@ export function logRequests(logger: Logger): MiddlewareHandler {
 }
 
 export function limitBodySize(maxBytes: number): MiddlewareHandler {
-  return bodyLimit({
+  const limitStream = bodyLimit({
     maxSize: maxBytes,
     onError: () => {
       throw new ApiError(413, 'payloadTooLarge', `The request body exceeds ${maxBytes} bytes`);
     },
   });
+  // Node enforces Content-Length, and skipping `bodyLimit` avoids a Web stream for the body.
+  return (context, next) =>
+    Number(context.req.header('Content-Length')) <= maxBytes ? next() : limitStream(context, next);
 }
 
 function isSameHost(origin: string, host: string | undefined): boolean {

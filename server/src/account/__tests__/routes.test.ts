@@ -21,8 +21,10 @@ it("deletes all of an account's rows", async () => {
 it('leaves other accounts alone', async () => {
   const server = await startTestServer();
   const otherUser = await createDocumentClient(server);
-  await otherUser.saveDocument(buildDocument());
-  await server.request('DELETE', '/account', await server.signIn());
+  const user = await createDocumentClient(server);
+  const document = buildDocument();
+  await Promise.all([user.saveDocument(document), otherUser.saveDocument(document)]);
+  await server.request('DELETE', '/account', user);
   expect((await otherUser.listDocuments()).body.documents).toHaveLength(1);
 });
 

@@ -97,7 +97,7 @@ it('blocks an address for a day after 10 failures', async () => {
   const response = await server.verifyCode(EMAIL, code);
 
   expect(response.status).toBe(429);
-  expect(Number(response.headers.get('Retry-After'))).toBeGreaterThan(23 * 3600);
+  expect(Number(response.headers['retry-after'])).toBeGreaterThan(23 * 3600);
 });
 
 it('limits the codes mailed to one address until the window ends', async () => {

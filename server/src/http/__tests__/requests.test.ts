@@ -72,7 +72,7 @@ describe('origins', () => {
     const response = await server.request('GET', '/account', {
       headers: { Origin: allowedOrigin },
     });
-    expect(response.headers.get('Access-Control-Allow-Origin')).toBe(allowedOrigin);
+    expect(response.headers['access-control-allow-origin']).toBe(allowedOrigin);
   });
 
   it('rejects a request from another origin', async () => {
