@@ -8,7 +8,7 @@
 
 namespace takedeck {
 
-/** Where an output's bytes go. Owned by its output thread. */
+/** Where an output's bytes go. Owned by its output thread; any thread may call a const method. */
 class Destination {
  public:
   virtual ~Destination() = default;
@@ -19,16 +19,27 @@ class Destination {
   virtual const char* getMuxerName() const = 0;
   virtual FfmpegOptions getMuxerOptions() const = 0;
 
-  /** Returns the protocol's error code for a failed write with FFmpeg's `result`. */
-  virtual std::string getWriteErrorCode(int result) const = 0;
+  /** Whether packets are sorted by timestamp, which delays each by up to two audio frames. */
+  virtual bool isInterleaved() const { return true; }
 
-  /** Called after each keyframe and after the last byte. */
+  /** How much media the receiver must take before the output counts as live. */
+  virtual int64_t getConfirmationDurationUs() const { return 0; }
+
+  /** Returns the protocol's error code for a failed write with FFmpeg's `result`. */
+  virtual std::string getWriteErrorCode(int /*result*/) const { return "connectionLost"; }
+
+  /** Called after each keyframe. Throws an EngineError. */
   virtual void synchronize() {}
 
-  /** A file gets every queued packet before it closes; a stream may be cut off. */
-  virtual bool isFile() const = 0;
+  /** Called last, also after a failure. `validByteCount` is 0 if no media was written. */
+  virtual void finalize(int64_t /*validByteCount*/) noexcept {}
+
+  /** A file gets every frame from the start command to the stop command; a stream may be cut. */
+  virtual bool isFile() const { return false; }
 };
 
-std::unique_ptr<Destination> parseDestination(const Json& json, const EngineOptions& options);
+/** `bitrateKbps` is the sum of video and audio, and sizes the send buffer of a stream. */
+std::unique_ptr<Destination> parseDestination(const Json& json, int bitrateKbps,
+                                              const EngineOptions& options);
 
 }  // namespace takedeck

@@ -39,7 +39,9 @@ void Muxer::writePacket(const EncodedPacket& packet) {
   copy->dts = copy->pts;
   av_packet_rescale_ts(copy.get(), kPacketTimeBase,
                        context_->streams[copy->stream_index]->time_base);
-  checkWrite(av_interleaved_write_frame(context_.get(), copy.get()), "av_interleaved_write_frame");
+  const auto writeFrame =
+      destination_.isInterleaved() ? av_interleaved_write_frame : av_write_frame;
+  checkWrite(writeFrame(context_.get(), copy.get()), "av_write_frame");
 }
 
 void Muxer::writeTrailer() {

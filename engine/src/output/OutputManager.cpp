@@ -38,7 +38,8 @@ void OutputManager::startOutput(const Json& command) {
   }
   EncoderKey encoderKey{readString(command, "feed"),
                         readNumber(command, "videoBitrateKbps", kMinBitrateKbps, kMaxBitrateKbps)};
-  auto destination = parseDestination(command.at("destination"), context_.options);
+  auto destination =
+      parseDestination(command.at("destination"), encoderKey.videoBitrateKbps, context_.options);
   runs_.emplace(runId,
                 Run{std::move(encoderKey),
                     std::make_shared<Output>(context_.events, runId, std::move(destination))});

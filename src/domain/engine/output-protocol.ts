@@ -1,13 +1,44 @@
 import type { FeedId } from './scene-protocol';
 
+/** The engine trims nothing: keys, stream ids and passphrases are delivered as they are. */
 export type Destination =
-  { kind: 'rtmp'; url: string; streamKey: string } | { kind: 'file'; path: string };
+  /** `url` is `rtmp://host[:port]/application` or the same with `rtmps://`, without the key. */
+  | { kind: 'rtmp'; url: string; streamKey: string }
+  | {
+      kind: 'srt';
+      /** `srt://host:port` of a listener. A path or query is ignored. */
+      url: string;
+      /** At most 512 bytes of UTF-8. */
+      streamId: string;
+      /** 10 to 79 bytes of UTF-8, or null for no encryption. */
+      passphrase: string | null;
+      /** 20 to 8000. The link uses the larger of this and the listener's. 120 suits a LAN. */
+      latencyMs: number;
+    }
+  /** A new fragmented MP4 file in an existing directory. */
+  | { kind: 'file'; path: string };
 
 export type OutputErrorCode =
+  /** The URL, the passphrase or the stream id is outside the limits of `Destination`. */
+  | 'invalidDestination'
   | 'hostNotFound'
+  /** There is no route to the host. */
+  | 'hostUnreachable'
+  /** Nothing listens on the TCP port. A closed SRT port gives `timeout`. */
   | 'connectionRefused'
+  /** No answer while connecting, or the receiver took no data for 5 s. */
   | 'timeout'
+  /** The server refused the key or stream id, or requires an SRT passphrase. */
   | 'rejected'
+  /** An SRT listener refused an encrypted call. A wrong stream id looks the same. */
+  | 'wrongPassphrase'
+  /** The certificate is expired, is for another host, or has an unknown issuer. */
+  | 'untrustedCertificate'
+  /** This build cannot check a certificate for the URL, as with an IP address on a device. */
+  | 'certificateUnverifiable'
+  /** The port does not speak TLS. */
+  | 'tlsFailed'
+  /** The connection closed after `live`. */
   | 'connectionLost'
   | 'fileExists'
   | 'diskFull'

@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 
 const MAX_OUTPUT_BYTE_COUNT = 256 * 1024 * 1024;
 const SAMPLE_RATE = 48_000;
@@ -54,4 +54,42 @@ export function decodeLeftChannel(filePath: string) {
   return new Float32Array(
     Uint8Array.from(runFfmpeg(['-i', filePath, '-af', filter, '-f', 'f32le', '-'])).buffer,
   );
+}
+
+export interface PacketInfo {
+  timeSeconds: number;
+  byteCount: number;
+  isKeyframe: boolean;
+}
+
+export function probePackets(filePath: string, streamType: 'video' | 'audio'): PacketInfo[] {
+  const options = `-v error -select_streams ${streamType[0]} -show_packets -of json`;
+  const output = execFileSync('ffprobe', [...options.split(' '), filePath], {
+    maxBuffer: MAX_OUTPUT_BYTE_COUNT,
+  });
+  return JSON.parse(output.toString()).packets.map((packet: Record<string, string>) => ({
+    timeSeconds: Number(packet.pts_time),
+    byteCount: Number(packet.size),
+    isKeyframe: packet.flags.startsWith('K'),
+  }));
+}
+
+/** Returns the time from each packet to the next, in seconds. */
+export function getPacketIntervals(packets: PacketInfo[]) {
+  return packets.slice(1).map((packet, index) => packet.timeSeconds - packets[index].timeSeconds);
+}
+
+/** Decodes the whole file, and returns the decoder's error messages. */
+export function getDecodeErrors(filePath: string) {
+  const result = spawnSync('ffmpeg', [
+    '-nostdin',
+    '-v',
+    'error',
+    '-i',
+    filePath,
+    '-f',
+    'null',
+    '-',
+  ]);
+  return result.stderr.toString();
 }
