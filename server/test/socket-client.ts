@@ -3,6 +3,7 @@ import { WebSocket, type ClientOptions } from 'ws';
 import type { CameraEvent, CameraSettings, OperatorEvent } from '../src/sessions/protocol.js';
 
 type SessionEvent = CameraEvent | OperatorEvent;
+type CameraAcceptance = Extract<CameraEvent, { type: 'accept' }>;
 
 export type SocketClient = Awaited<ReturnType<typeof openSocket>>;
 
@@ -75,7 +76,7 @@ export async function startSession(serverUrl: string, headers: Record<string, st
     await phone.waitForEvent('join');
     await operator.waitForEvent('join');
     operator.sendMessage({ type: 'accept', cameraId, settings });
-    const { token } = await phone.waitForEvent('accept');
+    const { token } = (await phone.waitForEvent('accept')) as CameraAcceptance;
     await phone.waitForEvent('tally');
     return { ...phone, cameraId, token };
   }

@@ -35,6 +35,8 @@ export async function startTcpProxy(targetUrl: string) {
   return {
     url: url.href,
     interrupt,
+    /** Stops forwarding on the open connections without closing them. */
+    stall: () => sockets.forEach((socket) => socket.unpipe()),
     restore() {
       isInterrupted = false;
     },

@@ -73,6 +73,15 @@ it('closes sockets during a database outage and relays tally after it', async ()
   expect(await phone.waitForEvent('tally')).toEqual({ type: 'tally', state: 'program' });
 });
 
+it('closes sockets when the database stops answering without disconnecting', async () => {
+  const { proxy, server } = await startServerBehindProxy('DATABASE_URL');
+  const { operator } = await startSession(server.url);
+  proxy.stall();
+  expect(await operator.closeCode).toBe(CLOSE_CODES.unavailable);
+  // Fails the stalled queries, which the server's shutdown would otherwise wait for.
+  proxy.interrupt();
+});
+
 it.each(['before', 'during'])('frees a connection that fails %s a transaction', async (moment) => {
   const proxy = await startTcpProxy((await createTestBackend()).databaseUrl);
   const database = createDatabase(proxy.url, createLogger('silent'));
