@@ -4,6 +4,7 @@
 #include <memory>
 #include <string>
 
+#include "audio/MonitorAudioQueue.h"
 #include "core/Clock.h"
 #include "core/TaskQueue.h"
 #include "protocol/CommandRouter.h"
@@ -21,6 +22,8 @@ struct EngineOptions {
   std::string videoEncoderName;
   /** PEM bundle of trusted certificate authorities for RTMPS. */
   std::string caFilePath;
+  /** The platform's audio callback reads the monitor bus from it. May be null. */
+  std::shared_ptr<MonitorAudioQueue> monitorAudioQueue;
 };
 
 /** What all subsystems share. It outlives them, and its members name their own threads. */

@@ -1,73 +1,81 @@
 #include "audio/AudioMixer.h"
 
-#include <glm/glm.hpp>
+#include <glm/common.hpp>
 
 namespace takedeck {
 
 namespace {
 
-constexpr float kMaxGain = 100;
 constexpr int kLevelIntervalSampleCount = kSampleRate / 30;
 
 }  // namespace
 
-AudioMixer::AudioMixer(EngineContext& context) : events_(context.events) {
-  context.commands.addHandler("setAudioMix",
-                              [this](const Json& command) { setMix(command.at("mix")); });
+AudioMixer::AudioMixer(EngineContext& context)
+    : events_(context.events), monitorQueue_(context.options.monitorAudioQueue) {
+  masterBus_.reserve(std::tuple_size_v<BlockStorage>);
+  monitorBus_.reserve(std::tuple_size_v<BlockStorage>);
+  context.commands.addHandler(
+      "setAudioMix", [this](const Json& command) { setMix(parseMixSettings(command.at("mix"))); });
+  context.commands.addHandler("resetLoudness",
+                              [this](const Json&) { loudnessMeter_ = LoudnessMeter(); });
 }
 
-void AudioMixer::setMix(const Json& mix) {
-  std::array<ChannelSettings, kChannelCount> settings;
-  for (const auto& channel : readArray(mix, "channels")) {
-    settings.at(readNumber(channel, "index", 1, kChannelCount) - 1) = {
-        readString(channel, "inputId"),
-        readNumber(channel, "fromGain", 0.0F, kMaxGain),
-        readNumber(channel, "toGain", 0.0F, kMaxGain),
-        {readNumber(channel, "leftGain", 0.0F, 1.0F),
-         readNumber(channel, "rightGain", 0.0F, 1.0F)}};
+void AudioMixer::setMix(MixSettings settings) {
+  hasSolo_ = std::ranges::any_of(settings.channels,
+                                 [](const auto& channel) { return channel.soloGain.has_value(); });
+  for (int index = 0; index < kMixChannelCount; ++index) {
+    strips_[index].setSettings(std::move(settings.channels[index]));
   }
-  const float masterGain = readNumber(mix, "masterGain", 0.0F, kMaxGain);
-  transitionId_ = readNullableString(mix, "transitionId");
-  settings_ = settings;
-  masterGain_ = masterGain;
+  masterGain_ = settings.masterGain;
+  isMonitorEnabled_ = settings.isMonitorEnabled;
+  transitionId_ = std::move(settings.transitionId);
+  if (!transitionId_) {
+    transitionPosition_ = 0;
+  }
+}
+
+void AudioMixer::updateTransitionPosition(const SceneState& sceneState) {
+  // Scene and mix can arrive a frame apart. While their transition ids differ, the position holds.
+  const auto& transition = sceneState.scene->transition;
+  if (transition && transition->id == transitionId_) {
+    transitionPosition_ = sceneState.transitionPosition;
+  }
 }
 
 void AudioMixer::mix(const FrameTick& tick, const SceneState& sceneState,
                      const InputReader& readInput) {
-  // Scene and mix can arrive a frame apart. While their transition ids differ, the position holds.
-  const auto& transition = sceneState.scene->transition;
-  if (!transitionId_) {
-    transitionPosition_ = 0;
-  } else if (transition && transition->id == transitionId_) {
-    transitionPosition_ = sceneState.transitionPosition;
+  const int sampleCount = tick.getSampleCount();
+  if (sampleCount > kMaxBlockSampleCount) {
+    throw std::out_of_range("sampleCount must be at most " + std::to_string(kMaxBlockSampleCount) +
+                            ", received " + std::to_string(sampleCount));
+  }
+  updateTransitionPosition(sceneState);
+
+  masterBus_.assign(sampleCount * kAudioChannelCount, 0.0F);
+  monitorBus_.assign(sampleCount * kAudioChannelCount, 0.0F);
+  for (auto& strip : strips_) {
+    if (!strip.getInputId().empty()) {
+      strip.process(readInput(strip.getInputId()), transitionPosition_, masterBus_, monitorBus_);
+    }
+  }
+  masterRamp_.advanceTo(glm::vec2(masterGain_ * (1 - sceneState.fadeAmount)));
+  applyGain(masterBus_, masterRamp_);
+  if (monitorQueue_) {
+    feedMonitor();
   }
 
-  output_.assign(tick.getSampleCount() * kAudioChannelCount, 0.0F);
-  for (int index = 0; index < kChannelCount; ++index) {
-    mixChannel(index, readInput(settings_[index].inputId),
-               masterGain_ * (1 - sceneState.fadeAmount));
-  }
-  for (size_t index = 0; index < output_.size(); index += kAudioChannelCount) {
-    masterPeaks_ = glm::max(masterPeaks_, glm::abs(glm::vec2(output_[index], output_[index + 1])));
-  }
-  reportLevels(tick.getSampleCount());
+  minLimiterGain_ = std::min(minLimiterGain_, masterLimiter_.process(masterBus_));
+  masterPeaks_ = glm::max(masterPeaks_, measurePeaks(masterBus_));
+  loudnessMeter_.addSamples(masterBus_);
+  reportLevels(sampleCount);
 }
 
-void AudioMixer::mixChannel(int index, std::span<const float> input, float masterGain) {
-  const auto& settings = settings_[index];
-  auto& state = states_[index];
-  const float channelGain = glm::mix(settings.fromGain, settings.toGain, transitionPosition_);
-  const glm::vec2 startGains = state.gains;
-  state.gains = settings.panGains * channelGain * masterGain;
-
-  for (size_t offset = 0; offset < input.size(); offset += kAudioChannelCount) {
-    const glm::vec2 sample(input[offset], input[offset + 1]);
-    const glm::vec2 gains = glm::mix(startGains, state.gains,
-                                     static_cast<float>(offset) / static_cast<float>(input.size()));
-    output_[offset] += sample.x * gains.x;
-    output_[offset + 1] += sample.y * gains.y;
-    state.peak =
-        std::max({state.peak, std::abs(sample.x) * channelGain, std::abs(sample.y) * channelGain});
+void AudioMixer::feedMonitor() {
+  masterToMonitorRamp_.advanceTo(glm::vec2(hasSolo_ ? 0 : 1));
+  addToBus(masterBus_, masterToMonitorRamp_, monitorBus_);
+  monitorLimiter_.process(monitorBus_);
+  if (isMonitorEnabled_) {
+    monitorQueue_->write(monitorBus_);
   }
 }
 
@@ -79,15 +87,17 @@ void AudioMixer::reportLevels(int sampleCount) {
   unreportedSampleCount_ %= kLevelIntervalSampleCount;
 
   auto channels = Json::array();
-  for (int index = 0; index < kChannelCount; ++index) {
-    if (!settings_[index].inputId.empty()) {
-      channels.push_back(
-          {{"index", index + 1}, {"peak", std::exchange(states_[index].peak, 0.0F)}});
+  for (int index = 0; index < kMixChannelCount; ++index) {
+    if (!strips_[index].getInputId().empty()) {
+      channels.push_back({{"index", index + 1}, {"peak", strips_[index].takePeak()}});
     }
   }
-  events_.emit("audioLevels", {{"channels", channels},
-                               {"master", {{"left", masterPeaks_.x}, {"right", masterPeaks_.y}}}});
+  events_.emit("audioLevels", {{"channels", std::move(channels)},
+                               {"master", {{"left", masterPeaks_.x}, {"right", masterPeaks_.y}}},
+                               {"limiterGain", minLimiterGain_},
+                               {"loudness", loudnessMeter_.getLoudness()}});
   masterPeaks_ = glm::vec2(0);
+  minLimiterGain_ = 1;
 }
 
 }  // namespace takedeck

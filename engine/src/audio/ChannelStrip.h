@@ -1,0 +1,41 @@
+#pragma once
+
+#include <utility>
+
+#include "audio/DelayLine.h"
+#include "audio/InputStage.h"
+#include "audio/MixSettings.h"
+
+namespace takedeck {
+
+/** One channel: input stage, delay, equalizer, gain, meter and pan. Owned by the render thread. */
+class ChannelStrip {
+ public:
+  /** With another `inputId`, the settings take effect once the current input has faded out. */
+  void setSettings(ChannelSettings settings);
+
+  /** The input that `process` needs next. Empty while the channel is unused. */
+  const std::string& getInputId() const { return settings_.inputId; }
+
+  /** Adds one block of `input` to both buses. */
+  void process(std::span<const float> input, float transitionPosition, std::span<float> masterBus,
+               std::span<float> soloBus);
+
+  /** Returns the peak since the last call. */
+  float takePeak() { return std::exchange(peak_, 0.0F); }
+
+ private:
+  void startNextInput();
+
+  ChannelSettings settings_;
+  ChannelSettings nextSettings_;
+  bool isChangingInput_ = false;
+  InputStage inputStage_;
+  DelayLine delayLine_;
+  Equalizer equalizer_;
+  GainRamp masterSend_;
+  GainRamp soloSend_;
+  float peak_ = 0;
+};
+
+}  // namespace takedeck
