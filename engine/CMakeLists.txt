@@ -22,13 +22,15 @@ find_package(glm REQUIRED)
 find_package(nlohmann_json REQUIRED)
 pkg_check_modules(FFMPEG REQUIRED IMPORTED_TARGET libavcodec libavformat libavutil libswresample libswscale)
 pkg_check_modules(EBUR128 REQUIRED IMPORTED_TARGET libebur128)
+# FFmpeg reports no link statistics, so the listener for phones calls libsrt itself.
+pkg_check_modules(SRT REQUIRED IMPORTED_TARGET srt)
 pkg_check_modules(GLES REQUIRED IMPORTED_TARGET egl glesv2)
 
 file(GLOB_RECURSE ENGINE_SOURCES CONFIGURE_DEPENDS src/*.cpp)
 add_library(takedeck-engine STATIC ${ENGINE_SOURCES})
 target_include_directories(takedeck-engine PUBLIC src)
 target_link_libraries(takedeck-engine PUBLIC
-  PkgConfig::EBUR128 PkgConfig::FFMPEG PkgConfig::GLES
+  PkgConfig::EBUR128 PkgConfig::FFMPEG PkgConfig::GLES PkgConfig::SRT
   glm::glm nlohmann_json::nlohmann_json Threads::Threads)
 
 file(GLOB HOST_SOURCES CONFIGURE_DEPENDS host/*.cpp)

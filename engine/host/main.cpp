@@ -6,6 +6,7 @@
 
 #include "Engine.h"
 #include "MonitorChannel.h"
+#include "PushChannel.h"
 #include "video/EglContext.h"
 
 using namespace takedeck;
@@ -24,6 +25,7 @@ int main() {
        .caFilePath = caFilePath != nullptr ? caFilePath : "/etc/ssl/certs/ca-certificates.crt"},
       [](const std::string& eventJson) { std::cout << eventJson << '\n'
                                                    << std::flush; });
+  const PushChannel pushChannel(engine.getPushedInputs());
 
   for (std::string line; std::getline(std::cin, line);) {
     try {

@@ -7,6 +7,7 @@
 #include <vector>
 
 #include "EngineContext.h"
+#include "source/live/PushedInputs.h"
 #include "video/MonitorPresenter.h"
 
 namespace takedeck {
@@ -23,6 +24,7 @@ class Engine {
   void sendCommand(std::string commandJson);
 
   MonitorPresenter& getMonitors() { return monitors_; }
+  PushedInputs& getPushedInputs() { return *pushedInputs_; }
 
  private:
   void runRenderLoop();
@@ -30,6 +32,7 @@ class Engine {
 
   EngineContext context_;
   MonitorPresenter monitors_;
+  const std::shared_ptr<PushedInputs> pushedInputs_ = std::make_shared<PushedInputs>();
   std::mutex commandMutex_;
   std::vector<std::string> pendingCommands_;
   std::atomic<bool> isStopping_ = false;

@@ -1,5 +1,8 @@
 #include "Pipeline.h"
 
+#include "source/live/PushedSource.h"
+#include "source/live/SrtSource.h"
+
 namespace takedeck {
 
 namespace {
@@ -23,9 +26,11 @@ VideoFormat parseFormat(const Json& json) {
 
 }  // namespace
 
-Pipeline::Pipeline(EngineContext& context, MonitorPresenter& monitors)
+Pipeline::Pipeline(EngineContext& context, MonitorPresenter& monitors,
+                   std::shared_ptr<PushedInputs> pushedInputs)
     : context_(context),
       monitors_(monitors),
+      pushedInputs_(std::move(pushedInputs)),
       sources_(context),
       timeline_(context),
       mixer_(context),
@@ -33,6 +38,19 @@ Pipeline::Pipeline(EngineContext& context, MonitorPresenter& monitors)
       outputs_(context) {
   context.commands.addHandler("setFormat",
                               [this](const Json& command) { setFormat(command.at("format")); });
+  addLiveSourceKinds();
+}
+
+void Pipeline::addLiveSourceKinds() {
+  sources_.addSourceKind("pushed", [this](const Json& descriptor) {
+    return std::make_shared<PushedSource>(context_, descriptor, *pushedInputs_);
+  });
+  sources_.addSourceKind("capture", [this](const Json& descriptor) {
+    return std::make_shared<CaptureSource>(context_, descriptor, *pushedInputs_);
+  });
+  sources_.addSourceKind("srt", [this](const Json& descriptor) {
+    return std::make_shared<SrtSource>(context_, descriptor);
+  });
 }
 
 void Pipeline::setFormat(const Json& format) {
@@ -44,6 +62,7 @@ void Pipeline::setFormat(const Json& format) {
 }
 
 void Pipeline::processFrame(int64_t timeUs, bool isLate) {
+  const int64_t startTimeUs = context_.options.clock->getTimeUs();
   const FrameTick tick{format_, sampleIndex_, timeUs, isLate};
   sampleIndex_ += tick.getSampleCount();
 
@@ -57,15 +76,24 @@ void Pipeline::processFrame(int64_t timeUs, bool isLate) {
   renderer_.beginFrame(snapshot_, isLate);
   outputs_.processFrame(tick, renderer_, mixer_.getOutput());
   monitors_.submitSnapshot(snapshot_);
-  reportStats(isLate);
+  reportStats(tick, context_.options.clock->getTimeUs() - startTimeUs);
 }
 
-void Pipeline::reportStats(bool isLate) {
-  lateFrameCount_ += isLate ? 1 : 0;
-  if (++frameCount_ % format_.frameRate == 0) {
-    context_.events.emit("engineStats",
-                         {{"frameCount", frameCount_}, {"lateFrameCount", lateFrameCount_}});
+void Pipeline::reportStats(const FrameTick& tick, int64_t workTimeUs) {
+  interval_.lateFrameCount += tick.isLate ? 1 : 0;
+  interval_.workTimeUs += workTimeUs;
+  if (++interval_.frameCount < format_.frameRate) {
+    return;
   }
+  const auto interval = std::exchange(interval_, {});
+  frameCount_ += interval.frameCount;
+  lateFrameCount_ += interval.lateFrameCount;
+  context_.events.emit(
+      "engineStats",
+      {{"frameCount", frameCount_},
+       {"lateFrameCount", lateFrameCount_},
+       {"lateFrameRatio", static_cast<double>(interval.lateFrameCount) / interval.frameCount},
+       {"renderLoad", static_cast<double>(interval.workTimeUs) / kMicrosecondsPerSecond}});
 }
 
 }  // namespace takedeck

@@ -8,7 +8,7 @@ target_compile_definitions(takedeck-test-support PUBLIC
   FIXTURE_DIRECTORY="${CMAKE_CURRENT_SOURCE_DIR}/fixtures")
 
 # One executable per area, so that a change rebuilds and reruns only its own tests.
-foreach(AREA protocol source video audio output)
+foreach(AREA protocol source video audio output live)
   file(GLOB AREA_SOURCES CONFIGURE_DEPENDS ${AREA}/*.cpp)
   add_executable(${AREA}-tests ${AREA_SOURCES})
   target_link_libraries(${AREA}-tests PRIVATE takedeck-test-support)
