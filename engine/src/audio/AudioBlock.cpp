@@ -50,10 +50,18 @@ void fadeOutEnd(std::span<float> block) {
 }
 
 glm::vec2 measurePeaks(std::span<const float> block) {
+  // Independent maxima let the compiler use vector instructions. Even lanes are the left side.
+  constexpr size_t kLaneCount = 32;
+  std::array<float, kLaneCount> lanes{};
+  for (size_t offset = 0; offset < block.size(); offset += kLaneCount) {
+    const size_t laneCount = std::min(kLaneCount, block.size() - offset);
+    for (size_t lane = 0; lane < laneCount; ++lane) {
+      lanes[lane] = std::max(lanes[lane], std::abs(block[offset + lane]));
+    }
+  }
   glm::vec2 peaks(0);
-  for (size_t index = 0; index < block.size(); index += kAudioChannelCount) {
-    peaks.x = std::max(peaks.x, std::abs(block[index]));
-    peaks.y = std::max(peaks.y, std::abs(block[index + 1]));
+  for (size_t lane = 0; lane < kLaneCount; lane += kAudioChannelCount) {
+    peaks = glm::max(peaks, glm::vec2(lanes[lane], lanes[lane + 1]));
   }
   return peaks;
 }

@@ -53,10 +53,8 @@ void AudioMixer::mix(const FrameTick& tick, const SceneState& sceneState,
 
   masterBus_.assign(sampleCount * kAudioChannelCount, 0.0F);
   monitorBus_.assign(sampleCount * kAudioChannelCount, 0.0F);
-  for (auto& strip : strips_) {
-    if (!strip.getInputId().empty()) {
-      strip.process(readInput(strip.getInputId()), transitionPosition_, masterBus_, monitorBus_);
-    }
+  for (int index = 0; index < kMixChannelCount; index += 2) {
+    mixChannelPair(strips_[index], strips_[index + 1], readInput);
   }
   masterRamp_.advanceTo(glm::vec2(masterGain_ * (1 - sceneState.fadeAmount)));
   applyGain(masterBus_, masterRamp_);
@@ -68,6 +66,22 @@ void AudioMixer::mix(const FrameTick& tick, const SceneState& sceneState,
   masterPeaks_ = glm::max(masterPeaks_, measurePeaks(masterBus_));
   loudnessMeter_.addSamples(masterBus_);
   reportLevels(sampleCount);
+}
+
+void AudioMixer::mixChannelPair(ChannelStrip& first, ChannelStrip& second,
+                                const InputReader& readInput) {
+  if (!first.isUsed() && !second.isUsed()) {
+    return;
+  }
+  const auto readBlock = [&](ChannelStrip& strip) {
+    const auto input = strip.isUsed() ? readInput(strip.getInputId()) : std::span<const float>();
+    return strip.delayInput(input, countSamples(masterBus_));
+  };
+  const auto firstBlock = readBlock(first);
+  const auto secondBlock = readBlock(second);
+  Equalizer::processPair(first.getEqualizer(), firstBlock, second.getEqualizer(), secondBlock);
+  first.sendBlock(firstBlock, transitionPosition_, masterBus_, monitorBus_);
+  second.sendBlock(secondBlock, transitionPosition_, masterBus_, monitorBus_);
 }
 
 void AudioMixer::feedMonitor() {
@@ -88,7 +102,7 @@ void AudioMixer::reportLevels(int sampleCount) {
 
   auto channels = Json::array();
   for (int index = 0; index < kMixChannelCount; ++index) {
-    if (!strips_[index].getInputId().empty()) {
+    if (strips_[index].isUsed()) {
       channels.push_back({{"index", index + 1}, {"peak", strips_[index].takePeak()}});
     }
   }

@@ -30,6 +30,7 @@ class AudioMixer {
  private:
   void setMix(MixSettings settings);
   void updateTransitionPosition(const SceneState& sceneState);
+  void mixChannelPair(ChannelStrip& first, ChannelStrip& second, const InputReader& readInput);
   void feedMonitor();
   void reportLevels(int sampleCount);
 

@@ -8,10 +8,11 @@ void ChannelStrip::setSettings(ChannelSettings settings) {
   isChangingInput_ = settings.inputId != settings_.inputId;
   if (!isChangingInput_) {
     settings_ = std::move(settings);
+    equalizer_.setBands(settings_.equalizer);
     return;
   }
   nextSettings_ = std::move(settings);
-  if (settings_.inputId.empty()) {
+  if (!isUsed()) {
     startNextInput();
   }
 }
@@ -23,15 +24,18 @@ void ChannelStrip::startNextInput() {
   inputStage_ = {};
   delayLine_.reset(settings_.delaySampleCount);
   equalizer_ = {};
+  equalizer_.setBands(settings_.equalizer);
   peak_ = 0;
 }
 
-void ChannelStrip::process(std::span<const float> input, float transitionPosition,
-                           std::span<float> masterBus, std::span<float> soloBus) {
-  const auto block = inputStage_.process(input, countSamples(masterBus));
+std::span<float> ChannelStrip::delayInput(std::span<const float> input, int sampleCount) {
+  const auto block = inputStage_.process(input, sampleCount);
   delayLine_.process(settings_.delaySampleCount, block);
-  equalizer_.process(settings_.equalizer, block);
+  return block;
+}
 
+void ChannelStrip::sendBlock(std::span<const float> block, float transitionPosition,
+                             std::span<float> masterBus, std::span<float> soloBus) {
   const float gain = std::lerp(settings_.fromGain, settings_.toGain, transitionPosition);
   const glm::vec2 inputPeaks = measurePeaks(block);
   peak_ = std::max({peak_, inputPeaks.x * gain, inputPeaks.y * gain});

@@ -14,12 +14,16 @@ class ChannelStrip {
   /** With another `inputId`, the settings take effect once the current input has faded out. */
   void setSettings(ChannelSettings settings);
 
-  /** The input that `process` needs next. Empty while the channel is unused. */
+  /** The input that `delayInput` needs next. Empty while the channel is unused. */
   const std::string& getInputId() const { return settings_.inputId; }
+  bool isUsed() const { return !settings_.inputId.empty(); }
 
-  /** Adds one block of `input` to both buses. */
-  void process(std::span<const float> input, float transitionPosition, std::span<float> masterBus,
-               std::span<float> soloBus);
+  /** Returns the next block of `sampleCount` samples, which the caller passes to the equalizer. */
+  std::span<float> delayInput(std::span<const float> input, int sampleCount);
+  Equalizer& getEqualizer() { return equalizer_; }
+  /** Meters the equalized `block`, and adds it to both buses. */
+  void sendBlock(std::span<const float> block, float transitionPosition, std::span<float> masterBus,
+                 std::span<float> soloBus);
 
   /** Returns the peak since the last call. */
   float takePeak() { return std::exchange(peak_, 0.0F); }

@@ -2,6 +2,7 @@
 
 #include <algorithm>
 #include <cmath>
+#include <glm/glm.hpp>
 
 #include "audio/AudioBlock.h"
 
@@ -13,9 +14,31 @@ constexpr float kStabilityMargin = 1e-6F;
 constexpr float kMinStateMagnitude = 1e-15F;
 
 /** Ends a decay before it reaches subnormal numbers, which are slow on many processors. */
-glm::vec2 flushToZero(glm::vec2 value) {
-  return {std::abs(value.x) > kMinStateMagnitude ? value.x : 0,
-          std::abs(value.y) > kMinStateMagnitude ? value.y : 0};
+glm::vec4 flushToZero(glm::vec4 value) {
+  return glm::mix(glm::vec4(0), value,
+                  glm::greaterThan(glm::abs(value), glm::vec4(kMinStateMagnitude)));
+}
+
+/** One band of two equalizers. The lanes are the first's left and right, then the second's. */
+struct BiquadPair {
+  glm::vec4 b0, b1, b2, a1, a2;
+  glm::vec4 z1, z2;
+
+  glm::vec4 filterSample(glm::vec4 input) {
+    const glm::vec4 output = b0 * input + z1;
+    z1 = b1 * input + z2 - a1 * output;
+    z2 = b2 * input - a2 * output;
+    return output;
+  }
+};
+
+glm::vec4 spreadToLanes(float first, float second) {
+  return {first, first, second, second};
+}
+
+std::span<float> copyBlock(std::span<const float> block, BlockStorage& storage) {
+  std::ranges::copy(block, storage.begin());
+  return std::span(storage).first(block.size());
 }
 
 }  // namespace
@@ -24,44 +47,62 @@ bool BiquadCoefficients::isStable() const {
   return a2 < 1 - kStabilityMargin && std::abs(a1) < 1 + a2 - kStabilityMargin;
 }
 
-void Equalizer::process(const EqualizerBands& bands, std::span<float> block) {
-  if (bands == bands_) {
-    state_ = filterBlock(bands_, state_, block);
+void Equalizer::processPair(Equalizer& first, std::span<float> firstBlock, Equalizer& second,
+                            std::span<float> secondBlock) {
+  if (first.filter_.bands == first.nextBands_ && second.filter_.bands == second.nextBands_) {
+    filterPair(first.filter_, firstBlock, second.filter_, secondBlock);
     return;
   }
-  BlockStorage storage;
-  const auto previous = std::span(storage).first(block.size());
-  std::ranges::copy(block, previous.begin());
-  filterBlock(bands_, state_, previous);
-  bands_ = bands;
-  state_ = filterBlock(bands_, state_, block);
-  crossfadeFrom(previous, block);
+  for (auto [equalizer, block] : {std::pair(&first, firstBlock), std::pair(&second, secondBlock)}) {
+    // The previous and the new bands form the pair, and both continue from the same state.
+    BlockStorage storage;
+    const auto previousBlock = copyBlock(block, storage);
+    Filter previousFilter = equalizer->filter_;
+    equalizer->filter_.bands = equalizer->nextBands_;
+    filterPair(previousFilter, previousBlock, equalizer->filter_, block);
+    crossfadeFrom(previousBlock, block);
+  }
 }
 
-// `bands` and `state` are copies, so the compiler knows that a write to `block` cannot change them.
-Equalizer::State Equalizer::filterBlock(EqualizerBands bands, State state, std::span<float> block) {
-  if (bands == EqualizerBands{}) {
-    return {};
+void Equalizer::filterPair(Filter& first, std::span<float> firstBlock, Filter& second,
+                           std::span<float> secondBlock) {
+  std::array<BiquadPair, kEqualizerBandCount> biquads;
+  for (int band = 0; band < kEqualizerBandCount; ++band) {
+    biquads[band] = {spreadToLanes(first.bands[band].b0, second.bands[band].b0),
+                     spreadToLanes(first.bands[band].b1, second.bands[band].b1),
+                     spreadToLanes(first.bands[band].b2, second.bands[band].b2),
+                     spreadToLanes(first.bands[band].a1, second.bands[band].a1),
+                     spreadToLanes(first.bands[band].a2, second.bands[band].a2),
+                     {first.states[band].z1, second.states[band].z1},
+                     {first.states[band].z2, second.states[band].z2}};
+  }
+
+  std::array<glm::vec4, kMaxBlockSampleCount> storage;
+  const auto samples = std::span(storage).first(countSamples(firstBlock));
+  for (size_t index = 0; index < samples.size(); ++index) {
+    samples[index] = {firstBlock[2 * index], firstBlock[2 * index + 1], secondBlock[2 * index],
+                      secondBlock[2 * index + 1]};
   }
   // With all bands in one pass, the processor overlaps their feedback latencies.
-  for (size_t index = 0; index < block.size(); index += kAudioChannelCount) {
-    glm::vec2 sample(block[index], block[index + 1]);
-    for (int bandIndex = 0; bandIndex < kEqualizerBandCount; ++bandIndex) {
-      const auto& band = bands[bandIndex];
-      auto& [first, second] = state[bandIndex];
-      const glm::vec2 output = band.b0 * sample + first;
-      first = band.b1 * sample + second - band.a1 * output;
-      second = band.b2 * sample - band.a2 * output;
-      sample = output;
+  for (auto& sample : samples) {
+    for (auto& biquad : biquads) {
+      sample = biquad.filterSample(sample);
     }
-    block[index] = sample.x;
-    block[index + 1] = sample.y;
   }
-  for (auto& [first, second] : state) {
-    first = flushToZero(first);
-    second = flushToZero(second);
+  for (size_t index = 0; index < samples.size(); ++index) {
+    const glm::vec4 sample = samples[index];
+    firstBlock[2 * index] = sample.x;
+    firstBlock[2 * index + 1] = sample.y;
+    secondBlock[2 * index] = sample.z;
+    secondBlock[2 * index + 1] = sample.w;
   }
-  return state;
+
+  for (int band = 0; band < kEqualizerBandCount; ++band) {
+    const glm::vec4 z1 = flushToZero(biquads[band].z1);
+    const glm::vec4 z2 = flushToZero(biquads[band].z2);
+    first.states[band] = {{z1.x, z1.y}, {z2.x, z2.y}};
+    second.states[band] = {{z1.z, z1.w}, {z2.z, z2.w}};
+  }
 }
 
 }  // namespace takedeck

@@ -25,22 +25,33 @@ using EqualizerBands = std::array<BiquadCoefficients, kEqualizerBandCount>;
 /** Three stereo biquads in series. Owned by the render thread. */
 class Equalizer {
  public:
-  /** Filters `block` in place. Changed `bands` are crossfaded in during the block. */
-  void process(const EqualizerBands& bands, std::span<float> block);
+  /** The next block crossfades to changed `bands`. */
+  void setBands(const EqualizerBands& bands) { nextBands_ = bands; }
+
+  /**
+   * Filters two blocks of equal size in place, each with its own equalizer. Two stereo signals
+   * fill a 4-float vector register, so the pair takes about as long as one would.
+   */
+  static void processPair(Equalizer& first, std::span<float> firstBlock, Equalizer& second,
+                          std::span<float> secondBlock);
 
  private:
   /** The two registers of the transposed direct form II. */
   struct BiquadState {
-    glm::vec2 first{0};
-    glm::vec2 second{0};
+    glm::vec2 z1{0};
+    glm::vec2 z2{0};
   };
-  using State = std::array<BiquadState, kEqualizerBandCount>;
 
-  /** Returns the state after the block. */
-  static State filterBlock(EqualizerBands bands, State state, std::span<float> block);
+  struct Filter {
+    EqualizerBands bands;
+    std::array<BiquadState, kEqualizerBandCount> states;
+  };
 
-  EqualizerBands bands_;
-  State state_;
+  static void filterPair(Filter& first, std::span<float> firstBlock, Filter& second,
+                         std::span<float> secondBlock);
+
+  Filter filter_;
+  EqualizerBands nextBands_;
 };
 
 }  // namespace takedeck

@@ -17,8 +17,8 @@ class SampleRing {
   void write(int64_t sampleIndex, std::span<const float> block) {
     const size_t offset = getOffset(sampleIndex);
     const size_t headSize = std::min(block.size(), values_.size() - offset);
-    std::ranges::copy(block.first(headSize), values_.data() + offset);
-    std::ranges::copy(block.subspan(headSize), values_.data());
+    std::copy_n(block.data(), headSize, values_.data() + offset);
+    std::copy_n(block.data() + headSize, block.size() - headSize, values_.data());
   }
 
   void read(int64_t sampleIndex, std::span<float> block) const {

@@ -30,6 +30,23 @@ INSTANTIATE_TEST_SUITE_P(Fixture, EqualizerResponseTest,
                                          "highCut", "allBands"),
                          [](const auto& info) { return info.param; });
 
+TEST_F(EqualizerTest, FiltersAdjacentChannelsIndependently) {
+  updateChannel({{"equalizer", fixture["cases"]["lowBoost"]["equalizer"]}, {"rightGain", 0}}, 1);
+  updateChannel({{"equalizer", fixture["cases"]["lowCut"]["equalizer"]}, {"leftGain", 0}}, 2);
+  EXPECT_NEAR(measureGainDb(recordSettled(0), kAmplitude), 6, 0.05);
+  EXPECT_NEAR(measureGainDb(recordSettled(1), kAmplitude), -6, 0.05);
+}
+
+TEST_F(EqualizerTest, KeepsTheFourSignalsOfAPairApart) {
+  Equalizer first;
+  Equalizer second;
+  std::vector<float> firstBlock{1, 2, 3, 4};
+  std::vector<float> secondBlock{5, 6, 7, 8};
+  Equalizer::processPair(first, firstBlock, second, secondBlock);
+  EXPECT_THAT(firstBlock, testing::ElementsAre(1, 2, 3, 4));
+  EXPECT_THAT(secondBlock, testing::ElementsAre(5, 6, 7, 8));
+}
+
 TEST_F(EqualizerTest, RefusesAnUnstableBandAndKeepsThePreviousMix) {
   setCase("lowBoost");
   updateChannel({{"equalizer", {{"mid", {{"a1", -1.6}, {"a2", 0.5}}}}}});

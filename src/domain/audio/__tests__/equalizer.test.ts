@@ -6,7 +6,7 @@ function getResponseDb(gainsDb: Partial<EqualizerGainsDb>, frequencyHz: number) 
   return getEqualizerResponseDb(equalizer, frequencyHz);
 }
 
-it('builds identity filters for 0 dB, which the engine skips', () => {
+it('builds identity filters for 0 dB', () => {
   const identity = { b0: 1, b1: 0, b2: 0, a1: 0, a2: 0 };
   expect(buildEqualizer({ low: 0, mid: 0, high: 0 })).toEqual({
     low: identity,
