@@ -15,6 +15,18 @@ async function runAdminStatement(statement: string) {
   await client.query(statement).finally(() => client.end());
 }
 
+/**
+ * Avoids `with (force)`, which fails for an ordinary user while an autovacuum worker is in the
+ * database. A plain drop stops that worker itself.
+ */
+async function dropDatabase(name: string) {
+  await runAdminStatement(
+    `select pg_terminate_backend(pid) from pg_stat_activity
+     where datname = '${name}' and usename = current_user`,
+  );
+  await runAdminStatement(`drop database if exists ${name}`);
+}
+
 /** Creates a migrated database with a unique name on the server at DATABASE_URL. */
 export async function createTestDatabase() {
   const name = `takedeck_test_${randomUUID().replaceAll('-', '')}`;
@@ -24,6 +36,6 @@ export async function createTestDatabase() {
   await migrateDatabase(url.href);
   return {
     url: url.href,
-    drop: () => runAdminStatement(`drop database if exists ${name} with (force)`),
+    drop: () => dropDatabase(name),
   };
 }
