@@ -27,6 +27,11 @@ bool isFullRange(const AVFrame& picture) {
   return picture.color_range == AVCOL_RANGE_JPEG;
 }
 
+bool isHdr(const AVFrame& picture) {
+  return picture.format == AV_PIX_FMT_YUV420P &&
+         (picture.color_trc == AVCOL_TRC_ARIB_STD_B67 || picture.color_trc == AVCOL_TRC_SMPTE2084);
+}
+
 FfmpegPtr<AVFrame> PictureScaler::convert(const AVFrame& picture, AVPixelFormat pixelFormat,
                                           Size size) {
   context_.reset(sws_getCachedContext(
@@ -40,6 +45,7 @@ FfmpegPtr<AVFrame> PictureScaler::convert(const AVFrame& picture, AVPixelFormat 
 
   auto result = allocatePicture(pixelFormat, size);
   result->colorspace = isRgb(picture) ? AVCOL_SPC_BT470BG : getColorSpace(picture);
+  result->color_trc = picture.color_trc;
   result->color_range =
       isRgb(picture) || isFullRange(picture) ? AVCOL_RANGE_JPEG : AVCOL_RANGE_MPEG;
   const int* coefficients = sws_getCoefficients(result->colorspace);

@@ -9,10 +9,13 @@ AVColorSpace getColorSpace(const AVFrame& picture);
 
 bool isFullRange(const AVFrame& picture);
 
+/** Whether the picture is YUV420P with the HLG or PQ transfer function, and so is tone-mapped. */
+bool isHdr(const AVFrame& picture);
+
 /** Converts pictures with libswscale. Owned by one thread. */
 class PictureScaler {
  public:
-  /** Between YUV formats the result keeps the matrix and range; from RGB it is JPEG's BT.601. */
+  /** Between YUV formats the result keeps the colour properties; from RGB it is JPEG's BT.601. */
   FfmpegPtr<AVFrame> convert(const AVFrame& picture, AVPixelFormat pixelFormat, Size size);
 
  private:

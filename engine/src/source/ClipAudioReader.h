@@ -11,6 +11,9 @@ namespace takedeck {
 /** Reads a clip's sound as an endless loop with rising indices. Owned by its decoder thread. */
 class ClipAudioReader {
  public:
+  /** A position in microseconds. */
+  using Request = int64_t;
+
   struct Item {
     int64_t startSampleIndex = 0;
     std::vector<float> samples;
@@ -27,10 +30,14 @@ class ClipAudioReader {
   Item readItem();
 
  private:
+  /** Returns null at the end of the loop. */
+  FfmpegPtr<AVFrame> decodeFrame();
+
   std::string path_;
   int64_t loopSampleCount_;
   int64_t loopStartIndex_ = 0;
-  /** Within the loop. Empty until the first frame after a seek gives its timestamp. */
+  bool isAtLoopStart_ = false;
+  /** Empty until the first frame after a seek gives its timestamp. */
   std::optional<int64_t> nextSampleIndex_;
   std::optional<StreamDecoder> decoder_;
   AudioResampler resampler_;

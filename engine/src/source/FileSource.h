@@ -10,13 +10,14 @@ namespace takedeck {
 
 /** A source whose file is opened in the background. Owned by the render thread. */
 class FileSource : public Source {
+ public:
+  const std::string& getPath() const { return path_; }
+
  protected:
   FileSource(EngineContext& context, const Json& descriptor, MediaKind kind);
 
   /** Returns the file's description once, when it has opened. Reports success or failure. */
   std::optional<MediaInfo> takeOpenedFile();
-
-  const std::string& getPath() const { return path_; }
 
  private:
   std::string path_;

@@ -1,6 +1,7 @@
 #include "source/FrameConverter.h"
 
 #include <algorithm>
+#include <array>
 #include <glm/glm.hpp>
 
 namespace takedeck {
@@ -8,7 +9,7 @@ namespace takedeck {
 namespace {
 
 /** Larger pictures are reduced when they are decoded, which bounds memory and upload time. */
-constexpr int kMaxTextureSide = 2048;
+constexpr int kMaxTextureSide = 1920;
 
 const uint8_t* findDisplayMatrix(const AVFrame& picture, [[maybe_unused]] const AVStream& stream) {
   if (const auto* sideData = av_frame_get_side_data(&picture, AV_FRAME_DATA_DISPLAYMATRIX)) {
@@ -50,37 +51,68 @@ Size limitSize(const AVFrame& picture) {
           std::max(1, picture.height * kMaxTextureSide / longestSide)};
 }
 
-void premultiplyAlpha(AVFrame& picture) {
+/** Returns false if every pixel is opaque. */
+bool premultiplyAlpha(AVFrame& picture) {
+  const int width = picture.width;
+  uint8_t commonAlphaBits = UINT8_MAX;
   for (int y = 0; y < picture.height; ++y) {
     uint8_t* pixel = picture.data[0] + y * picture.linesize[0];
-    for (int x = 0; x < picture.width; ++x, pixel += 4) {
+    for (int x = 0; x < width; ++x, pixel += 4) {
+      const uint8_t alpha = pixel[3];
+      commonAlphaBits &= alpha;
       for (int component = 0; component < 3; ++component) {
-        pixel[component] = static_cast<uint8_t>((pixel[component] * pixel[3] + 127) / 255);
+        pixel[component] = static_cast<uint16_t>(pixel[component] * alpha + 127) / 255;
       }
+    }
+  }
+  return commonAlphaBits != UINT8_MAX;
+}
+
+/** The JPEG formats are the plain ones with full range, which libswscale would reduce. */
+void relabelJpegFormat(AVFrame& picture) {
+  constexpr std::array<std::pair<AVPixelFormat, AVPixelFormat>, 4> kPlainFormats{
+      {{AV_PIX_FMT_YUVJ420P, AV_PIX_FMT_YUV420P},
+       {AV_PIX_FMT_YUVJ422P, AV_PIX_FMT_YUV422P},
+       {AV_PIX_FMT_YUVJ440P, AV_PIX_FMT_YUV440P},
+       {AV_PIX_FMT_YUVJ444P, AV_PIX_FMT_YUV444P}}};
+  for (const auto& [jpegFormat, plainFormat] : kPlainFormats) {
+    if (picture.format == jpegFormat) {
+      picture.format = plainFormat;
+      picture.color_range = AVCOL_RANGE_JPEG;
     }
   }
 }
 
+const AVPixFmtDescriptor& getDescriptor(const AVFrame& picture) {
+  return *av_pix_fmt_desc_get(static_cast<AVPixelFormat>(picture.format));
+}
+
 }  // namespace
 
-FfmpegPtr<AVFrame> FrameConverter::convertPixels(FfmpegPtr<AVFrame> picture, bool hasAlpha) {
-  const Size storedSize{picture->width, picture->height};
-  const Size size = limitSize(*picture);
-  if (hasAlpha) {
-    // Premultiplying before any scaling keeps the colour of transparent pixels out of the edges.
-    auto rgbaPicture = formatScaler_.convert(*picture, AV_PIX_FMT_RGBA, storedSize);
-    premultiplyAlpha(*rgbaPicture);
-    return size == storedSize ? std::move(rgbaPicture)
-                              : sizeScaler_.convert(*rgbaPicture, AV_PIX_FMT_RGBA, size);
+bool hasAlphaChannel(const AVFrame& picture) {
+  return (getDescriptor(picture).flags & AV_PIX_FMT_FLAG_ALPHA) != 0;
+}
+
+void FrameConverter::convertAlphaPicture(const AVFrame& picture, VideoFrame& frame) {
+  const Size storedSize{picture.width, picture.height};
+  // Premultiplying before any scaling keeps the colour of transparent pixels out of the edges.
+  frame.picture = formatScaler_.convert(picture, AV_PIX_FMT_RGBA, storedSize);
+  frame.hasAlpha = premultiplyAlpha(*frame.picture);
+  if (const Size size = limitSize(picture); size != storedSize) {
+    frame.picture = sizeScaler_.convert(*frame.picture, AV_PIX_FMT_RGBA, size);
   }
-  if (size == storedSize &&
+}
+
+FfmpegPtr<AVFrame> FrameConverter::convertOpaquePicture(FfmpegPtr<AVFrame> picture) {
+  relabelJpegFormat(*picture);
+  const Size size = limitSize(*picture);
+  if (size == Size{picture->width, picture->height} && picture->linesize[0] > 0 &&
       (picture->format == AV_PIX_FMT_YUV420P || picture->format == AV_PIX_FMT_NV12)) {
     return picture;
   }
-  const auto* descriptor = av_pix_fmt_desc_get(static_cast<AVPixelFormat>(picture->format));
-  const bool isLimitedYuv = (descriptor->flags & AV_PIX_FMT_FLAG_RGB) == 0 &&
-                            descriptor->nb_components == 3 && !isFullRange(*picture);
-  return formatScaler_.convert(*picture, isLimitedYuv ? AV_PIX_FMT_YUV420P : AV_PIX_FMT_RGBA, size);
+  const auto& descriptor = getDescriptor(*picture);
+  const bool isYuv = (descriptor.flags & AV_PIX_FMT_FLAG_RGB) == 0 && descriptor.nb_components == 3;
+  return formatScaler_.convert(*picture, isYuv ? AV_PIX_FMT_YUV420P : AV_PIX_FMT_RGBA, size);
 }
 
 VideoFramePtr FrameConverter::convert(FfmpegPtr<AVFrame> picture, const AVStream& stream) {
@@ -89,9 +121,11 @@ VideoFramePtr FrameConverter::convert(FfmpegPtr<AVFrame> picture, const AVStream
   const bool areAxesSwapped = frame->orientation[0][0] == 0.0F;
   const float storedAspectRatio = getStoredAspectRatio(*picture, stream);
   frame->aspectRatio = areAxesSwapped ? 1.0F / storedAspectRatio : storedAspectRatio;
-  const auto* descriptor = av_pix_fmt_desc_get(static_cast<AVPixelFormat>(picture->format));
-  frame->hasAlpha = (descriptor->flags & AV_PIX_FMT_FLAG_ALPHA) != 0;
-  frame->picture = convertPixels(std::move(picture), frame->hasAlpha);
+  if (hasAlphaChannel(*picture)) {
+    convertAlphaPicture(*picture, *frame);
+  } else {
+    frame->picture = convertOpaquePicture(std::move(picture));
+  }
   return frame;
 }
 

@@ -5,6 +5,8 @@
 
 namespace takedeck {
 
+bool hasAlphaChannel(const AVFrame& picture);
+
 /** Turns decoded pictures into frames that the compositor can draw. Owned by one thread. */
 class FrameConverter {
  public:
@@ -12,7 +14,8 @@ class FrameConverter {
   VideoFramePtr convert(FfmpegPtr<AVFrame> picture, const AVStream& stream);
 
  private:
-  FfmpegPtr<AVFrame> convertPixels(FfmpegPtr<AVFrame> picture, bool hasAlpha);
+  FfmpegPtr<AVFrame> convertOpaquePicture(FfmpegPtr<AVFrame> picture);
+  void convertAlphaPicture(const AVFrame& picture, VideoFrame& frame);
 
   PictureScaler formatScaler_;
   PictureScaler sizeScaler_;

@@ -23,10 +23,10 @@ bool isTruncated(const StreamDecoder& decoder) {
 void readClipTiming(const StreamDecoder& decoder, MediaInfo& info) {
   AVFormatContext& demuxer = decoder.getDemuxer();
   AVStream& stream = decoder.getStream();
-  if ((stream.disposition & AV_DISPOSITION_ATTACHED_PIC) != 0 || demuxer.duration <= 0) {
+  if ((stream.disposition & AV_DISPOSITION_ATTACHED_PIC) != 0 || decoder.getDurationUs() <= 0) {
     throw EngineError("noVideo", "The file has a still picture and no video");
   }
-  info.durationUs = demuxer.duration;
+  info.durationUs = decoder.getDurationUs();
   info.frameRate = av_q2d(av_guess_frame_rate(&demuxer, &stream, nullptr));
   const AVCodec* audioCodec = nullptr;
   info.hasAudio = av_find_best_stream(&demuxer, AVMEDIA_TYPE_AUDIO, -1, -1, &audioCodec, 0) >= 0;
@@ -37,7 +37,7 @@ void readClipTiming(const StreamDecoder& decoder, MediaInfo& info) {
 void to_json(Json& json, const MediaInfo& info) {
   json = {{"width", info.displaySize.width}, {"height", info.displaySize.height},
           {"frameRate", info.frameRate},     {"durationUs", info.durationUs},
-          {"hasAudio", info.hasAudio},       {"hasAlpha", info.firstFrame->hasAlpha}};
+          {"hasAudio", info.hasAudio},       {"hasAlpha", info.hasAlpha}};
 }
 
 MediaInfo probeMedia(const std::string& path, MediaKind kind) {
@@ -48,7 +48,12 @@ MediaInfo probeMedia(const std::string& path, MediaKind kind) {
   }
 
   const Size storedSize{picture->width, picture->height};
+  // A clip's later frames may be transparent although its first is opaque, unless a palette rules
+  // that out.
+  const bool mayGainAlpha =
+      kind == MediaKind::Clip && hasAlphaChannel(*picture) && picture->format != AV_PIX_FMT_PAL8;
   MediaInfo info{.firstFrame = FrameConverter().convert(std::move(picture), decoder.getStream())};
+  info.hasAlpha = mayGainAlpha || info.firstFrame->hasAlpha;
   const int height =
       info.firstFrame->orientation[0][0] == 0.0F ? storedSize.width : storedSize.height;
   info.displaySize = {static_cast<int>(std::lround(height * info.firstFrame->aspectRatio)), height};

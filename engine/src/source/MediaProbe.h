@@ -14,6 +14,7 @@ struct MediaInfo {
   double frameRate = 0;
   int64_t durationUs = 0;
   bool hasAudio = false;
+  bool hasAlpha = false;
   VideoFramePtr firstFrame;
 };
 

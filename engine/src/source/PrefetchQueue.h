@@ -15,12 +15,13 @@ namespace takedeck {
 
 /**
  * Runs a `Reader` ahead of playback on its own thread. The render thread consumes the items.
- * `Reader` has a type `Item`, `void seek(int64_t positionUs)` and `Item readItem()`.
+ * `Reader` has `void seek(Request)` and `Item readItem()`. Reading starts with the first seek.
  */
 template <typename Reader>
 class PrefetchQueue {
  public:
   using Item = typename Reader::Item;
+  using Request = typename Reader::Request;
 
   PrefetchQueue(Reader reader, size_t capacity)
       : reader_(std::move(reader)), capacity_(capacity), thread_([this] { runReader(); }) {}
@@ -31,11 +32,20 @@ class PrefetchQueue {
   }
 
   /** Discards the queued items. A seek that has not started yet is replaced. */
-  void seek(int64_t positionUs) {
+  void seek(const Request& request) {
     changeState([&] {
       items_.clear();
-      seekPositionUs_ = positionUs;
+      request_ = request;
+      isStarted_ = true;
     });
+  }
+
+  /** With 0, only the first item after each seek is read. */
+  void setCapacity(size_t capacity) {
+    const std::lock_guard lock(mutex_);
+    if (std::exchange(capacity_, capacity) < capacity) {
+      condition_.notify_all();
+    }
   }
 
   /** Returns the next item, valid until `pop` or `seek`, or null if there is none yet. */
@@ -76,19 +86,21 @@ class PrefetchQueue {
 
   bool prefetchItem() {
     std::unique_lock lock(mutex_);
-    condition_.wait(lock, [this] { return isStopping_ || items_.size() < capacity_; });
+    condition_.wait(lock, [this] {
+      return isStopping_ || request_ || (isStarted_ && items_.size() < capacity_);
+    });
     if (isStopping_) {
       return false;
     }
-    const auto positionUs = std::exchange(seekPositionUs_, std::nullopt);
+    const auto request = std::exchange(request_, std::nullopt);
     lock.unlock();
 
-    if (positionUs) {
-      reader_.seek(*positionUs);
+    if (request) {
+      reader_.seek(*request);
     }
     auto item = reader_.readItem();
     changeState([&] {
-      if (!seekPositionUs_) {
+      if (!request_) {
         items_.push_back(std::move(item));
       }
     });
@@ -96,12 +108,13 @@ class PrefetchQueue {
   }
 
   Reader reader_;
-  const size_t capacity_;
+  size_t capacity_;
   std::mutex mutex_;
   std::condition_variable condition_;
   std::deque<Item> items_;
-  std::optional<int64_t> seekPositionUs_ = 0;
+  std::optional<Request> request_;
   std::optional<std::string> errorCode_;
+  bool isStarted_ = false;
   bool isStopping_ = false;
   std::thread thread_;
 };

@@ -56,19 +56,55 @@ void SourceRegistry::setSources(const Json& command) {
   }
 }
 
-void SourceRegistry::controlMedia(const Json& command) const {
+void SourceRegistry::controlMedia(const Json& command) {
   const auto sourceId = readString(command, "sourceId");
   auto* source = findSource<MediaSource>(sourceId);
   if (source == nullptr) {
     throw std::invalid_argument("sourceId " + sourceId + " is not a media source");
   }
   source->applyControl(command);
+  clipBudget_.noteControl(sourceId);
 }
 
-void SourceRegistry::advance(const FrameTick& tick, const SceneState& /*sceneState*/) {
+void SourceRegistry::openVideoWipe(const std::string& sourceId) {
+  wipeSourceId_ = sourceId;
+  const auto* clip = findSource<MediaSource>(sourceId);
+  const bool isAvailable = clip != nullptr && clip->getInfo();
+  if (videoWipe_ && (!isAvailable || videoWipe_->getPath() != clip->getPath())) {
+    context_.backgroundTasks.dispose(std::move(videoWipe_));
+  }
+  if (!videoWipe_ && isAvailable) {
+    videoWipe_ = std::make_shared<VideoWipePlayer>(clip->getPath(), clip->getInfo()->durationUs);
+  }
+}
+
+void SourceRegistry::advanceVideoWipe(const SceneState& sceneState) {
+  const auto& transition = sceneState.scene->transition;
+  const bool isRunning = transition && transition->type == TransitionType::VideoWipe;
+  openVideoWipe(isRunning ? transition->wipeSourceId.value_or("")
+                          : sceneState.scene->preloadedWipeSourceId.value_or(wipeSourceId_));
+  const auto transitionId = isRunning ? std::optional(transition->id) : std::nullopt;
+  const bool isTransitionChanged = std::exchange(wipeTransitionId_, transitionId) != transitionId;
+  if (videoWipe_ && isTransitionChanged) {
+    videoWipe_->rewind();
+  }
+  if (videoWipe_ && isRunning && sceneState.transitionPosition < 1) {
+    videoWipe_->moveTo(sceneState.transitionPosition, context_.options.clock->isSimulated());
+  }
+}
+
+void SourceRegistry::advance(const FrameTick& tick, const SceneState& sceneState) {
+  std::map<std::string, MediaSource*> clips;
+  for (auto& [id, entry] : entries_) {
+    if (auto* clip = dynamic_cast<MediaSource*>(entry.source.get())) {
+      clips.emplace(id, clip);
+    }
+  }
+  clipBudget_.distribute(clips, *sceneState.scene);
   for (auto& [id, entry] : entries_) {
     entry.source->advance(tick);
   }
+  advanceVideoWipe(sceneState);
 }
 
 std::map<std::string, VideoFramePtr> SourceRegistry::getFrames() const {
@@ -77,6 +113,9 @@ std::map<std::string, VideoFramePtr> SourceRegistry::getFrames() const {
     if (auto frame = entry.source->getFrame()) {
       frames.emplace(id, std::move(frame));
     }
+  }
+  if (videoWipe_ && videoWipe_->getFrame()) {
+    frames.emplace(kVideoWipeFrameId, videoWipe_->getFrame());
   }
   return frames;
 }

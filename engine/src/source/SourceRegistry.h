@@ -4,7 +4,9 @@
 #include <memory>
 #include <string>
 
+#include "source/ClipBudget.h"
 #include "source/Source.h"
+#include "source/VideoWipePlayer.h"
 #include "video/Scene.h"
 
 namespace takedeck {
@@ -21,7 +23,7 @@ class SourceRegistry {
 
   void advance(const FrameTick& tick, const SceneState& sceneState);
 
-  /** Returns the current picture of every source that has one. */
+  /** Returns the current picture of every source that has one, and that of a running video wipe. */
   std::map<std::string, VideoFramePtr> getFrames() const;
   std::span<const float> getAudio(const std::string& sourceId) const;
 
@@ -40,12 +42,19 @@ class SourceRegistry {
   };
 
   void setSources(const Json& command);
-  void controlMedia(const Json& command) const;
+  void controlMedia(const Json& command);
+  void openVideoWipe(const std::string& sourceId);
+  void advanceVideoWipe(const SceneState& sceneState);
   std::shared_ptr<Source> openSource(const Json& descriptor);
 
   EngineContext& context_;
   std::map<std::string, SourceFactory> factories_;
   std::map<std::string, Entry> entries_;
+  ClipBudget clipBudget_;
+  /** Stays open between transitions. */
+  std::shared_ptr<VideoWipePlayer> videoWipe_;
+  std::string wipeSourceId_;
+  std::optional<std::string> wipeTransitionId_;
 };
 
 }  // namespace takedeck

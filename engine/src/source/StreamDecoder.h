@@ -1,5 +1,6 @@
 #pragma once
 
+#include <optional>
 #include <string>
 
 #include "core/Ffmpeg.h"
@@ -17,10 +18,24 @@ class StreamDecoder {
   /** Returns null at the end of the stream. Damaged packets are skipped. */
   FfmpegPtr<AVFrame> decodeFrame();
 
-  /** Moves to the last keyframe at or before `positionUs`. */
+  /** Moves to the last keyframe at or before `positionUs`, as far as the container knows it. */
   void seek(int64_t positionUs);
 
-  /** Returns the time of `frame` from the start of the file. */
+  /** Discards packets without decoding them, up to the first keyframe from `positionUs`. */
+  void skipToKeyframe(int64_t positionUs);
+
+  /** Whether to leave out frames that no other frame refers to. */
+  void setDropsFrames(bool dropsFrames) {
+    decoder_->skip_frame = dropsFrames ? AVDISCARD_NONREF : AVDISCARD_DEFAULT;
+  }
+
+  /** Returns the time of the container index's last keyframe at or before `positionUs`. */
+  std::optional<int64_t> findKeyframeUs(int64_t positionUs) const;
+
+  /** Returns the time from the first picture to the end of the clip, or 0 if it is unknown. */
+  int64_t getDurationUs() const;
+
+  /** Returns the time of `frame` from the first picture of the file. */
   int64_t getPositionUs(const AVFrame& frame) const;
 
   AVFormatContext& getDemuxer() const { return *demuxer_; }
@@ -28,12 +43,18 @@ class StreamDecoder {
 
  private:
   void sendNextPacket();
-  int64_t getStartTimeUs() const;
+  bool isSkipped(const AVPacket& packet);
+  int64_t convertToUs(int64_t timestamp) const;
+  int64_t convertToTimestamp(int64_t positionUs) const;
 
   std::string path_;
   DemuxerPtr demuxer_;
   AVStream* stream_ = nullptr;
   FfmpegPtr<AVCodecContext> decoder_;
+  int64_t startTimeUs_ = 0;
+  bool isAtStart_ = true;
+  /** Set while packets are discarded: the earliest time of the keyframe that ends this. */
+  std::optional<int64_t> minKeyframeUs_;
 };
 
 }  // namespace takedeck

@@ -2,59 +2,91 @@
 
 #include <glm/glm.hpp>
 
+#include "core/PictureScaler.h"
+
 namespace takedeck {
 
 namespace {
 
 constexpr float kNegligibleWeight = 0.0005F;
+/** A picture reduced by more than three is read from mipmaps, or fine detail would shimmer. */
+constexpr float kMaxBilinearReduction = 3.01F;
+constexpr int kMaxIdleFrameCount = 150;
 
-/** Binds `plane` and returns the matrix from frame coordinates to its clip space. */
-glm::mat4 bindPlane(const TargetPlane& plane) {
-  glBindFramebuffer(GL_FRAMEBUFFER, plane.framebuffer);
-  glViewport(0, 0, plane.size.width, plane.size.height);
+/** Returns the matrix from frame coordinates to the clip space of `plane`. */
+glm::mat4 getProjection(const TargetPlane& plane) {
   const float ySign = plane.isBottomUp ? -1.0F : 1.0F;
   return {glm::vec4(2, 0, 0, 0), glm::vec4(0, 2 * ySign, 0, 0), glm::vec4(0),
           glm::vec4(-1, -ySign, 0, 1)};
 }
 
-void setBlending(bool isEnabled) {
-  if (isEnabled) {
-    glEnable(GL_BLEND);
-  } else {
-    glDisable(GL_BLEND);
-  }
+/** Returns source pixels per target pixel, along the more reduced of the quad's centre lines. */
+float getReduction(const DrawCall& call, Size targetSize) {
+  const auto projectPoint = [&](glm::vec2 point) {
+    const glm::vec4 position = call.positionMatrix * glm::vec4(point, 0, 1);
+    return glm::vec2(position) / position.w * glm::vec2(targetSize.width, targetSize.height);
+  };
+  const glm::vec2 pictureSize(call.frame->picture->width, call.frame->picture->height);
+  return std::max(glm::length(glm::vec2(call.textureMatrix[0]) * pictureSize) /
+                      glm::distance(projectPoint({0, 0.5F}), projectPoint({1, 0.5F})),
+                  glm::length(glm::vec2(call.textureMatrix[1]) * pictureSize) /
+                      glm::distance(projectPoint({0.5F, 0}), projectPoint({0.5F, 1})));
 }
 
-PlaneSampling chooseSampling(const GlPicture& picture, const glm::mat4& colorMatrix) {
-  if (picture.getPixelFormat() == AV_PIX_FMT_RGBA) {
+/** Leaves out the planes that `colorMatrix` gives no weight. */
+PlaneSampling chooseSampling(AVPixelFormat pixelFormat, const glm::mat4& colorMatrix) {
+  if (pixelFormat == AV_PIX_FMT_RGBA) {
     return PlaneSampling::Rgba;
   }
   if (glm::length(colorMatrix[1]) + glm::length(colorMatrix[2]) < kNegligibleWeight) {
     return PlaneSampling::Luma;
   }
-  return picture.getPixelFormat() == AV_PIX_FMT_NV12 ? PlaneSampling::Nv12 : PlaneSampling::Yuv420;
+  const bool needsLuma = glm::length(colorMatrix[0]) >= kNegligibleWeight;
+  if (pixelFormat == AV_PIX_FMT_NV12) {
+    return needsLuma ? PlaneSampling::Nv12 : PlaneSampling::Nv12Chroma;
+  }
+  return needsLuma ? PlaneSampling::Yuv420 : PlaneSampling::Yuv420Chroma;
 }
 
 }  // namespace
 
+bool Compositor::Layer::needsBlending() const {
+  return call.opacity < 1 || getCoverage() != Coverage::Full ||
+         (call.frame && call.frame->hasAlpha);
+}
+
+Coverage Compositor::Layer::getCoverage() const {
+  if (mask) {
+    return Coverage::Mask;
+  }
+  return call.isAxisAligned() ? Coverage::Full : Coverage::AntialiasedEdges;
+}
+
 Compositor::Compositor() {
   // Every shader is compiled now, so that none is compiled on air.
-  for (const auto sampling : {PlaneSampling::None, PlaneSampling::Rgba, PlaneSampling::Luma,
-                              PlaneSampling::Nv12, PlaneSampling::Yuv420}) {
-    shaders_.emplace(sampling, sampling);
+  using enum PlaneSampling;
+  for (const auto sampling : {None, Rgba, Luma, Nv12, Nv12Chroma, Yuv420, Yuv420Chroma, Hdr}) {
+    for (const auto coverage : {Coverage::Full, Coverage::AntialiasedEdges, Coverage::Mask}) {
+      const ShaderVariant variant{sampling, coverage};
+      shaders_.emplace(variant, variant);
+    }
   }
   glBlendFunc(GL_ONE, GL_ONE_MINUS_SRC_ALPHA);
   glDisable(GL_DITHER);
 }
 
-void Compositor::releaseUnusedTextures(const SceneSnapshot& snapshot) {
+void Compositor::releaseIdleTextures() {
+  for (auto& [sourceId, texture] : sourceTextures_) {
+    ++texture.idleFrameCount;
+  }
   std::erase_if(sourceTextures_,
-                [&](const auto& entry) { return !snapshot.frames.contains(entry.first); });
+                [](const auto& entry) { return entry.second.idleFrameCount > kMaxIdleFrameCount; });
 }
 
-const GlPicture& Compositor::uploadFrame(const DrawCall& call) {
+Compositor::Layer Compositor::uploadLayer(const DrawCall& call, Size targetSize) {
   auto& texture = sourceTextures_[call.sourceId];
-  if (texture.uploadedFrame != call.frame) {
+  texture.idleFrameCount = 0;
+  if (texture.uploadedFrame.lock() != call.frame) {
     const AVFrame& picture = *call.frame->picture;
     const auto pixelFormat = static_cast<AVPixelFormat>(picture.format);
     const Size size{picture.width, picture.height};
@@ -64,65 +96,102 @@ const GlPicture& Compositor::uploadFrame(const DrawCall& call) {
     texture.picture->upload(picture);
     texture.uploadedFrame = call.frame;
   }
-  return *texture.picture;
+  if (getReduction(call, targetSize) <= kMaxBilinearReduction) {
+    return {&*texture.picture, call};
+  }
+  texture.picture->updateMipmaps();
+  return {&*texture.picture, call, TextureFilter::Trilinear};
 }
 
-void Compositor::drawPicture(const GlPicture& picture, const DrawCall& call,
-                             const std::vector<TargetPlane>& planes) {
-  picture.bindTextures();
-  setBlending(call.opacity < 1 || (call.frame && call.frame->hasAlpha));
-  for (const auto& plane : planes) {
-    const glm::mat4 colorMatrix = plane.fromRgb * picture.getToRgbMatrix();
-    shaders_.at(chooseSampling(picture, colorMatrix))
-        .drawQuad({bindPlane(plane) * call.positionMatrix, call.textureMatrix,
-                   colorMatrix * call.opacity});
-  }
-}
-
-void Compositor::drawBlack(float opacity, const std::vector<TargetPlane>& planes) {
-  setBlending(opacity < 1);
-  for (const auto& plane : planes) {
-    shaders_.at(PlaneSampling::None)
-        .drawQuad({bindPlane(plane), glm::mat3(1.0F), plane.fromRgb * opacity});
-  }
-}
-
-void Compositor::drawComposition(const std::vector<DrawCall>& calls,
-                                 const std::vector<TargetPlane>& planes) {
-  if (calls.empty() || !calls.front().coversFrame()) {
-    drawBlack(1, planes);
-  }
+std::vector<Compositor::Layer> Compositor::uploadLayers(const std::vector<DrawCall>& calls,
+                                                        Size targetSize) {
+  std::vector<Layer> layers;
+  layers.reserve(calls.size());
   for (const auto& call : calls) {
-    drawPicture(uploadFrame(call), call, planes);
+    layers.push_back(uploadLayer(call, targetSize));
   }
+  return layers;
 }
 
-void Compositor::drawIncoming(const RenderPlan& plan, const std::vector<TargetPlane>& planes) {
-  if (plan.incoming.size() == 1 && plan.incoming.front().coversFrame()) {
-    DrawCall call = plan.incoming.front();
-    call.opacity = plan.transitionPosition;
-    drawPicture(uploadFrame(call), call, planes);
-    return;
+/** Returns the composition as one opaque layer that fills the frame. */
+Compositor::Layer Compositor::flattenComposition(const std::vector<DrawCall>& calls,
+                                                 const std::vector<TargetPlane>& planes) {
+  const Size size = planes.front().size;
+  if (calls.empty()) {
+    return {};
+  }
+  if (calls.size() == 1 && calls.front().coversFrame()) {
+    return uploadLayer(calls.front(), size);
   }
   const AVPixelFormat pixelFormat = planes.size() == 1 ? AV_PIX_FMT_RGBA : AV_PIX_FMT_NV12;
-  if (!incomingPicture_ || !incomingPicture_->hasLayout(pixelFormat, planes.front().size)) {
-    incomingPicture_.emplace(pixelFormat, planes.front().size);
+  if (!flattenedPicture_ || !flattenedPicture_->hasLayout(pixelFormat, size)) {
+    flattenedPicture_.emplace(pixelFormat, size);
   }
-  drawComposition(plan.incoming, incomingPicture_->getTargetPlanes());
-  drawPicture(*incomingPicture_, {.opacity = plan.transitionPosition}, planes);
+  drawLayers(uploadLayers(calls, size), flattenedPicture_->getTargetPlanes());
+  return {&*flattenedPicture_};
+}
+
+void Compositor::drawLayer(const Layer& layer, const TargetPlane& plane) const {
+  const DrawCall& call = layer.call;
+  DrawUniforms uniforms{getProjection(plane) * call.positionMatrix, call.textureMatrix,
+                        plane.fromRgb, layer.mask.value_or(Mask{})};
+  PlaneSampling sampling = PlaneSampling::None;
+  if (layer.picture != nullptr) {
+    const bool isUntransformed =
+        call.positionMatrix == glm::mat4(1.0F) && call.textureMatrix == glm::mat3(1.0F);
+    layer.picture->bindTextures(layer.filter,
+                                isUntransformed ? std::optional(plane.size) : std::nullopt);
+    if (call.frame && isHdr(*call.frame->picture)) {
+      sampling = PlaneSampling::Hdr;
+      uniforms.hdrToRgbMatrix = layer.picture->getToRgbMatrix();
+      uniforms.isHlg = call.frame->picture->color_trc == AVCOL_TRC_ARIB_STD_B67;
+    } else {
+      uniforms.colorMatrix *= layer.picture->getToRgbMatrix();
+      sampling = chooseSampling(layer.picture->getPixelFormat(), uniforms.colorMatrix);
+    }
+  }
+  uniforms.colorMatrix *= call.opacity;
+  if (layer.needsBlending()) {
+    glEnable(GL_BLEND);
+  } else {
+    glDisable(GL_BLEND);
+  }
+  shaders_.at({sampling, layer.getCoverage()}).drawQuad(uniforms);
+}
+
+void Compositor::drawLayers(const std::vector<Layer>& layers,
+                            const std::vector<TargetPlane>& planes) const {
+  // One pass per plane: on a tiled GPU, each change of framebuffer stores and reloads it.
+  for (const auto& plane : planes) {
+    glBindFramebuffer(GL_FRAMEBUFFER, plane.framebuffer);
+    glViewport(0, 0, plane.size.width, plane.size.height);
+    const glm::vec4 black = plane.fromRgb * glm::vec4(0, 0, 0, 1);
+    glClearColor(black.r, black.g, black.b, black.a);
+    glClear(GL_COLOR_BUFFER_BIT);
+    for (const auto& layer : layers) {
+      drawLayer(layer, plane);
+    }
+  }
 }
 
 void Compositor::drawPlan(const RenderPlan& plan, const std::vector<TargetPlane>& planes) {
-  drawComposition(plan.base, planes);
-  if (plan.transitionPosition > 0) {
-    drawIncoming(plan, planes);
+  const Size size = planes.front().size;
+  auto layers = uploadLayers(plan.base, size);
+  if (plan.incomingOpacity > 0) {
+    Layer& incoming = layers.emplace_back(flattenComposition(plan.incoming, planes));
+    incoming.call.opacity = plan.incomingOpacity;
+    incoming.mask = plan.incomingMask;
   }
   for (const auto& call : plan.overlays) {
-    drawPicture(uploadFrame(call), call, planes);
+    layers.push_back(uploadLayer(call, size));
   }
   if (plan.fadeAmount > 0) {
-    drawBlack(plan.fadeAmount, planes);
+    layers.push_back({.call = {.opacity = plan.fadeAmount}});
   }
+  if (plan.watermark) {
+    layers.push_back(uploadLayer(*plan.watermark, size));
+  }
+  drawLayers(layers, planes);
 }
 
 }  // namespace takedeck

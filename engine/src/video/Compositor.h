@@ -17,25 +17,37 @@ class Compositor {
   /** `planes` are the two planes of an NV12 picture, or one RGB plane. */
   void drawPlan(const RenderPlan& plan, const std::vector<TargetPlane>& planes);
 
-  /** Frees the textures of sources that are no longer in `snapshot`. */
-  void releaseUnusedTextures(const SceneSnapshot& snapshot);
+  /** Called once a frame. Frees the textures that have not been drawn for some seconds. */
+  void releaseIdleTextures();
 
  private:
   struct SourceTexture {
-    VideoFramePtr uploadedFrame;
+    std::weak_ptr<const VideoFrame> uploadedFrame;
     std::optional<GlPicture> picture;
+    int idleFrameCount = 0;
   };
 
-  const GlPicture& uploadFrame(const DrawCall& call);
-  void drawComposition(const std::vector<DrawCall>& calls, const std::vector<TargetPlane>& planes);
-  void drawIncoming(const RenderPlan& plan, const std::vector<TargetPlane>& planes);
-  void drawPicture(const GlPicture& picture, const DrawCall& call,
-                   const std::vector<TargetPlane>& planes);
-  void drawBlack(float opacity, const std::vector<TargetPlane>& planes);
+  /** A draw call whose picture is in textures. Without a picture it draws black. */
+  struct Layer {
+    const GlPicture* picture = nullptr;
+    DrawCall call;
+    TextureFilter filter = TextureFilter::Bilinear;
+    std::optional<Mask> mask;
 
-  std::map<PlaneSampling, PictureShader> shaders_;
+    bool needsBlending() const;
+    Coverage getCoverage() const;
+  };
+
+  Layer uploadLayer(const DrawCall& call, Size targetSize);
+  std::vector<Layer> uploadLayers(const std::vector<DrawCall>& calls, Size targetSize);
+  Layer flattenComposition(const std::vector<DrawCall>& calls,
+                           const std::vector<TargetPlane>& planes);
+  void drawLayers(const std::vector<Layer>& layers, const std::vector<TargetPlane>& planes) const;
+  void drawLayer(const Layer& layer, const TargetPlane& plane) const;
+
+  std::map<ShaderVariant, PictureShader> shaders_;
   std::map<std::string, SourceTexture> sourceTextures_;
-  std::optional<GlPicture> incomingPicture_;
+  std::optional<GlPicture> flattenedPicture_;
 };
 
 }  // namespace takedeck

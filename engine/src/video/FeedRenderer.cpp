@@ -15,7 +15,7 @@ bool isPassthrough(const RenderPlan& plan, Size frameSize) {
   const AVFrame& picture = *call.frame->picture;
   return call.coversFrame() && call.textureMatrix == glm::mat3(1.0F) &&
          picture.format != AV_PIX_FMT_RGBA && Size{picture.width, picture.height} == frameSize &&
-         getColorSpace(picture) == AVCOL_SPC_BT709 && !isFullRange(picture);
+         getColorSpace(picture) == AVCOL_SPC_BT709 && !isFullRange(picture) && !isHdr(picture);
 }
 
 }  // namespace
@@ -31,7 +31,7 @@ void FeedRenderer::beginFrame(std::shared_ptr<const SceneSnapshot> snapshot, boo
   for (auto& [feedId, feed] : feeds_) {
     feed.isUsed = false;
   }
-  compositor_.releaseUnusedTextures(*snapshot_);
+  compositor_.releaseIdleTextures();
 }
 
 FeedRenderer::Picture FeedRenderer::renderPlan(const RenderPlan& plan) {
@@ -47,6 +47,7 @@ FeedRenderer::Picture FeedRenderer::renderFeed(const std::string& feedId) {
   auto& feed = feeds_[feedId];
   feed.isUsed = true;
   auto plan = planFeed(*snapshot_, feedId);
+  plan.watermark = watermark_.createDrawCall(*snapshot_);
   if (!feed.picture || (!isLate_ && plan != feed.plan)) {
     feed.picture = renderPlan(plan);
     feed.plan = std::move(plan);

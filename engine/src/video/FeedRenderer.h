@@ -2,11 +2,11 @@
 
 #include "video/Compositor.h"
 #include "video/GlContext.h"
+#include "video/Watermark.h"
 
 namespace takedeck {
 
-/** Renders the feeds that outputs ask for, each once a frame at most. Owned by the render thread.
- */
+/** Renders each feed that outputs ask for once a frame at most. Owned by the render thread. */
 class FeedRenderer {
  public:
   using Picture = std::shared_ptr<const AVFrame>;
@@ -16,7 +16,8 @@ class FeedRenderer {
   /** With `isLate`, feeds repeat their previous picture. */
   void beginFrame(std::shared_ptr<const SceneSnapshot> snapshot, bool isLate);
 
-  /** Returns an NV12 or YUV420P picture of the frame size in BT.709 limited range. */
+  /** Returns an NV12 or YUV420P picture of the frame size in BT.709 limited range. It has the
+   * watermark if the scene asks for one. */
   Picture renderFeed(const std::string& feedId);
 
  private:
@@ -30,6 +31,7 @@ class FeedRenderer {
 
   std::unique_ptr<GlContext> glContext_;
   Compositor compositor_;
+  Watermark watermark_;
   std::optional<GlPicture> target_;
   std::shared_ptr<const SceneSnapshot> snapshot_;
   bool isLate_ = false;

@@ -39,12 +39,17 @@ class GlHandle {
   Deleter deleter_;
 };
 
+enum class TextureFilter { Nearest, Bilinear, Trilinear };
+
 /** One plane of a picture with 1, 2 or 4 bytes per pixel. Owned by the thread of its context. */
 class GlTexture {
  public:
   GlTexture(Size size, int bytesPerPixel);
 
   void upload(const uint8_t* pixels, int strideBytes) const;
+  void generateMipmaps() const;
+  /** Binds to the active texture unit. `Trilinear` needs current mipmaps. */
+  void bind(TextureFilter filter) const;
   /** Copies the bound framebuffer, whose attachment is this texture, to `pixels`. */
   void download(uint8_t* pixels, int strideBytes) const;
   GlHandle createFramebuffer() const;

@@ -34,6 +34,7 @@ GlPicture::GlPicture(AVPixelFormat pixelFormat, Size size) : pixelFormat_(pixelF
 }
 
 void GlPicture::upload(const AVFrame& picture) {
+  hasMipmaps_ = false;
   for (size_t index = 0; index < planes_.size(); ++index) {
     planes_[index].upload(picture.data[index], picture.linesize[index]);
   }
@@ -54,10 +55,18 @@ FfmpegPtr<AVFrame> GlPicture::download() {
   return picture;
 }
 
-void GlPicture::bindTextures() const {
+void GlPicture::updateMipmaps() {
+  if (!std::exchange(hasMipmaps_, true)) {
+    for (const auto& plane : planes_) {
+      plane.generateMipmaps();
+    }
+  }
+}
+
+void GlPicture::bindTextures(TextureFilter filter, std::optional<Size> unscaledSize) const {
   for (size_t index = 0; index < planes_.size(); ++index) {
     glActiveTexture(GL_TEXTURE0 + index);
-    glBindTexture(GL_TEXTURE_2D, planes_[index].getName());
+    planes_[index].bind(planes_[index].getSize() == unscaledSize ? TextureFilter::Nearest : filter);
   }
 }
 

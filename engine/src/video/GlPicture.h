@@ -1,6 +1,7 @@
 #pragma once
 
 #include <glm/mat4x4.hpp>
+#include <optional>
 #include <vector>
 
 #include "core/Ffmpeg.h"
@@ -33,7 +34,10 @@ class GlPicture {
 
   void upload(const AVFrame& picture);
   FfmpegPtr<AVFrame> download();
-  void bindTextures() const;
+  /** Does nothing if the mipmaps are those of the last upload. */
+  void updateMipmaps();
+  /** A plane of `unscaledSize` maps one to one to the target, so it is not interpolated. */
+  void bindTextures(TextureFilter filter, std::optional<Size> unscaledSize) const;
   /** For NV12 and RGBA pictures. */
   std::vector<TargetPlane> getTargetPlanes();
 
@@ -42,6 +46,7 @@ class GlPicture {
   std::vector<GlTexture> planes_;
   std::vector<GlHandle> framebuffers_;
   glm::mat4 toRgb_{1.0F};
+  bool hasMipmaps_ = false;
 };
 
 }  // namespace takedeck

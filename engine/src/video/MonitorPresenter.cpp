@@ -1,5 +1,7 @@
 #include "video/MonitorPresenter.h"
 
+#include <algorithm>
+
 #include "encode/JpegWriter.h"
 
 namespace takedeck {
@@ -7,6 +9,13 @@ namespace takedeck {
 namespace {
 
 constexpr Size kThumbnailSize{640, 360};
+constexpr std::string_view kOutputPrefix = "output:";
+/** How long tiles stay at their lowest rate after a frame that exceeded its period. */
+constexpr int64_t kOverloadHoldUs = 500'000;
+
+bool isPrimaryFeed(const std::string& feedId) {
+  return feedId == "program" || feedId == "preview" || feedId.starts_with(kOutputPrefix);
+}
 
 }  // namespace
 
@@ -40,12 +49,24 @@ void MonitorPresenter::submitSnapshot(std::shared_ptr<const SceneSnapshot> snaps
   for (const auto& request : std::exchange(thumbnailRequests_, {})) {
     tasks_.post([this, snapshot, request] { captureThumbnail(*snapshot, request); });
   }
-  if (!isPresenting_.exchange(true)) {
-    tasks_.post([this, snapshot = std::move(snapshot)] {
-      presentMonitors(*snapshot);
-      isPresenting_ = false;
-    });
+
+  const FrameTick& tick = snapshot->state.tick;
+  const int64_t elapsedUs = context_.options.clock->getTimeUs() - tick.timeUs;
+  if (tick.isLate || elapsedUs > convertSamplesToUs(tick.getSampleCount())) {
+    overloadEndUs_ = tick.timeUs + kOverloadHoldUs;
   }
+  const bool isOverloaded = tick.timeUs < overloadEndUs_;
+
+  const std::lock_guard lock(pendingFrameMutex_);
+  if (!pendingFrame_.snapshot) {
+    tasks_.post([this] { presentPendingFrame(); });
+  }
+  pendingFrame_ = {std::move(snapshot), isOverloaded};
+}
+
+bool MonitorPresenter::hasPendingFrame() {
+  const std::lock_guard lock(pendingFrameMutex_);
+  return pendingFrame_.snapshot != nullptr;
 }
 
 void MonitorPresenter::drawSurface(const RenderPlan& plan, MonitorSurface& surface) {
@@ -57,22 +78,56 @@ void MonitorPresenter::drawSurface(const RenderPlan& plan, MonitorSurface& surfa
   surface.present();
 }
 
-void MonitorPresenter::presentMonitors(const SceneSnapshot& snapshot) {
+bool MonitorPresenter::presentMonitor(Monitor& monitor, const SceneSnapshot& snapshot) {
+  const bool isOutput = monitor.feedId.starts_with(kOutputPrefix);
+  auto plan = planFeed(snapshot, monitor.feedId.substr(isOutput ? kOutputPrefix.size() : 0));
+  if (isOutput || monitor.feedId == "program") {
+    plan.watermark = watermark_.createDrawCall(snapshot);
+  }
+  if (plan == monitor.presentedPlan) {
+    return false;
+  }
+  monitor.presentedPlan = std::move(plan);
+  monitor.presentedSampleIndex = snapshot.state.tick.sampleIndex;
+  try {
+    drawSurface(*monitor.presentedPlan, *monitor.surface);
+  } catch (const std::exception& error) {
+    context_.events.emitError("The monitor of feed " + monitor.feedId + " failed: " + error.what());
+  }
+  return true;
+}
+
+/** Presents the least recently presented tile, and further ones while there is time. */
+void MonitorPresenter::presentTiles(const PendingFrame& frame) {
+  std::vector<Monitor*> tiles;
   for (auto& [monitorId, monitor] : monitors_) {
-    auto plan = planFeed(snapshot, monitor.feedId);
-    if (plan == monitor.presentedPlan) {
-      continue;
-    }
-    monitor.presentedPlan = std::move(plan);
-    try {
-      drawSurface(*monitor.presentedPlan, *monitor.surface);
-    } catch (const std::exception& error) {
-      context_.events.emitError("Monitor " + std::to_string(monitorId) +
-                                " failed: " + error.what());
+    if (!isPrimaryFeed(monitor.feedId)) {
+      tiles.push_back(&monitor);
     }
   }
+  std::ranges::sort(tiles, {}, &Monitor::presentedSampleIndex);
+  for (Monitor* tile : tiles) {
+    if (presentMonitor(*tile, *frame.snapshot) &&
+        (frame.isRenderThreadOverloaded || hasPendingFrame())) {
+      return;
+    }
+  }
+}
+
+void MonitorPresenter::presentPendingFrame() {
+  PendingFrame frame;
+  {
+    const std::lock_guard lock(pendingFrameMutex_);
+    std::swap(frame, pendingFrame_);
+  }
+  for (auto& [monitorId, monitor] : monitors_) {
+    if (isPrimaryFeed(monitor.feedId)) {
+      presentMonitor(monitor, *frame.snapshot);
+    }
+  }
+  presentTiles(frame);
   if (compositor_) {
-    compositor_->releaseUnusedTextures(snapshot);
+    compositor_->releaseIdleTextures();
   }
 }
 

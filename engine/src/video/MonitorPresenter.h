@@ -1,10 +1,11 @@
 #pragma once
 
-#include <atomic>
+#include <mutex>
 
 #include "EngineContext.h"
 #include "video/Compositor.h"
 #include "video/MonitorSurface.h"
+#include "video/Watermark.h"
 
 namespace takedeck {
 
@@ -12,7 +13,8 @@ namespace takedeck {
  * Draws feeds into video views and thumbnails. It owns the monitor thread; any thread may call it.
  *
  * The thread has its own context and textures and drops the frames that it cannot keep up with,
- * so neither a slow view nor the multiview's uploads delay Program.
+ * so neither a slow view nor the multiview's uploads delay Program. Tiles get the time that
+ * the Program, Preview and output monitors leave.
  */
 class MonitorPresenter {
  public:
@@ -33,6 +35,7 @@ class MonitorPresenter {
     std::string feedId;
     std::shared_ptr<MonitorSurface> surface;
     std::optional<RenderPlan> presentedPlan;
+    int64_t presentedSampleIndex = -1;
   };
 
   struct ThumbnailRequest {
@@ -41,14 +44,30 @@ class MonitorPresenter {
     std::string path;
   };
 
-  void presentMonitors(const SceneSnapshot& snapshot);
+  /** The newest snapshot that the monitor thread has not started on. */
+  struct PendingFrame {
+    std::shared_ptr<const SceneSnapshot> snapshot;
+    bool isRenderThreadOverloaded = false;
+  };
+
+  bool hasPendingFrame();
+  void presentPendingFrame();
+  void presentTiles(const PendingFrame& frame);
+  /** Returns false if the monitor already shows the picture. */
+  bool presentMonitor(Monitor& monitor, const SceneSnapshot& snapshot);
   void captureThumbnail(const SceneSnapshot& snapshot, const ThumbnailRequest& request);
   void drawSurface(const RenderPlan& plan, MonitorSurface& surface);
 
   EngineContext& context_;
   /** Owned by the render thread. */
   std::vector<ThumbnailRequest> thumbnailRequests_;
-  std::atomic<bool> isPresenting_ = false;
+  int64_t overloadEndUs_ = 0;
+
+  std::mutex pendingFrameMutex_;
+  PendingFrame pendingFrame_;
+
+  /** Owned by the monitor thread. */
+  Watermark watermark_;
   std::unique_ptr<GlContext> glContext_;
   std::optional<Compositor> compositor_;
   std::map<int, Monitor> monitors_;

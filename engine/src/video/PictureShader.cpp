@@ -11,38 +11,98 @@ namespace {
 constexpr const char* kVertexSource = R"(
 uniform mat4 positionMatrix;
 uniform mat3 textureMatrix;
-out vec2 coordinate;
+out vec2 corner, coordinate;
 void main() {
-  vec2 corner = vec2(gl_VertexID & 1, gl_VertexID >> 1);
+  corner = vec2(gl_VertexID & 1, gl_VertexID >> 1);
   coordinate = (textureMatrix * vec3(corner, 1.0)).xy;
   gl_Position = positionMatrix * vec4(corner, 0.0, 1.0);
 })";
 
-constexpr const char* kFragmentSource = R"(
+constexpr const char* kFragmentDeclarations = R"(
 precision highp float;
 uniform mediump sampler2D plane0, plane1, plane2;
 uniform mat4 colorMatrix;
-in vec2 coordinate;
+in vec2 corner, coordinate;
 out vec4 color;
-void main() {
-  color = colorMatrix * SAMPLE;
+#define READ(plane) texture(plane, coordinate)
+)";
+
+// The transfer functions are those of ITU-R BT.2100, on a display of 1000 cd/m2 for HLG.
+constexpr const char* kHdrSampleSource = R"(
+uniform mat4 hdrToRgbMatrix;
+uniform bool isHlg;
+const float referenceWhiteNits = 203.0;
+const float knee = 0.6;
+const mat3 bt2020ToBt709 =
+    mat3(1.6605, -0.1246, -0.0182, -0.5876, 1.1329, -0.1006, -0.0728, -0.0083, 1.1187);
+
+vec3 convertHlgToNits(vec3 signal) {
+  vec3 scene = mix((exp((signal - 0.55991073) / 0.17883277) + 0.28466892) / 12.0,
+                   signal * signal / 3.0, lessThan(signal, vec3(0.5)));
+  return 1000.0 * scene * pow(max(dot(scene, vec3(0.2627, 0.678, 0.0593)), 1e-6), 0.2);
+}
+
+vec3 convertPqToNits(vec3 signal) {
+  vec3 root = pow(signal, vec3(1.0 / 78.84375));
+  vec3 ratio = max(root - 0.8359375, 0.0) / (18.8515625 - 18.6875 * root);
+  return 10000.0 * pow(ratio, vec3(1.0 / 0.1593017578125));
+}
+
+vec4 readSample() {
+  vec4 yuv = vec4(READ(plane0).r, READ(plane1).r, READ(plane2).r, 1.0);
+  vec3 signal = clamp((hdrToRgbMatrix * yuv).rgb, 0.0, 1.0);
+  vec3 nits = isHlg ? convertHlgToNits(signal) : convertPqToNits(signal);
+  vec3 light = max(bt2020ToBt709 * nits / referenceWhiteNits, 0.0);
+  // Light above the knee approaches 1. One gain for all components keeps the hue.
+  float excess = max(max(light.r, max(light.g, light.b)) - knee, 0.0);
+  float gain = (knee + (1.0 - knee) * excess / (excess + 1.0 - knee)) / (knee + excess);
+  return vec4(pow(light * gain, vec3(1.0 / 2.4)), 1.0);
 })";
 
-std::string getSampleExpression(PlaneSampling sampling) {
+std::string getSampleSource(PlaneSampling sampling) {
+  const auto defineSample = [](const std::string& components) {
+    return "vec4 readSample() { return vec4(" + components + "); }";
+  };
   switch (sampling) {
     case PlaneSampling::None:
-      return "vec4(0.0, 0.0, 0.0, 1.0)";
+      return defineSample("0.0, 0.0, 0.0, 1.0");
     case PlaneSampling::Rgba:
-      return "texture(plane0, coordinate)";
+      return defineSample("READ(plane0)");
     case PlaneSampling::Luma:
-      return "vec4(texture(plane0, coordinate).r, 0.0, 0.0, 1.0)";
+      return defineSample("READ(plane0).r, 0.0, 0.0, 1.0");
     case PlaneSampling::Nv12:
-      return "vec4(texture(plane0, coordinate).r, texture(plane1, coordinate).rg, 1.0)";
+      return defineSample("READ(plane0).r, READ(plane1).rg, 1.0");
+    case PlaneSampling::Nv12Chroma:
+      return defineSample("0.0, READ(plane1).rg, 1.0");
     case PlaneSampling::Yuv420:
-      return "vec4(texture(plane0, coordinate).r, texture(plane1, coordinate).r, texture(plane2, "
-             "coordinate).r, 1.0)";
+      return defineSample("READ(plane0).r, READ(plane1).r, READ(plane2).r, 1.0");
+    case PlaneSampling::Yuv420Chroma:
+      return defineSample("0.0, READ(plane1).r, READ(plane2).r, 1.0");
+    case PlaneSampling::Hdr:
+      return kHdrSampleSource;
   }
   throw std::invalid_argument("sampling has an unknown value");
+}
+
+const char* getCoverageSource(Coverage coverage) {
+  switch (coverage) {
+    case Coverage::Full:
+      return "float getCoverage() { return 1.0; }";
+    case Coverage::AntialiasedEdges:
+      return R"(
+float getCoverage() {
+  vec2 pixelSize = max(abs(dFdx(corner)), abs(dFdy(corner)));
+  vec2 ramp = clamp(min(corner, 1.0 - corner) / pixelSize, 0.0, 1.0);
+  return ramp.x * ramp.y;
+})";
+    case Coverage::Mask:
+      return R"(
+uniform vec2 maskCenter, maskScale, maskRamp;
+float getCoverage() {
+  return 1.0 - smoothstep(maskRamp.x, maskRamp.y, length((corner - maskCenter) * maskScale));
+})";
+  }
+  throw std::invalid_argument("coverage has an unknown value");
 }
 
 void attachShader(GLuint program, GLenum stage, const std::string& body) {
@@ -56,12 +116,14 @@ void attachShader(GLuint program, GLenum stage, const std::string& body) {
 
 }  // namespace
 
-PictureShader::PictureShader(PlaneSampling sampling)
-    : program_(glCreateProgram(), [](GLuint name) { glDeleteProgram(name); }) {
+PictureShader::PictureShader(ShaderVariant variant)
+    : variant_(variant), program_(glCreateProgram(), [](GLuint name) { glDeleteProgram(name); }) {
   const GLuint program = program_.getName();
   attachShader(program, GL_VERTEX_SHADER, kVertexSource);
   attachShader(program, GL_FRAGMENT_SHADER,
-               "#define SAMPLE " + getSampleExpression(sampling) + kFragmentSource);
+               kFragmentDeclarations + getSampleSource(variant.sampling) +
+                   getCoverageSource(variant.coverage) +
+                   "void main() { color = colorMatrix * readSample() * getCoverage(); }");
   glLinkProgram(program);
 
   GLint linkStatus = GL_FALSE;
@@ -83,6 +145,17 @@ void PictureShader::drawQuad(const DrawUniforms& uniforms) const {
   glUniformMatrix3fv(getLocation("textureMatrix"), 1, GL_FALSE,
                      glm::value_ptr(uniforms.textureMatrix));
   glUniformMatrix4fv(getLocation("colorMatrix"), 1, GL_FALSE, glm::value_ptr(uniforms.colorMatrix));
+  if (variant_.coverage == Coverage::Mask) {
+    const Mask& mask = uniforms.mask;
+    glUniform2f(getLocation("maskCenter"), mask.center.x, mask.center.y);
+    glUniform2f(getLocation("maskScale"), mask.scale.x, mask.scale.y);
+    glUniform2f(getLocation("maskRamp"), mask.radius - mask.softness, mask.radius);
+  }
+  if (variant_.sampling == PlaneSampling::Hdr) {
+    glUniformMatrix4fv(getLocation("hdrToRgbMatrix"), 1, GL_FALSE,
+                       glm::value_ptr(uniforms.hdrToRgbMatrix));
+    glUniform1i(getLocation("isHlg"), uniforms.isHlg ? 1 : 0);
+  }
   glDrawArrays(GL_TRIANGLE_STRIP, 0, 4);
 }
 

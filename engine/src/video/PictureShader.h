@@ -1,27 +1,43 @@
 #pragma once
 
+#include <compare>
 #include <glm/mat3x3.hpp>
 #include <glm/mat4x4.hpp>
 #include <string>
 
 #include "video/GlObjects.h"
+#include "video/Mask.h"
 
 namespace takedeck {
 
-/** Which planes of a picture a draw reads. */
-enum class PlaneSampling { None, Rgba, Luma, Nv12, Yuv420 };
+/** Which planes of a picture a draw reads. `Hdr` reads YUV420P and tone-maps it to BT.709 RGB. */
+enum class PlaneSampling { None, Rgba, Luma, Nv12, Nv12Chroma, Yuv420, Yuv420Chroma, Hdr };
+
+/** Which part of the quad a draw covers. */
+enum class Coverage { Full, AntialiasedEdges, Mask };
+
+struct ShaderVariant {
+  PlaneSampling sampling;
+  Coverage coverage;
+
+  auto operator<=>(const ShaderVariant&) const = default;
+};
 
 struct DrawUniforms {
   glm::mat4 positionMatrix;
   glm::mat3 textureMatrix;
   /** From the sampled components to the target plane's, multiplied by the opacity. */
   glm::mat4 colorMatrix;
+  Mask mask;
+  /** For `Hdr`: from YUV to BT.2020 RGB, and whether the transfer function is HLG or PQ. */
+  glm::mat4 hdrToRgbMatrix{1.0F};
+  bool isHlg = false;
 };
 
 /** Draws one textured quad. Owned by the thread of its context. */
 class PictureShader {
  public:
-  explicit PictureShader(PlaneSampling sampling);
+  explicit PictureShader(ShaderVariant variant);
 
   void drawQuad(const DrawUniforms& uniforms) const;
 
@@ -30,6 +46,7 @@ class PictureShader {
     return glGetUniformLocation(program_.getName(), name);
   }
 
+  ShaderVariant variant_;
   GlHandle program_;
 };
 

@@ -8,6 +8,9 @@ namespace {
 
 /** Aspect ratios this close count as equal, which avoids bars narrower than a pixel. */
 constexpr float kAspectRatioTolerance = 0.001F;
+/** The soft edge of a wipe or circle, as a fraction of the distance that the edge travels. */
+constexpr float kMaskSoftness = 0.01F;
+constexpr float kAlignmentTolerance = 0.00001F;
 
 /** Maps the unit square to the rectangle of `size` around `center`. */
 glm::mat3 createRectangleMatrix(glm::vec2 center, glm::vec2 size) {
@@ -34,9 +37,14 @@ DrawCall resolveItem(const DrawItem& item, const VideoFramePtr& frame, glm::vec2
 void appendItem(const SceneSnapshot& snapshot, const DrawItem& item, std::vector<DrawCall>& calls) {
   const auto frame = snapshot.frames.find(item.sourceId);
   const glm::vec2 cropSize = 1.0F - item.cropTopLeft - item.cropBottomRight;
-  if (frame != snapshot.frames.end() && item.opacity > 0 && cropSize.x > 0 && cropSize.y > 0) {
-    calls.push_back(resolveItem(item, frame->second, cropSize));
+  if (frame == snapshot.frames.end() || item.opacity <= 0 || cropSize.x <= 0 || cropSize.y <= 0) {
+    return;
   }
+  auto call = resolveItem(item, frame->second, cropSize);
+  if (call.coversFrame()) {
+    calls.clear();
+  }
+  calls.push_back(std::move(call));
 }
 
 std::vector<DrawCall> planComposition(const SceneSnapshot& snapshot,
@@ -52,6 +60,27 @@ std::vector<DrawCall> planComposition(const SceneSnapshot& snapshot,
   return calls;
 }
 
+/** Scales distances so that the farthest point of the frame is at 1. */
+Mask createMask(TransitionType type, float position, Size frameSize) {
+  const float radius = position * (1 + kMaskSoftness);
+  if (type == TransitionType::Wipe) {
+    return {glm::vec2(0), glm::vec2(1, 0), radius, kMaskSoftness};
+  }
+  const glm::vec2 size(frameSize.width, frameSize.height);
+  return {glm::vec2(0.5F), 2.0F * glm::normalize(size), radius, kMaskSoftness};
+}
+
+RenderPlan planVideoWipe(const SceneSnapshot& snapshot, const Transition& transition) {
+  const bool isSwitched = snapshot.state.transitionPosition >= 0.5F;
+  RenderPlan plan{planComposition(snapshot, isSwitched ? transition.toId : transition.fromId)};
+  const DrawItem wipeItem{
+      .sourceId = kVideoWipeFrameId,
+      .boxAspectRatio = static_cast<float>(snapshot.frameSize.width) / snapshot.frameSize.height,
+      .fit = Fit::Cover};
+  appendItem(snapshot, wipeItem, plan.base);
+  return plan;
+}
+
 RenderPlan planTransition(const SceneSnapshot& snapshot, const Transition& transition) {
   const float position = snapshot.state.transitionPosition;
   if (position >= 1) {
@@ -60,14 +89,28 @@ RenderPlan planTransition(const SceneSnapshot& snapshot, const Transition& trans
   if (position <= 0 || transition.type == TransitionType::Cut) {
     return {planComposition(snapshot, transition.fromId)};
   }
-  return {planComposition(snapshot, transition.fromId), planComposition(snapshot, transition.toId),
-          transition.type, position};
+  if (transition.type == TransitionType::VideoWipe) {
+    return planVideoWipe(snapshot, transition);
+  }
+  RenderPlan plan{planComposition(snapshot, transition.fromId),
+                  planComposition(snapshot, transition.toId), position};
+  if (transition.type != TransitionType::Mix) {
+    plan.incomingOpacity = 1;
+    plan.incomingMask = createMask(transition.type, position, snapshot.frameSize);
+  }
+  return plan;
 }
 
 }  // namespace
 
 bool DrawCall::coversFrame() const {
   return positionMatrix == glm::mat4(1.0F) && opacity == 1 && !frame->hasAlpha;
+}
+
+bool DrawCall::isAxisAligned() const {
+  const glm::vec4 rotationTerms(positionMatrix[0].y, positionMatrix[1].x, positionMatrix[0].w,
+                                positionMatrix[1].w);
+  return glm::length(rotationTerms) < kAlignmentTolerance;
 }
 
 RenderPlan planFeed(const SceneSnapshot& snapshot, const std::string& feedId) {

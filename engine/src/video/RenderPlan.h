@@ -2,12 +2,14 @@
 
 #include <glm/mat3x3.hpp>
 
+#include "video/Mask.h"
 #include "video/Scene.h"
 
 namespace takedeck {
 
 /** A draw item resolved against its source's current picture. */
 struct DrawCall {
+  /** Names the texture that holds `frame`. */
   std::string sourceId;
   VideoFramePtr frame;
   /** From the unit square to the frame, and from the unit square to texture coordinates. */
@@ -17,17 +19,21 @@ struct DrawCall {
 
   bool operator==(const DrawCall&) const = default;
   bool coversFrame() const;
+  /** Whether the quad is an upright rectangle, whose edges need no antialiasing. */
+  bool isAxisAligned() const;
 };
 
 /** What to draw for one feed. Equal plans give equal pictures, so the second is not drawn. */
 struct RenderPlan {
   std::vector<DrawCall> base;
-  /** Blended over `base` while `transitionPosition` is above 0. */
+  /** Blended over `base` as one picture, if `incomingOpacity` is above 0. */
   std::vector<DrawCall> incoming;
-  TransitionType transitionType = TransitionType::Mix;
-  float transitionPosition = 0;
+  float incomingOpacity = 0;
+  std::optional<Mask> incomingMask;
   std::vector<DrawCall> overlays;
   float fadeAmount = 0;
+  /** Drawn last, so that fade to black leaves it visible. */
+  std::optional<DrawCall> watermark;
 
   bool operator==(const RenderPlan&) const = default;
 };

@@ -66,6 +66,9 @@ Scene parseScene(const Json& json) {
   if (!json.at("transition").is_null()) {
     scene.transition = parseTransition(json.at("transition"));
   }
+  if (json.contains("preloadedWipeSourceId")) {
+    scene.preloadedWipeSourceId = readNullableString(json, "preloadedWipeSourceId");
+  }
   return scene;
 }
 

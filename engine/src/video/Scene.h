@@ -45,6 +45,7 @@ struct Scene {
   bool isFadedToBlack = false;
   int fadeDurationMs = 1;
   std::optional<Transition> transition;
+  std::optional<std::string> preloadedWipeSourceId;
 };
 
 /** A scene with its animated values at one frame. */
@@ -53,7 +54,11 @@ struct SceneState {
   float transitionPosition = 0;
   /** 0 shows Program and 1 is black. */
   float fadeAmount = 0;
+  FrameTick tick;
 };
+
+/** The key of the video wipe's picture among the frames of a snapshot. */
+constexpr const char* kVideoWipeFrameId = "engine:videoWipe";
 
 /** Everything needed to draw any feed of one frame. Immutable, so any thread may read it. */
 struct SceneSnapshot {

@@ -52,6 +52,7 @@ void SceneTimeline::advanceTransition(const Transition& transition, int sampleCo
 }
 
 SceneState SceneTimeline::advance(const FrameTick& tick) {
+  state_.tick = tick;
   const Scene& scene = *state_.scene;
   if (scene.transition && scene.transition->durationMs) {
     advanceTransition(*scene.transition, tick.getSampleCount());

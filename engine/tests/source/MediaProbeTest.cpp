@@ -29,6 +29,24 @@ TEST_F(MediaProbeTest, DescribesAClip) {
   EXPECT_EQ(probeFile(path)["info"], expected);
 }
 
+TEST_F(MediaProbeTest, FindsNoAlphaInAnOpaqueRgbaPicture) {
+  const auto path =
+      media.generateFile("opaque.png", "-f lavfi -i color=red,format=rgba -frames:v 1");
+  EXPECT_EQ(probeFile(path, "image")["info"]["hasAlpha"], false);
+}
+
+TEST_F(MediaProbeTest, FindsNoAlphaInAnOpaquePalettePicture) {
+  const auto path =
+      media.generateFile("palette.png", "-f lavfi -i color=red -pix_fmt pal8 -frames:v 1");
+  EXPECT_EQ(probeFile(path, "image")["info"]["hasAlpha"], false);
+}
+
+TEST_F(MediaProbeTest, FindsAlphaInAClipThatStartsOpaque) {
+  const auto path = media.generateFile(
+      "fade.mov", "-f lavfi -i color=red:d=0.4,format=rgba,fade=out:2:5:alpha=1 -c:v qtrle");
+  EXPECT_EQ(probeFile(path)["info"]["hasAlpha"], true);
+}
+
 TEST_F(MediaProbeTest, M7NamesAnEmptyFile) {
   EXPECT_EQ(probeFile(media.writeFile("empty.mp4", ""))["errorCode"], "emptyFile");
 }

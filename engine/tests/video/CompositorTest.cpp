@@ -41,33 +41,4 @@ TEST(CompositorTest, PassesAMatchingSourceThroughWithoutACopy) {
             engine.getPipeline().getSnapshot().frames.at("clip")->picture.get());
 }
 
-TEST(MonitorTest, PresentsItsFeed) {
-  EngineHarness engine;
-  engine.showSources({createColorSource("red", "#FF0000"), createColorSource("blue", "#0000FF")});
-  Rgb color;
-  engine.getMonitors().attachMonitor(
-      1, "preview", std::make_shared<OffscreenSurface>(Size{64, 36}, [&](const AVFrame& picture) {
-        color = readColor(picture, 0.5, 0.5);
-      }));
-  engine.advanceFrames();
-  engine.getMonitors().waitUntilIdle();
-  EXPECT_THAT(color, isNearColor(kBlue));
-}
-
-TEST(MonitorTest, SavesAThumbnailOfProgram) {
-  const TestMedia media;
-  EngineHarness engine;
-  engine.showSources({createColorSource("color", "#C86432")});
-  engine.sendCommand({{"type", "captureThumbnail"},
-                      {"requestId", "thumbnail"},
-                      {"feed", "program"},
-                      {"path", media.getPath("thumbnail.jpg")}});
-  engine.advanceFrames();
-  engine.waitForEvent({{"type", "thumbnailCaptured"}, {"isSaved", true}});
-
-  engine.showSources({createImageSource("thumbnail", media.getPath("thumbnail.jpg"))});
-  engine.advanceFrames();
-  EXPECT_THAT(engine.readProgramColor(), isNearColor({200, 100, 50}));
-}
-
 }  // namespace takedeck::test

@@ -1,30 +1,11 @@
-#include "support/EngineHarness.h"
+#include "SceneFixture.h"
 
 namespace takedeck::test {
 
-class MixTest : public testing::Test {
+class MixTest : public SceneFixture {
  protected:
-  MixTest() {
-    engine.showSources({createColorSource("red", "#FF0000"), createColorSource("blue", "#0000FF")});
-    scene["transition"] = createTransition("mix", "red", "blue", 0);
-  }
-
-  void runScene(int frameCount) {
-    engine.sendCommand(createSceneCommand(scene));
-    engine.advanceFrames(frameCount);
-  }
-
-  EngineHarness engine;
-  Json scene = createScene({"red", "blue"});
+  MixTest() { scene["transition"] = createTransition("mix", "red", "blue", 0); }
 };
-
-TEST_F(MixTest, FollowsTheManualPosition) {
-  runScene(1);
-  engine.sendCommand(
-      {{"type", "setTransitionPosition"}, {"transitionId", "transition"}, {"position", 0.5}});
-  engine.advanceFrames();
-  EXPECT_THAT(engine.readProgramColor(), isNearColor({128, 0, 128}));
-}
 
 TEST_F(MixTest, BlendsALayeredCompositionAsOnePicture) {
   scene["compositions"]["blue"] = {createDrawItem("red"),

@@ -20,6 +20,7 @@ export interface MediaInfo {
   frameRate: number;
   durationUs: number;
   hasAudio: boolean;
+  /** An image has a pixel that is not opaque; a clip has an alpha channel. */
   hasAlpha: boolean;
 }
 
@@ -27,8 +28,15 @@ export type MediaControl =
   /** At the end of a clip, `play` starts from the top. */
   | { action: 'play' }
   | { action: 'pause' }
+  /**
+   * Shows the frame that is visible at `positionUs`, and keeps playing or paused. Send it as often
+   * as the finger moves: only the newest waiting seek runs.
+   */
   | { action: 'seek'; positionUs: number }
-  /** Pauses and moves by `frameCount` frames of the clip; negative values move backward. */
+  /**
+   * Pauses and moves by `frameCount` frames of the clip, backward if negative, and stops at both
+   * ends. Waiting steps add up. More than 32 are converted to a time with `MediaInfo.frameRate`.
+   */
   | { action: 'step'; frameCount: number };
 
 export type SourceCommand =
@@ -39,6 +47,10 @@ export type SourceCommand =
 export type SourceEvent =
   | { type: 'sourceStatus'; sourceId: string; status: 'ready'; info: MediaInfo | null }
   | { type: 'sourceStatus'; sourceId: string; status: 'error'; errorCode: MediaErrorCode }
+  /**
+   * Sent every frame while playing, and when a seek or step is on screen. After a step the position
+   * is the start of the frame, within 1 ms; a clip that has played to its end is at `durationUs`.
+   */
   | { type: 'mediaPosition'; sourceId: string; positionUs: number; isPlaying: boolean }
   | { type: 'mediaProbed'; requestId: string; info: MediaInfo }
   | { type: 'mediaProbed'; requestId: string; errorCode: MediaErrorCode };

@@ -1,0 +1,24 @@
+#pragma once
+
+#include "source/ClipAudioReader.h"
+#include "source/ClipVideoReader.h"
+#include "source/PrefetchQueue.h"
+
+namespace takedeck {
+
+constexpr size_t kVideoReadAheadCount = 6;
+constexpr size_t kAudioReadAheadCount = 32;
+
+/** The decoder threads of one open clip. Used by the render thread, destroyed in the background. */
+struct ClipDecoders {
+  ClipDecoders(const std::string& path, int64_t durationUs,
+               ClipVideoReader::EndBehavior endBehavior)
+      : video(ClipVideoReader(path, durationUs, endBehavior, signals), kVideoReadAheadCount) {}
+  ~ClipDecoders() { signals.isInterrupted = true; }
+
+  ClipVideoReader::Signals signals;
+  PrefetchQueue<ClipVideoReader> video;
+  std::optional<PrefetchQueue<ClipAudioReader>> audio;
+};
+
+}  // namespace takedeck

@@ -1,0 +1,135 @@
+#include "source/FrameCursor.h"
+
+#include <algorithm>
+
+#include "core/EngineError.h"
+
+extern "C" {
+#include <libavutil/imgutils.h>
+}
+
+namespace takedeck {
+
+namespace {
+
+/** Covers the read-ahead queue, so that a step from the frame on screen needs no seek. */
+constexpr int kMinHistoryCount = 8;
+constexpr int kMaxHistoryCount = 120;
+constexpr int kMaxHistoryByteCount = 96 << 20;
+/** Up to the first distance, decoding on is faster than any seek. Beyond the second, never. */
+constexpr int64_t kNearDistanceUs = 100'000;
+constexpr int64_t kFarDistanceUs = 10 * kMicrosecondsPerSecond;
+
+size_t getMaxHistoryCount(const AVFrame& picture) {
+  const int byteCount = av_image_get_buffer_size(static_cast<AVPixelFormat>(picture.format),
+                                                 picture.width, picture.height, 1);
+  return std::clamp(kMaxHistoryByteCount / std::max(1, byteCount), kMinHistoryCount,
+                    kMaxHistoryCount);
+}
+
+}  // namespace
+
+bool FrameCursor::decodeNextFrame() {
+  auto picture = decoder_.decodeFrame();
+  if (!picture) {
+    return false;
+  }
+  maxHistoryCount_ = getMaxHistoryCount(*picture);
+  const int64_t timeUs = decoder_.getPositionUs(*picture);
+  window_.push_back({timeUs, std::move(picture)});
+  return true;
+}
+
+void FrameCursor::clearWindow() {
+  window_.clear();
+  index_ = 0;
+  setDropsFrames(false);
+  hasDroppedFrames_ = false;
+}
+
+bool FrameCursor::isReachableWithoutSeek(int64_t positionUs) const {
+  if (window_.empty() || hasDroppedFrames_ || positionUs < window_.front().timeUs) {
+    return false;
+  }
+  const int64_t distanceUs = positionUs - window_.back().timeUs;
+  if (distanceUs <= kNearDistanceUs) {
+    return true;
+  }
+  const auto keyframeUs = decoder_.findKeyframeUs(positionUs);
+  return distanceUs <= kFarDistanceUs && keyframeUs && *keyframeUs <= window_.back().timeUs;
+}
+
+void FrameCursor::seekBefore(int64_t positionUs) {
+  // A seek can land late: in containers without an index, and before a reordered keyframe.
+  for (int64_t marginUs = 0;; marginUs = std::max(kMicrosecondsPerSecond, marginUs * 2)) {
+    const int64_t startUs = std::max<int64_t>(0, positionUs - marginUs);
+    clearWindow();
+    decoder_.seek(startUs);
+    if (decodeNextFrame() && (getTimeUs() <= positionUs || startUs == 0)) {
+      return;
+    }
+    if (startUs == 0) {
+      throw EngineError("damagedFile", "The clip has no decodable picture");
+    }
+  }
+}
+
+void FrameCursor::moveTo(int64_t positionUs) {
+  if (!isReachableWithoutSeek(positionUs)) {
+    seekBefore(positionUs);
+  }
+  while (index_ > 0 && getTimeUs() > positionUs) {
+    --index_;
+  }
+  while (!isInterrupted_ && getNextTimeUs().value_or(INT64_MAX) <= positionUs) {
+    moveForward();
+  }
+}
+
+bool FrameCursor::moveForward() {
+  if (!getNextTimeUs()) {
+    return false;
+  }
+  ++index_;
+  while (index_ > (keepsHistory_ ? maxHistoryCount_ : kMinHistoryCount)) {
+    window_.pop_front();
+    --index_;
+  }
+  return true;
+}
+
+bool FrameCursor::moveBackward() {
+  const int64_t timeUs = getTimeUs();
+  if (timeUs > 0 && !isInterrupted_) {
+    moveTo(timeUs - 1);
+  }
+  return getTimeUs() < timeUs;
+}
+
+bool FrameCursor::skipToKeyframe(int64_t positionUs) {
+  clearWindow();
+  decoder_.skipToKeyframe(positionUs);
+  return decodeNextFrame();
+}
+
+void FrameCursor::setDropsFrames(bool dropsFrames) {
+  decoder_.setDropsFrames(dropsFrames);
+  hasDroppedFrames_ = hasDroppedFrames_ || dropsFrames;
+}
+
+std::optional<int64_t> FrameCursor::getNextTimeUs() {
+  if (index_ + 1 == window_.size() && !decodeNextFrame()) {
+    return std::nullopt;
+  }
+  return window_[index_ + 1].timeUs;
+}
+
+VideoFramePtr FrameCursor::getFrame() {
+  Entry& entry = window_[index_];
+  if (!entry.frame) {
+    entry.frame = converter_.convert(std::move(entry.picture), decoder_.getStream());
+  }
+  return entry.frame;
+}
+
+}  // namespace takedeck
