@@ -1,17 +1,6 @@
 #include "encode/AudioEncoder.h"
 
-#include <algorithm>
-#include <iterator>
-
-#include "encode/PacketSink.h"
-
 namespace takedeck {
-
-namespace {
-
-constexpr int kBitrate = 160'000;
-
-}  // namespace
 
 AudioEncoder::AudioEncoder() : session_("aac") {
   AVCodecContext& context = session_.getContext();
@@ -19,7 +8,7 @@ AudioEncoder::AudioEncoder() : session_("aac") {
   context.sample_fmt = AV_SAMPLE_FMT_FLTP;
   av_channel_layout_default(&context.ch_layout, kAudioChannelCount);
   context.time_base = kPacketTimeBase;
-  context.bit_rate = kBitrate;
+  context.bit_rate = kAudioBitrateKbps * 1000;
   context.flags |= AV_CODEC_FLAG_GLOBAL_HEADER;
   session_.open({{"aac_coder", "fast"}});
 }
@@ -42,17 +31,19 @@ FfmpegPtr<AVFrame> AudioEncoder::takeFrame() {
   return frame;
 }
 
-std::vector<FfmpegPtr<AVPacket>> AudioEncoder::encodeSamples(std::span<const float> samples,
-                                                             int64_t sampleIndex) {
+std::vector<EncodedPacket> AudioEncoder::encodeSamples(std::span<const float> samples,
+                                                       int64_t sampleIndex) {
   int64_t frameIndex = sampleIndex - std::ssize(pendingSamples_) / kAudioChannelCount;
   pendingSamples_.insert(pendingSamples_.end(), samples.begin(), samples.end());
 
   const int frameSize = session_.getContext().frame_size;
-  std::vector<FfmpegPtr<AVPacket>> packets;
+  std::vector<EncodedPacket> packets;
   for (; std::ssize(pendingSamples_) >= frameSize * kAudioChannelCount; frameIndex += frameSize) {
     const auto frame = takeFrame();
     frame->pts = frameIndex;
-    std::ranges::move(session_.encodeFrame(frame.get()), std::back_inserter(packets));
+    for (auto& packet : session_.encodeFrame(frame.get())) {
+      packets.push_back({StreamKind::Audio, sampleIndex, std::move(packet)});
+    }
   }
   return packets;
 }

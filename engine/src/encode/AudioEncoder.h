@@ -1,20 +1,21 @@
 #pragma once
 
-#include <optional>
 #include <span>
 
 #include "encode/CodecSession.h"
+#include "encode/PacketSink.h"
 
 namespace takedeck {
 
-/** AAC at 160 kb/s. Owned by its encoder thread. */
+constexpr int kAudioBitrateKbps = 160;
+
+/** AAC of the master mix, which all outputs share. Owned by the render thread. */
 class AudioEncoder {
  public:
   AudioEncoder();
 
   /** Takes consecutive blocks of the master mix. Packets are in kPacketTimeBase. */
-  std::vector<FfmpegPtr<AVPacket>> encodeSamples(std::span<const float> samples,
-                                                 int64_t sampleIndex);
+  std::vector<EncodedPacket> encodeSamples(std::span<const float> samples, int64_t sampleIndex);
   std::shared_ptr<const AVCodecParameters> getParameters() const {
     return session_.getParameters();
   }

@@ -12,13 +12,15 @@ constexpr AVRational kPacketTimeBase{1, kSampleRate};
 
 enum class StreamKind { Video, Audio };
 
+/** A stream of packets is sorted by `frameTimestamp`, and a frame's video precedes its audio. */
 struct EncodedPacket {
   StreamKind streamKind = StreamKind::Video;
+  /** The `sampleIndex` of the frame that produced the packet. For video it equals the pts. */
+  int64_t frameTimestamp = 0;
   std::shared_ptr<const AVPacket> data;
 
-  bool isVideoKeyframe() const {
-    return streamKind == StreamKind::Video && (data->flags & AV_PKT_FLAG_KEY) != 0;
-  }
+  bool isVideo() const { return streamKind == StreamKind::Video; }
+  bool isVideoKeyframe() const { return isVideo() && (data->flags & AV_PKT_FLAG_KEY) != 0; }
 };
 
 struct StreamParameters {

@@ -1,27 +1,27 @@
 #pragma once
 
-#include "core/PictureScaler.h"
-#include "encode/CodecSession.h"
+#include <vector>
+
+#include "core/Ffmpeg.h"
 
 namespace takedeck {
 
-/** Constant-bitrate H.264 without B-frames. Owned by its encoder thread. */
+/**
+ * An encoder without B-frames. A packet may appear some pictures after its own, as in hardware
+ * encoders. Failures throw `encoderFailed`. Owned by its encoder thread.
+ */
 class VideoEncoder {
  public:
-  VideoEncoder(const std::string& encoderName, VideoFormat format, int bitrateKbps);
+  virtual ~VideoEncoder() = default;
 
-  void requestKeyframe() { isKeyframeRequested_ = true; }
-  /** Packets are in kPacketTimeBase. */
-  std::vector<FfmpegPtr<AVPacket>> encodePicture(const AVFrame& picture, int64_t sampleIndex);
-  std::shared_ptr<const AVCodecParameters> getParameters() const {
-    return session_.getParameters();
-  }
-
- private:
-  CodecSession session_;
-  PictureScaler scaler_;
-  int samplesPerFrame_;
-  bool isKeyframeRequested_ = false;
+  /** Asks that the next picture be a keyframe. MediaCodec ignores it. */
+  virtual void requestKeyframe() = 0;
+  /** Returns the packets that are ready. The pts of a packet is its picture's `sampleIndex`. */
+  virtual std::vector<FfmpegPtr<AVPacket>> encodePicture(const AVFrame& picture,
+                                                         int64_t sampleIndex) = 0;
+  /** Returns the remaining packets. No picture may follow. */
+  virtual std::vector<FfmpegPtr<AVPacket>> drainPackets() = 0;
+  virtual std::shared_ptr<const AVCodecParameters> getParameters() const = 0;
 };
 
 }  // namespace takedeck

@@ -6,8 +6,7 @@
 
 namespace takedeck {
 
-/** A new fragmented MP4 file that stays playable if the process dies. Owned by its output thread.
- */
+/** A new fragmented MP4 file that is playable after a crash. Owned by its output thread. */
 class FileDestination final : public Destination {
  public:
   explicit FileDestination(std::string path) : path_(std::move(path)) {}
@@ -17,6 +16,8 @@ class FileDestination final : public Destination {
   FfmpegOptions getMuxerOptions() const override;
   std::string getWriteErrorCode(int result) const override;
   void synchronize() override;
+  /** Cuts off a partly written fragment, and removes a file that has no media. */
+  void finalize(int64_t validByteCount) noexcept override;
   bool isFile() const override { return true; }
 
  private:

@@ -14,6 +14,7 @@ Muxer::Muxer(const Destination& destination, AVIOContext& output,
   addStream(*parameters.audio);
   checkWrite(avformat_write_header(context, destination.getMuxerOptions().getAddress()),
              "avformat_write_header");
+  headerByteCount_ = avio_tell(&output);
 }
 
 AVStream& Muxer::addStream(const AVCodecParameters& parameters) {
@@ -46,6 +47,11 @@ void Muxer::writePacket(const EncodedPacket& packet) {
 
 void Muxer::writeTrailer() {
   checkWrite(av_write_trailer(context_.get()), "av_write_trailer");
+}
+
+int64_t Muxer::getValidByteCount() const {
+  const int64_t byteCount = avio_tell(context_->pb);
+  return byteCount > headerByteCount_ ? byteCount : 0;
 }
 
 }  // namespace takedeck

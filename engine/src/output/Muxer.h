@@ -16,6 +16,9 @@ class Muxer {
   void writePacket(const EncodedPacket& packet);
   void writeTrailer();
 
+  /** The bytes written so far, or 0 while they are only the header. */
+  int64_t getValidByteCount() const;
+
  private:
   struct ContextDeleter {
     void operator()(AVFormatContext* context) const { avformat_free_context(context); }
@@ -27,6 +30,7 @@ class Muxer {
   const Destination& destination_;
   const int64_t startTimestamp_;
   std::unique_ptr<AVFormatContext, ContextDeleter> context_;
+  int64_t headerByteCount_ = 0;
 };
 
 }  // namespace takedeck

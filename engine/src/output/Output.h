@@ -1,6 +1,7 @@
 #pragma once
 
 #include <atomic>
+#include <mutex>
 #include <thread>
 
 #include "output/Destination.h"
@@ -8,37 +9,69 @@
 
 namespace takedeck {
 
-/** One connection attempt or one file. It writes on its own thread, so a stall affects no other. */
+/**
+ * One connection attempt or one file. It writes on its own thread, so a stall affects no other.
+ * Encoder threads call it as a sink, and the render thread calls the rest.
+ */
 class Output final : public PacketSink {
  public:
-  Output(EventSink& events, std::string runId, std::unique_ptr<Destination> destination);
+  Output(EventSink& events, std::string runId, std::unique_ptr<Destination> destination,
+         int bitrateKbps);
   ~Output() override;
 
   void beginStream(const StreamParameters& parameters) override { parameters_ = parameters; }
   void pushPacket(const EncodedPacket& packet) override { queue_.push(packet); }
-  void endStream() override;
-  void failStream(const std::string& errorCode) override;
+  void endStream() override { queue_.close(); }
+  void failStream(const std::string& errorCode) override { queue_.close(errorCode); }
 
-  /** Whether the last status has been reported. Any thread may ask. */
-  bool isFinished() const { return isFinished_; }
+  /** A file takes packets at once. A stream takes none while it connects, so it has no backlog. */
+  bool isReadyForPackets() const { return destination_->isFile() || isOpen_; }
+
+  /** Limits the time that a stream has left to send. The caller must also end the stream. */
+  void requestStop();
+
+  /** Call once a frame. Reports statistics, and a stop that a blocked thread cannot report. */
+  void reportProgress(int64_t sampleIndex);
+
+  /** Whether the last status has been reported. */
+  bool hasEnded() const;
+  /** Whether the destructor would return at once. */
+  bool isThreadFinished() const { return isThreadFinished_; }
 
  private:
+  enum class Status { Starting, Live, Ended };
+
   void runOutput();
-  void writePackets();
-  bool isInterrupted() const;
-  void emitStatus(Json fields);
+  void writePackets(AVIOContext& connection);
+  void setTimeout(int64_t timeoutUs);
+  bool isTimedOut() const { return clock_.getTimeUs() > operationDeadlineUs_; }
+  bool isStopOverdue() const { return clock_.getTimeUs() > stopDeadlineUs_; }
+  std::string getFailureCode(const std::exception& error) const;
+  void reportStatus(Status status, Json fields);
+  void reportStats(int64_t sampleIndex);
 
   EventSink& events_;
   const std::string runId_;
-  std::unique_ptr<Destination> destination_;
+  const std::unique_ptr<Destination> destination_;
   PacketQueue queue_;
-  /** The encoder thread writes these before the packet or the close that publishes them. */
+  /** Written before the first packet is queued, and read after it. */
   StreamParameters parameters_;
-  std::optional<std::string> encoderErrorCode_;
+
   /** Real time, because network calls block in real time. */
   SteadyClock clock_;
-  std::atomic<int64_t> interruptTimeUs_ = INT64_MAX;
-  std::atomic<bool> isFinished_ = false;
+  std::atomic<int64_t> operationDeadlineUs_ = INT64_MAX;
+  std::atomic<int64_t> stopDeadlineUs_ = INT64_MAX;
+
+  /** Held while an event is emitted, so that none follows the last status. */
+  mutable std::mutex statusMutex_;
+  Status status_ = Status::Starting;
+  std::atomic<int64_t> byteCount_ = 0;
+  /** The start of the interval that the next statistics cover. */
+  std::optional<int64_t> statsSampleIndex_;
+  int64_t statsByteCount_ = 0;
+
+  std::atomic<bool> isOpen_ = false;
+  std::atomic<bool> isThreadFinished_ = false;
   std::thread thread_;
 };
 

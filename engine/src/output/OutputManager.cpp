@@ -2,6 +2,8 @@
 
 #include <algorithm>
 
+#include "encode/H264Encoder.h"
+
 namespace takedeck {
 
 namespace {
@@ -13,9 +15,15 @@ constexpr int kMaxBitrateKbps = 100'000;
 
 OutputManager::OutputManager(EngineContext& context) : context_(context) {
   context.commands.addHandler("startOutput", [this](const Json& command) { startOutput(command); });
+  // A run may have failed just before these two commands, so an unknown runId is no error.
   context.commands.addHandler("stopOutput", [this](const Json& command) {
     if (const auto run = runs_.find(readString(command, "runId")); run != runs_.end()) {
       stopRun(run->second);
+    }
+  });
+  context.commands.addHandler("setOutputFeed", [this](const Json& command) {
+    if (const auto run = runs_.find(readString(command, "runId")); run != runs_.end()) {
+      run->second.requestedKey.feedId = readString(command, "feed");
     }
   });
 }
@@ -24,11 +32,14 @@ OutputManager::~OutputManager() {
   for (auto& [runId, run] : runs_) {
     stopRun(run);
   }
+  // The encoders deliver their last packets before the outputs close.
+  encoders_.clear();
 }
 
 bool OutputManager::hasRunningOutput() const {
-  return std::ranges::any_of(
-      runs_, [](const auto& entry) { return entry.second.state == RunState::Running; });
+  return std::ranges::any_of(runs_, [](const auto& entry) {
+    return !entry.second.subscriptions.empty() && !entry.second.output->hasEnded();
+  });
 }
 
 void OutputManager::startOutput(const Json& command) {
@@ -38,52 +49,69 @@ void OutputManager::startOutput(const Json& command) {
   }
   EncoderKey encoderKey{readString(command, "feed"),
                         readNumber(command, "videoBitrateKbps", kMinBitrateKbps, kMaxBitrateKbps)};
-  auto destination =
-      parseDestination(command.at("destination"), encoderKey.videoBitrateKbps, context_.options);
-  runs_.emplace(runId,
-                Run{std::move(encoderKey),
-                    std::make_shared<Output>(context_.events, runId, std::move(destination))});
+  const int bitrateKbps = encoderKey.videoBitrateKbps + kAudioBitrateKbps;
+  const auto output = std::make_shared<Output>(
+      context_.events, runId,
+      parseDestination(command.at("destination"), bitrateKbps, context_.options), bitrateKbps);
+  runs_.emplace(runId, Run{std::move(encoderKey), output, std::make_shared<StreamSplicer>(output)});
 }
 
 void OutputManager::stopRun(Run& run) {
-  if (run.state == RunState::Running) {
-    encoders_.at(run.encoderKey)->removeSink(run.output);
-  } else if (run.state == RunState::Requested) {
+  if (std::exchange(run.isStopping, true)) {
+    return;
+  }
+  run.output->requestStop();
+  if (run.subscriptions.empty()) {
     run.output->endStream();
   }
-  run.state = RunState::Stopping;
-}
-
-void OutputManager::attachRequestedRuns(VideoFormat format) {
-  for (auto& [runId, run] : runs_) {
-    if (run.state != RunState::Requested) {
-      continue;
-    }
-    auto& encoder = encoders_[run.encoderKey];
-    if (!encoder) {
-      encoder = std::make_shared<SharedEncoder>(context_.options, format,
-                                                run.encoderKey.videoBitrateKbps);
-    }
-    encoder->addSink(run.output);
-    run.state = RunState::Running;
+  for (const auto& subscription : std::exchange(run.subscriptions, {})) {
+    encoders_.at(subscription.encoderKey)->removeSink(subscription.splicerInput);
   }
 }
 
-void OutputManager::releaseFinishedRuns() {
-  for (auto run = runs_.begin(); run != runs_.end();) {
-    if (run->second.output->isFinished()) {
-      stopRun(run->second);
-      run = runs_.erase(run);
-    } else {
-      ++run;
-    }
+/** Leaves the encoders that `run` no longer needs. */
+void OutputManager::releaseSubscriptions(Run& run) {
+  if (run.output->hasEnded()) {
+    stopRun(run);
+  } else if (run.subscriptions.size() > 1 && !run.splicer->isSwitching()) {
+    const auto& previous = run.subscriptions.front();
+    encoders_.at(previous.encoderKey)->removeSink(previous.splicerInput);
+    run.subscriptions.erase(run.subscriptions.begin());
   }
+}
+
+void OutputManager::subscribeToRequestedEncoder(Run& run, const FrameTick& tick) {
+  const bool isStarting = run.subscriptions.empty() && run.output->isReadyForPackets();
+  const bool isChangingFeed =
+      run.subscriptions.size() == 1 && run.subscriptions.front().encoderKey != run.requestedKey;
+  if (!run.isStopping && (isStarting || isChangingFeed)) {
+    SharedEncoder& encoder = acquireEncoder(run.requestedKey, tick.format);
+    run.subscriptions.push_back({run.requestedKey, run.splicer->addInput(tick.sampleIndex)});
+    encoder.addSink(run.subscriptions.back().splicerInput);
+  }
+}
+
+SharedEncoder& OutputManager::acquireEncoder(const EncoderKey& key, VideoFormat format) {
+  if (!audioEncoder_) {
+    audioEncoder_.emplace();
+  }
+  if (!encoders_.contains(key)) {
+    const auto createVideoEncoder = [name = context_.options.videoEncoderName, format,
+                                     bitrateKbps = key.videoBitrateKbps] {
+      return std::make_unique<H264Encoder>(name, format, bitrateKbps);
+    };
+    encoders_.emplace(
+        key, std::make_shared<SharedEncoder>(*context_.options.clock, createVideoEncoder,
+                                             audioEncoder_->getParameters(), format.frameRate));
+  }
+  return *encoders_.at(key);
 }
 
 void OutputManager::releaseUnusedEncoders() {
   for (auto encoder = encoders_.begin(); encoder != encoders_.end();) {
     const bool isUsed = std::ranges::any_of(runs_, [&](const auto& entry) {
-      return entry.second.state == RunState::Running && entry.second.encoderKey == encoder->first;
+      return std::ranges::count(entry.second.subscriptions, encoder->first,
+                                &Subscription::encoderKey) > 0;
     });
     if (isUsed) {
       ++encoder;
@@ -92,15 +120,30 @@ void OutputManager::releaseUnusedEncoders() {
       encoder = encoders_.erase(encoder);
     }
   }
+  if (encoders_.empty()) {
+    audioEncoder_.reset();
+  }
 }
 
 void OutputManager::processFrame(const FrameTick& tick, FeedRenderer& renderer,
                                  std::span<const float> samples) {
-  releaseFinishedRuns();
+  for (auto& [runId, run] : runs_) {
+    run.output->reportProgress(tick.sampleIndex);
+    releaseSubscriptions(run);
+  }
+  std::erase_if(runs_, [](const auto& entry) {
+    return entry.second.isStopping && entry.second.output->isThreadFinished();
+  });
   releaseUnusedEncoders();
-  attachRequestedRuns(tick.format);
-  for (const auto& [encoderKey, encoder] : encoders_) {
-    encoder->submitFrame(renderer.renderFeed(encoderKey.feedId), samples, tick.sampleIndex);
+  for (auto& [runId, run] : runs_) {
+    subscribeToRequestedEncoder(run, tick);
+  }
+
+  if (audioEncoder_) {
+    const auto audioPackets = audioEncoder_->encodeSamples(samples, tick.sampleIndex);
+    for (const auto& [encoderKey, encoder] : encoders_) {
+      encoder->submitFrame(renderer.renderFeed(encoderKey.feedId), audioPackets, tick.sampleIndex);
+    }
   }
 }
 

@@ -2,7 +2,9 @@
 
 #include <map>
 
+#include "encode/AudioEncoder.h"
 #include "encode/SharedEncoder.h"
+#include "encode/StreamSplicer.h"
 #include "output/Output.h"
 #include "video/FeedRenderer.h"
 
@@ -15,6 +17,7 @@ class OutputManager {
   ~OutputManager();
 
   void processFrame(const FrameTick& tick, FeedRenderer& renderer, std::span<const float> samples);
+  /** Whether an output has an encoder, and so depends on the video format. */
   bool hasRunningOutput() const;
 
  private:
@@ -24,23 +27,32 @@ class OutputManager {
     auto operator<=>(const EncoderKey&) const = default;
   };
 
-  enum class RunState { Requested, Running, Stopping };
+  struct Subscription {
+    EncoderKey encoderKey;
+    std::shared_ptr<PacketSink> splicerInput;
+  };
 
   struct Run {
-    EncoderKey encoderKey;
+    EncoderKey requestedKey;
     std::shared_ptr<Output> output;
-    RunState state = RunState::Requested;
+    std::shared_ptr<StreamSplicer> splicer;
+    /** None while a stream connects, and two while the feed changes, the older one first. */
+    std::vector<Subscription> subscriptions;
+    bool isStopping = false;
   };
 
   void startOutput(const Json& command);
   void stopRun(Run& run);
-  void attachRequestedRuns(VideoFormat format);
-  void releaseFinishedRuns();
+  void releaseSubscriptions(Run& run);
+  void subscribeToRequestedEncoder(Run& run, const FrameTick& tick);
+  SharedEncoder& acquireEncoder(const EncoderKey& key, VideoFormat format);
   void releaseUnusedEncoders();
 
   EngineContext& context_;
   std::map<std::string, Run> runs_;
   std::map<EncoderKey, std::shared_ptr<SharedEncoder>> encoders_;
+  /** Exists while there is a video encoder. */
+  std::optional<AudioEncoder> audioEncoder_;
 };
 
 }  // namespace takedeck

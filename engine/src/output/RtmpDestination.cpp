@@ -14,7 +14,7 @@ constexpr int kDefaultRtmpsPort = 443;
 constexpr unsigned kFirstAvformatWithOpensslHostCheck = 62;
 
 /** Servers accept `publish` with any key, and disconnect after inspecting up to 2 s of media. */
-constexpr int64_t kConfirmationDurationUs = 2'500'000;
+constexpr int64_t kConfirmationDurationUs = 3 * kMicrosecondsPerSecond;
 
 /** The system's default buffer would hide a stall for several seconds. */
 constexpr int kSendBufferDurationMs = 500;

@@ -45,17 +45,42 @@ export type OutputErrorCode =
   | 'writeFailed'
   | 'encoderFailed';
 
-/** A run is one connection attempt or one file, so a late event cannot affect a later run. */
+/**
+ * A run is one connection attempt or one file, so a late event cannot affect a later run. Never
+ * reuse a `runId`. Commands for a run that has ended are ignored.
+ */
 export type OutputCommand =
   | {
       type: 'startOutput';
       runId: string;
       feed: FeedId;
       destination: Destination;
+      /** 100 to 100,000. Audio adds 160. Runs with the same feed and bitrate share an encoder. */
       videoBitrateKbps: number;
     }
+  /** Changes the feed of a starting or live run, without a lost frame or a new status. */
+  | { type: 'setOutputFeed'; runId: string; feed: FeedId }
+  /** A stream reports `stopped` within 0.3 s and a frame, and a file when it is complete. */
   | { type: 'stopOutput'; runId: string };
 
+export interface OutputStats {
+  /** Video, audio and container, over the last second. */
+  bitrateKbps: number;
+  /** Pictures lost since the run started, to a slow link, a slow disk or a slow encoder. */
+  droppedFrameCount: number;
+  /** 0 with nothing waiting to be sent, rising to 1, at which pictures are dropped. */
+  congestion: number;
+  /** Since the run started. For a recording it is the size of the file. */
+  writtenByteCount: number;
+}
+
+/**
+ * A run reports `live` at most once, and ends with one `stopped` or `failed`. A recording is live
+ * at its first frame, SRT at its first frame after the handshake, and RTMP after the server has
+ * taken 3 s of media. A recording that ends with no playable media leaves no file.
+ */
 export type OutputEvent =
   | { type: 'outputStatus'; runId: string; status: 'live' | 'stopped' }
-  | { type: 'outputStatus'; runId: string; status: 'failed'; errorCode: OutputErrorCode };
+  | { type: 'outputStatus'; runId: string; status: 'failed'; errorCode: OutputErrorCode }
+  /** Once a second while the run is live. */
+  | ({ type: 'outputStats'; runId: string } & OutputStats);

@@ -1,4 +1,4 @@
-#include "encode/VideoEncoder.h"
+#include "encode/H264Encoder.h"
 
 #include "encode/PacketSink.h"
 
@@ -24,8 +24,8 @@ FfmpegOptions getEncoderOptions(const std::string& encoderName) {
 
 }  // namespace
 
-VideoEncoder::VideoEncoder(const std::string& encoderName, VideoFormat format, int bitrateKbps)
-    : session_(encoderName), samplesPerFrame_(kSampleRate / format.frameRate) {
+H264Encoder::H264Encoder(const std::string& encoderName, VideoFormat format, int bitrateKbps)
+    : session_(encoderName) {
   AVCodecContext& context = session_.getContext();
   context.width = format.size.width;
   context.height = format.size.height;
@@ -45,20 +45,20 @@ VideoEncoder::VideoEncoder(const std::string& encoderName, VideoFormat format, i
   session_.open(getEncoderOptions(encoderName));
 }
 
-std::vector<FfmpegPtr<AVPacket>> VideoEncoder::encodePicture(const AVFrame& picture,
-                                                             int64_t sampleIndex) {
+std::vector<FfmpegPtr<AVPacket>> H264Encoder::encodePicture(const AVFrame& picture,
+                                                            int64_t sampleIndex) {
   const auto frame =
       picture.format == AV_PIX_FMT_NV12
           ? FfmpegPtr<AVFrame>(av_frame_clone(&picture))
           : scaler_.convert(picture, AV_PIX_FMT_NV12, {picture.width, picture.height});
   frame->pts = sampleIndex;
-  frame->pict_type =
-      std::exchange(isKeyframeRequested_, false) ? AV_PICTURE_TYPE_I : AV_PICTURE_TYPE_NONE;
-  auto packets = session_.encodeFrame(frame.get());
-  for (auto& packet : packets) {
-    packet->duration = samplesPerFrame_;
+  frame->pict_type = AV_PICTURE_TYPE_NONE;
+  // `gop_size` counts pictures, so alone it would stretch the interval when pictures are skipped.
+  if (sampleIndex >= nextKeyframeSampleIndex_) {
+    frame->pict_type = AV_PICTURE_TYPE_I;
+    nextKeyframeSampleIndex_ = sampleIndex + kKeyframeIntervalSeconds * kSampleRate;
   }
-  return packets;
+  return session_.encodeFrame(frame.get());
 }
 
 }  // namespace takedeck
