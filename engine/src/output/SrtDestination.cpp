@@ -62,6 +62,8 @@ FfmpegPtr<AVIOContext> SrtDestination::open(const AVIOInterruptCB& interruptCall
                         {"latency", std::to_string(settings_.latencyMs * 1000)},
                         {"pkt_size", std::to_string(kPayloadByteCount)},
                         {"sndbuf", std::to_string(getSendBufferByteCount())},
+                        // libsrt would drop parts of frames and hide the congestion.
+                        {"snddropdelay", "-1"},
                         {"timeout", std::to_string(kFfmpegTimeoutUs)},
                         {"connect_timeout", std::to_string(kLibsrtConnectTimeoutMs)}};
   if (!settings_.passphrase.empty()) {

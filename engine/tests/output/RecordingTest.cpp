@@ -1,10 +1,70 @@
+#include <sys/resource.h>
+
+#include <csignal>
+#include <filesystem>
+#include <set>
+
+#include "output/FileDestination.h"
 #include "support/EngineHarness.h"
 
 namespace takedeck::test {
 
+namespace {
+
+/** Makes this process's writes fail past a file size. Owned by the test. */
+class FileSizeLimit {
+ public:
+  explicit FileSizeLimit(rlim_t byteCount) : previousHandler_(std::signal(SIGXFSZ, SIG_IGN)) {
+    getrlimit(RLIMIT_FSIZE, &previousLimit_);
+    const rlimit limit{byteCount, previousLimit_.rlim_max};
+    setrlimit(RLIMIT_FSIZE, &limit);
+  }
+
+  ~FileSizeLimit() {
+    setrlimit(RLIMIT_FSIZE, &previousLimit_);
+    std::signal(SIGXFSZ, previousHandler_);
+  }
+
+ private:
+  void (*previousHandler_)(int);
+  rlimit previousLimit_{};
+};
+
+}  // namespace
+
 class RecordingTest : public testing::Test {
  protected:
-  RecordingTest() { engine.showSources({createColorSource("red", "#FF0000")}); }
+  RecordingTest() {
+    engine.showSources(
+        {createColorSource("white", "#FFFFFF"), createColorSource("black", "#000000")});
+  }
+
+  void setFeed(const std::string& runId, const std::string& feedId) {
+    engine.sendCommand({{"type", "setOutputFeed"}, {"runId", runId}, {"feed", feedId}});
+  }
+
+  /** Returns a character for each frame of a file: W for white (Program), B for black (Preview). */
+  static std::string decodeFrames(const std::string& filePath) {
+    auto frames = runProgram("ffmpeg -v error -xerror -i " + filePath +
+                             " -vf scale=1:1,format=gray -fps_mode passthrough -f rawvideo -");
+    for (char& frame : frames) {
+      frame = static_cast<unsigned char>(frame) > 128 ? 'W' : 'B';
+    }
+    return frames;
+  }
+
+  /** Returns the differences between successive timestamps of the stream, in samples. */
+  std::set<int> probeTimestampSteps(const std::string& streamSpecifier) const {
+    const auto packets =
+        Json::parse(runProgram("ffprobe -v error -show_packets -of json -select_streams " +
+                               streamSpecifier + " " + path))["packets"];
+    std::set<int> steps;
+    // The muxer stretches the first audio packet back to the start of the file.
+    for (size_t index = 2; index < packets.size(); ++index) {
+      steps.insert(packets[index]["pts"].get<int>() - packets[index - 1]["pts"].get<int>());
+    }
+    return steps;
+  }
 
   void stopRecording(const std::string& runId) {
     engine.sendCommand({{"type", "stopOutput"}, {"runId", runId}});
@@ -43,6 +103,87 @@ TEST_F(RecordingTest, NeverOverwritesAFile) {
   engine.sendCommand(createRecordCommand("run", path));
   engine.waitForEvent({{"type", "outputStatus"}, {"errorCode", "fileExists"}});
   EXPECT_EQ(TestMedia::readFile(path), "earlier recording");
+}
+
+TEST_F(RecordingTest, LeavesNoFileWithoutAFrame) {
+  engine.sendCommand(createRecordCommand("run", path));
+  stopRecording("run");
+  EXPECT_FALSE(std::filesystem::exists(path));
+}
+
+TEST_F(RecordingTest, CompletesTheFileAtShutdown) {
+  {
+    EngineHarness otherEngine;
+    otherEngine.sendCommand(createRecordCommand("run", path));
+    otherEngine.advanceFrames(40);
+  }
+  EXPECT_EQ(probeStreams()[0]["nb_read_frames"], "40");
+}
+
+TEST_F(RecordingTest, ReportsAMissingDirectory) {
+  engine.sendCommand(createRecordCommand("run", media.getPath("missing/recording.mp4")));
+  EXPECT_EQ(engine.waitForEvent({{"type", "outputStatus"}})["errorCode"], "writeFailed");
+}
+
+TEST_F(RecordingTest, KeepsTheCompleteFragmentsAfterAWriteError) {
+  {
+    const FileSizeLimit limit(150'000);
+    engine.sendCommand(createRecordCommand("run", path));
+    engine.advanceFrames(150);
+    engine.waitForEvent({{"type", "outputStatus"}, {"errorCode", "writeFailed"}});
+  }
+  EXPECT_THAT(decodeFrames(path), testing::MatchesRegex("W{45,}"));
+}
+
+TEST_F(RecordingTest, LeavesNoFileWhenTheFirstFragmentFails) {
+  const FileSizeLimit limit(2000);
+  engine.sendCommand(createRecordCommand("run", path));
+  engine.advanceFrames(60);
+  engine.waitForEvent({{"type", "outputStatus"}, {"errorCode", "writeFailed"}});
+  EXPECT_FALSE(std::filesystem::exists(path));
+}
+
+TEST_F(RecordingTest, NamesAFullDisk) {
+  EXPECT_EQ(FileDestination(path).getWriteErrorCode(AVERROR(ENOSPC)), "diskFull");
+}
+
+TEST_F(RecordingTest, ChangesTheFeedOnTheNextFrame) {
+  engine.sendCommand(createRecordCommand("run", path));
+  engine.advanceFrames(5);
+  setFeed("run", "preview");
+  engine.advanceFrames(7);
+  stopRecording("run");
+  EXPECT_EQ(decodeFrames(path), "WWWWWBBBBBBB");
+}
+
+TEST_F(RecordingTest, LeavesOtherOutputsOnTheirFeed) {
+  engine.sendCommand(createRecordCommand("run", path));
+  engine.sendCommand(createRecordCommand("other", media.getPath("other.mp4")));
+  engine.advanceFrames(5);
+  setFeed("other", "preview");
+  engine.advanceFrames(7);
+  stopRecording("run");
+  EXPECT_EQ(decodeFrames(path), "WWWWWWWWWWWW");
+}
+
+TEST_F(RecordingTest, KeepsTimestampsContinuousThroughRapidFeedChanges) {
+  engine.sendCommand(createRecordCommand("run", path));
+  for (int index = 0; index < 60; ++index) {
+    setFeed("run", index % 2 == 0 ? "program" : "preview");
+    engine.advanceFrames();
+  }
+  stopRecording("run");
+  EXPECT_EQ(decodeFrames(path).size(), 60);
+  EXPECT_THAT(probeTimestampSteps("v"), testing::ElementsAre(1600));
+  EXPECT_THAT(probeTimestampSteps("a"), testing::ElementsAre(1024));
+}
+
+TEST_F(RecordingTest, ReportsStatisticsOnceASecond) {
+  engine.sendCommand(createRecordCommand("run", path));
+  engine.advanceFrames(2);
+  engine.waitForEvent({{"type", "outputStatus"}, {"status", "live"}});
+  engine.advanceFrames(100);
+  EXPECT_EQ(engine.getEvents("outputStats").size(), 3);
 }
 
 TEST_F(RecordingTest, RefusesAFormatChange) {
