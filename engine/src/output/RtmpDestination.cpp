@@ -42,6 +42,9 @@ std::string getApplicationName(const std::string& path) {
 
 bool canVerifyHost(const ServerAddress& address, std::string_view ffmpegConfiguration,
                    unsigned avformatMajorVersion) {
+  if (address.hasCredentials) {
+    return false;
+  }
   return ffmpegConfiguration.find("--enable-gnutls") != std::string_view::npos ||
          (avformatMajorVersion >= kFirstAvformatWithOpensslHostCheck && !address.isIpAddress());
 }

@@ -16,7 +16,8 @@ struct RtmpSettings {
 
 /**
  * Whether an FFmpeg build compares a certificate with the host of `address`. Its GnuTLS backend
- * always does. Its OpenSSL backend does from libavformat 62, and not for an IP address.
+ * always does. Its OpenSSL backend does from libavformat 62, and not for an IP address. With
+ * credentials in the URL, every build connects a second time without its TLS options.
  */
 bool canVerifyHost(const ServerAddress& address, std::string_view ffmpegConfiguration,
                    unsigned avformatMajorVersion);

@@ -46,12 +46,13 @@ std::string ServerAddress::formatAuthority() const {
 
 ServerAddress parseServerAddress(const std::string& url) {
   std::array<char, kMaxUrlLength + 1> scheme{};
+  std::array<char, kMaxUrlLength + 1> credentials{};
   std::array<char, kMaxUrlLength + 1> host{};
   std::array<char, kMaxUrlLength + 1> path{};
   int port = -1;
-  av_url_split(scheme.data(), scheme.size(), nullptr, 0, host.data(), host.size(), &port,
-               path.data(), path.size(), url.c_str());
-  ServerAddress address{scheme.data(), host.data(), port, path.data()};
+  av_url_split(scheme.data(), scheme.size(), credentials.data(), credentials.size(), host.data(),
+               host.size(), &port, path.data(), path.size(), url.c_str());
+  ServerAddress address{scheme.data(), host.data(), port, path.data(), credentials[0] != '\0'};
   if (url.size() > kMaxUrlLength || address.host.empty() || port == 0 || port > kMaxPort) {
     throw EngineError("invalidDestination", "url needs a host and a port between 1 and 65535");
   }

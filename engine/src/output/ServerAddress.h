@@ -14,6 +14,8 @@ struct ServerAddress {
   int port = -1;
   /** With its leading slash and its query. */
   std::string path;
+  /** Whether a user name or password precedes the host. */
+  bool hasCredentials = false;
 
   bool isIpAddress() const;
   /** Blocks on the system's resolver. */

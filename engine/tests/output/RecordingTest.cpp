@@ -156,6 +156,14 @@ TEST_F(RecordingTest, ChangesTheFeedOnTheNextFrame) {
   EXPECT_EQ(decodeFrames(path), "WWWWWBBBBBBB");
 }
 
+TEST_F(RecordingTest, RecordsBlackForAFeedThatDoesNotExist) {
+  engine.sendCommand(createRecordCommand("run", path));
+  setFeed("run", "deleted");
+  engine.advanceFrames(3);
+  stopRecording("run");
+  EXPECT_EQ(decodeFrames(path), "BBB");
+}
+
 TEST_F(RecordingTest, LeavesOtherOutputsOnTheirFeed) {
   engine.sendCommand(createRecordCommand("run", path));
   engine.sendCommand(createRecordCommand("other", media.getPath("other.mp4")));

@@ -115,6 +115,11 @@ TEST(HostVerificationTest, OpensslVerifiesAHostNameFromFfmpeg8) {
   EXPECT_TRUE(canVerifyHost({.host = "localhost"}, "--enable-openssl", 62));
 }
 
+TEST(HostVerificationTest, NoBuildVerifiesAUrlWithCredentials) {
+  const auto address = parseServerAddress("rtmps://user:password@localhost/live");
+  EXPECT_FALSE(canVerifyHost(address, "--enable-gnutls", 62));
+}
+
 TEST(HostVerificationTest, OpensslVerifiesNoIpAddress) {
   EXPECT_FALSE(canVerifyHost({.host = "127.0.0.1"}, "--enable-openssl", 62));
   EXPECT_FALSE(canVerifyHost({.host = "::1"}, "--enable-openssl", 62));

@@ -28,13 +28,13 @@ export type OutputErrorCode =
   | 'connectionRefused'
   /** No answer while connecting, or the receiver took no data for 5 s. */
   | 'timeout'
-  /** The server refused the key or stream id, or requires an SRT passphrase. */
+  /** The key or stream id was refused, a passphrase is required, or RTMP closed before `live`. */
   | 'rejected'
   /** An SRT listener refused an encrypted call. A wrong stream id looks the same. */
   | 'wrongPassphrase'
   /** The certificate is expired, is for another host, or has an unknown issuer. */
   | 'untrustedCertificate'
-  /** This build cannot check a certificate for the URL, as with an IP address on a device. */
+  /** An RTMPS URL has `user:password@`, or has an IP address as its host on a device. */
   | 'certificateUnverifiable'
   /** The port does not speak TLS. */
   | 'tlsFailed'

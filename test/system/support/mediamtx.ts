@@ -106,7 +106,7 @@ export async function startMediaMtx(directory: string, options: ReceiverOptions 
         return stoppedCount > 0 && countLines('recording') === 2 * stoppedCount;
       });
       const streamDirectory = path.join(directory, 'received/live', streamKey);
-      return path.join(streamDirectory, readdirSync(streamDirectory).sort().reverse()[0]);
+      return path.join(streamDirectory, ...readdirSync(streamDirectory).sort().slice(-1));
     },
   };
 }
