@@ -46,9 +46,9 @@ export interface SrtSourceDescriptor {
   /** Time for retransmissions, 20 to 8,000. The larger of the two sides' values applies. */
   latencyMs: number;
   /**
-   * Sound is ready later than its picture, because AAC encodes in blocks. The picture waits for
-   * the part of that time which exceeds this value, 0 to 100. With 0, lip sync is exact; with 40,
-   * the picture is on Program 40 ms sooner.
+   * Sound is ready about 90 ms after its picture, mostly because of AAC's look-ahead. The picture
+   * waits for the part of that time which exceeds this value, 0 to 100. With 0, lip sync is exact;
+   * with 60, the picture is on Program 60 ms sooner and the phone's sound follows by that much.
    */
   maxAudioLagMs: number;
   signalLoss: SignalLossPolicy;

@@ -7,6 +7,17 @@ export const TONE_PEAK = 0.25;
 const PASSPHRASE = 'camera-passphrase';
 const SAMPLE_RATE = 48_000;
 const TONE_HZ = 600;
+const NOISE_PEAK = 0.005;
+
+/** Returns one frame period of a tone with a microphone's noise, which AAC must spend bits on. */
+function createMicrophoneBlock({ frameRate }: VideoFormat): Float32Array {
+  return Float32Array.from(
+    { length: SAMPLE_RATE / frameRate },
+    (_, index) =>
+      TONE_PEAK * Math.sin((2 * Math.PI * TONE_HZ * index) / SAMPLE_RATE) +
+      NOISE_PEAK * (2 * Math.random() - 1),
+  );
+}
 
 /** Returns an NV12 picture whose RGB components are all `level`. */
 export function createGrayPicture({ width, height }: VideoFormat, level: number): Uint8Array {
@@ -25,7 +36,7 @@ export function startTablet(format: VideoFormat, overrides: Partial<SrtSourceDes
       port: 0,
       passphrase: PASSPHRASE,
       latencyMs: 120,
-      maxAudioLagMs: 40,
+      maxAudioLagMs: 60,
       signalLoss: SIGNAL_LOSS,
       ...overrides,
     },
@@ -44,10 +55,6 @@ export function startPhone(format: VideoFormat, getPicture: (frameIndex: number)
     },
     format,
   );
-  const samples = Float32Array.from(
-    { length: SAMPLE_RATE / format.frameRate },
-    (_, index) => TONE_PEAK * Math.sin((2 * Math.PI * TONE_HZ * index) / SAMPLE_RATE),
-  );
   const startTimeMs = performance.now();
   let frameIndex = 0;
   let runCount = 0;
@@ -56,6 +63,7 @@ export function startPhone(format: VideoFormat, getPicture: (frameIndex: number)
     while (frameIndex < ((performance.now() - startTimeMs) * format.frameRate) / 1000) {
       const timestampUs = Math.round((frameIndex * 1_000_000) / format.frameRate);
       const { width, height } = format;
+      const samples = createMicrophoneBlock(format);
       const pixels = getPicture(frameIndex++);
       host.engine.pushPicture(SOURCE_ID, { format: 'nv12', width, height, pixels, timestampUs });
       host.engine.pushAudio('microphone', {
