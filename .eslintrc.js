@@ -43,7 +43,7 @@ const UI_LAYERS = ['screens', 'components', 'navigation', 'hooks', 'theme'];
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['server/', 'engine/', 'android/', 'ios/', 'dist/', '*.generated.ts'],
+  ignorePatterns: ['/server/', '/engine/', '/android/', '/ios/', 'dist/', '*.generated.ts'],
   rules: {
     'no-void': 'off',
     // Class names come from twrnc; the remaining inline styles hold measured values.

@@ -10,10 +10,10 @@ module.exports = {
       preset: 'react-native',
       roots: nodeProject.roots,
       testMatch: ['<rootDir>/src/**/*.test.tsx'],
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup-screens.js'],
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [
-        'node_modules/(?!(@react-native|@react-navigation|react-native|lucide-react-native|uuid))',
+        'node_modules/(?!(@react-native|@react-navigation|react-native|lucide-react-native|immer|uuid))',
       ],
     },
   ],

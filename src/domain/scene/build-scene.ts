@@ -1,0 +1,30 @@
+import type { ShowDocument } from '../document/document-schema';
+import type { Scene, SceneTransition } from '../engine/scene-protocol';
+import { hasWatermark, type Entitlement } from '../entitlement/gates';
+import { buildCompositions } from './build-compositions';
+import { createFullFrameItem } from './draw-items';
+
+export interface SceneInput {
+  document: ShowDocument;
+  transition: SceneTransition | null;
+  isFadedToBlack: boolean;
+  entitlement: Entitlement;
+}
+
+export function buildScene({
+  document,
+  transition,
+  isFadedToBlack,
+  entitlement,
+}: SceneInput): Scene {
+  return {
+    compositions: buildCompositions(document),
+    programId: document.programSourceId,
+    previewId: document.previewSourceId,
+    downstreamKey:
+      document.dskOn && document.dskSourceId ? createFullFrameItem(document.dskSourceId) : null,
+    hasWatermark: hasWatermark(entitlement),
+    fadeToBlack: { isActive: isFadedToBlack, durationMs: document.transition.durationMs },
+    transition,
+  };
+}
