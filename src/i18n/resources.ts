@@ -1,0 +1,21 @@
+import common from './locales/en/common.json';
+import documents from './locales/en/documents.json';
+import errors from './locales/en/errors.json';
+import outputs from './locales/en/outputs.json';
+import show from './locales/en/show.json';
+import sources from './locales/en/sources.json';
+import switcher from './locales/en/switcher.json';
+
+export const resources = {
+  en: {
+    translation: {
+      common,
+      documents,
+      errors,
+      outputs,
+      show,
+      sources,
+      switcher,
+    },
+  },
+};

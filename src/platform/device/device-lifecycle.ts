@@ -1,0 +1,11 @@
+import { AppState } from 'react-native';
+import type { AppLifecycle } from '../app-lifecycle';
+
+export const deviceLifecycle: AppLifecycle = {
+  subscribeToForeground(listener) {
+    const subscription = AppState.addEventListener('change', (state) =>
+      listener(state === 'active'),
+    );
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,10 @@
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** The Keychain or Keystore, for stream keys and tokens. */
+export interface SecureStorage extends KeyValueStorage {
+  getAllKeys(): Promise<string[]>;
+}

@@ -1,0 +1,45 @@
+import { i18n } from '../i18n';
+import type { PlatformServices } from '../platform/platform-services';
+import { createStores } from '../stores/create-stores';
+import { startAudioSync } from './engine/audio-sync';
+import { startEngineEventHandling } from './engine/engine-events';
+import { startSceneSync } from './engine/scene-sync';
+import { startSourceSync } from './engine/source-sync';
+import { createLibraryService, type LibraryService } from './library/library-service';
+import { createShowService, type ShowService } from './library/show-service';
+import { createOutputService, type OutputService } from './output/output-service';
+import type { ServiceContext } from './service-context';
+import { startPlayWhenTaken } from './source/play-when-taken';
+import { createSourceService, type SourceService } from './source/source-service';
+
+export interface Services {
+  library: LibraryService;
+  outputs: OutputService;
+  show: ShowService;
+  sources: SourceService;
+}
+
+export interface AppRuntime extends ServiceContext {
+  services: Services;
+}
+
+/** Builds the whole app except its screens. It lives as long as the process. */
+export function createAppRuntime(platform: PlatformServices): AppRuntime {
+  const context = { platform, stores: createStores(platform.keyValueStorage) };
+  void i18n.changeLanguage(platform.languageTag);
+
+  // Subscribers run in this order, so the engine learns of a source before any command names it.
+  startSourceSync(context);
+  startSceneSync(context);
+  startAudioSync(context);
+  startPlayWhenTaken(context);
+  startEngineEventHandling(context);
+
+  const library = createLibraryService(context);
+  const outputs = createOutputService(context);
+  const show = createShowService(context, library, outputs);
+  const sources = createSourceService(context);
+  void library.loadLibrary();
+
+  return { ...context, services: { library, outputs, show, sources } };
+}

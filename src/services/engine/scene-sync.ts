@@ -1,0 +1,44 @@
+import { buildVideoFormat } from '../../domain/document/video-settings';
+import { getEffectiveVideoSettings } from '../../domain/entitlement/gates';
+import { buildScene } from '../../domain/scene/build-scene';
+import type { ServiceContext } from '../service-context';
+import { createStateSender } from './create-state-sender';
+
+/** Keeps the engine's format, scene and transition position equal to the stores. */
+export function startSceneSync({ platform, stores }: ServiceContext): void {
+  const sendState = createStateSender(platform.engine);
+
+  function sendScene(): void {
+    const { document } = stores.document.getState();
+    const { transition, isFadedToBlack } = stores.switcher.getState();
+    const { entitlement } = stores.account.getState();
+    if (document) {
+      sendState({
+        type: 'setFormat',
+        format: buildVideoFormat(getEffectiveVideoSettings(document, entitlement)),
+      });
+      sendState({
+        type: 'setScene',
+        scene: buildScene({ document, transition, isFadedToBlack, entitlement }),
+      });
+    }
+  }
+
+  stores.document.subscribe(sendScene);
+  stores.account.subscribe(sendScene);
+  stores.switcher.subscribe(({ transition, tBarPosition }, previous) => {
+    if (
+      transition &&
+      transition === previous.transition &&
+      tBarPosition !== previous.tBarPosition
+    ) {
+      platform.engine.sendCommand({
+        type: 'setTransitionPosition',
+        transitionId: transition.id,
+        position: tBarPosition,
+      });
+    } else {
+      sendScene();
+    }
+  });
+}

@@ -1,0 +1,11 @@
+export const SHOW_DIRECTORY = 'shows';
+export const THUMBNAIL_DIRECTORY = 'thumbnails';
+export const RECORDING_DIRECTORY = 'Recordings';
+
+export function getDocumentPath(documentId: string): string {
+  return `${SHOW_DIRECTORY}/${documentId}.json`;
+}
+
+export function getThumbnailPath(documentId: string): string {
+  return `${THUMBNAIL_DIRECTORY}/${documentId}.jpg`;
+}

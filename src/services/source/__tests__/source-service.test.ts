@@ -1,0 +1,43 @@
+import { createColorSource, createMediaSource, createShow } from '../../../../test/factories';
+import { openTestShow } from '../../../../test/test-runtime';
+
+const pickedFile = { name: 'Été  2026.MOV', uri: 'file:///picked' };
+
+beforeEach(() => jest.useFakeTimers());
+
+it('names an imported clip after its file', async () => {
+  const { services, getDocument } = await openTestShow(createShow());
+  await services.sources.addFileSource('media', pickedFile);
+  expect(getDocument().sources[0].name).toBe('Été 2026');
+});
+
+it('keeps no copy of a refused file', async () => {
+  const { platform, services } = await openTestShow(createShow());
+  platform.engine.responses.probe = { errorCode: 'emptyFile' };
+  await expect(services.sources.addFileSource('media', pickedFile)).rejects.toThrow('is empty');
+  expect(await platform.fileSystem.listFiles('media')).toEqual([]);
+});
+
+it('refuses a 65th source', async () => {
+  const { services } = await openTestShow(
+    createShow(Array.from({ length: 64 }, () => createColorSource())),
+  );
+  expect(() => services.sources.addSource(createColorSource())).toThrow('up to 64 sources');
+});
+
+it('plays a clip when it is taken and pauses it when it leaves Program', async () => {
+  const { platform, stores } = await openTestShow(
+    createShow([createColorSource(), createMediaSource()]),
+  );
+  stores.switcher.getState().cut();
+  stores.switcher.getState().cut();
+  expect(platform.engine.getCommands('controlMedia').map(({ action }) => action)).toEqual([
+    'play',
+    'pause',
+  ]);
+});
+
+it('starts no clip when a show opens', async () => {
+  const { platform } = await openTestShow(createShow([createMediaSource()]));
+  expect(platform.engine.getCommands('controlMedia')).toEqual([]);
+});

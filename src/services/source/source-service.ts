@@ -1,0 +1,110 @@
+import { assignChannel } from '../../domain/audio/channel-assignment';
+import { createUniqueName, normalizeName } from '../../domain/document/fields';
+import { addSource, findSource, removeSource } from '../../domain/source/source-edits';
+import { MAX_SOURCE_COUNT, type FileSource, type Source } from '../../domain/source/source-schema';
+import { i18n } from '../../i18n';
+import type { PickedFile } from '../../platform/media-picker';
+import { hasActiveOutput } from '../../stores/output-store';
+import { createId } from '../../utils/create-id';
+import type { ServiceContext } from '../service-context';
+import { UserError } from '../user-error';
+import { importMediaFile, type ImportedFile } from './import-media-file';
+
+/** Refusals are thrown as `UserError`. */
+export interface SourceService {
+  /** Makes the name unique within the show. */
+  addSource(source: Source): void;
+  /** Resolves to the new source's id. */
+  addFileSource(kind: FileSource['kind'], file: PickedFile): Promise<string>;
+  /** Keeps the source's layers, tile and audio channel. */
+  replaceFile(source: FileSource, file: PickedFile): Promise<void>;
+  updateSource<Type extends Source>(source: Type, changes: Partial<Type>): void;
+  removeSource(sourceId: string): void;
+}
+
+function getFileFields(
+  kind: FileSource['kind'],
+  { fileUri, info }: ImportedFile,
+): Partial<FileSource> {
+  return kind === 'image'
+    ? { fileUri }
+    : { fileUri, hasAudio: info.hasAudio, hasAlpha: info.hasAlpha };
+}
+
+function createFileSource(
+  kind: FileSource['kind'],
+  fileName: string,
+  { fileUri, info }: ImportedFile,
+): FileSource {
+  const name = normalizeName(fileName.replace(/\.\w+$/, '')) || i18n.t(`sources.kinds.${kind}`);
+  const { hasAudio, hasAlpha } = info;
+  return kind === 'image'
+    ? { id: createId(), name, kind, fileUri }
+    : {
+        id: createId(),
+        name,
+        kind,
+        fileUri,
+        hasAudio,
+        hasAlpha,
+        loop: false,
+        playsWhenTaken: true,
+      };
+}
+
+export function createSourceService({ platform, stores }: ServiceContext): SourceService {
+  const { editDocument } = stores.document.getState();
+
+  function checkSourceLimit(): void {
+    if ((stores.document.getState().document?.sources.length ?? 0) >= MAX_SOURCE_COUNT) {
+      throw new UserError(i18n.t('errors.sourceLimit', { limit: MAX_SOURCE_COUNT }));
+    }
+  }
+
+  /** An import takes a while; its result must not reach a show that was opened meanwhile. */
+  async function importIntoOpenShow(
+    kind: FileSource['kind'],
+    file: PickedFile,
+  ): Promise<ImportedFile> {
+    const documentId = stores.document.getState().document?.id;
+    const importedFile = await importMediaFile(platform, kind, file);
+    if (stores.document.getState().getEditableDocument()?.id !== documentId) {
+      throw new UserError(i18n.t('errors.media.showChanged', { name: file.name }));
+    }
+    return importedFile;
+  }
+
+  const service: SourceService = {
+    addSource(source) {
+      checkSourceLimit();
+      const isOutputRunning = hasActiveOutput(stores.outputs.getState());
+      editDocument((draft) =>
+        addSource(
+          draft,
+          { ...source, name: createUniqueName(source.name, draft.sources) },
+          { isOutputRunning },
+        ),
+      );
+    },
+    async addFileSource(kind, file) {
+      checkSourceLimit();
+      const source = createFileSource(kind, file.name, await importIntoOpenShow(kind, file));
+      service.addSource(source);
+      return source.id;
+    },
+    async replaceFile({ id, kind }, file) {
+      const fields = getFileFields(kind, await importIntoOpenShow(kind, file));
+      editDocument((draft) => {
+        const source = findSource(draft, id);
+        if (source) {
+          assignChannel(draft.audio, Object.assign(source, fields));
+        }
+      });
+    },
+    updateSource({ id }, changes) {
+      editDocument((draft) => Object.assign(findSource(draft, id) ?? {}, changes));
+    },
+    removeSource: (sourceId) => editDocument((draft) => removeSource(draft, sourceId)),
+  };
+  return service;
+}

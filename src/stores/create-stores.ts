@@ -1,0 +1,37 @@
+import type { StateStorage } from 'zustand/middleware';
+import { createAccountStore } from './account-store';
+import { createDocumentStore } from './document-store';
+import { createLevelStore } from './level-store';
+import { createLibraryStore } from './library-store';
+import { createOutputStore } from './output-store';
+import { createPreferencesStore } from './preferences-store';
+import { createSourceStore } from './source-store';
+import { createSwitcherStore } from './switcher-store';
+import { createToastStore } from './toast-store';
+
+export interface Stores {
+  account: ReturnType<typeof createAccountStore>;
+  document: ReturnType<typeof createDocumentStore>;
+  levels: ReturnType<typeof createLevelStore>;
+  library: ReturnType<typeof createLibraryStore>;
+  outputs: ReturnType<typeof createOutputStore>;
+  preferences: ReturnType<typeof createPreferencesStore>;
+  sources: ReturnType<typeof createSourceStore>;
+  switcher: ReturnType<typeof createSwitcherStore>;
+  toasts: ReturnType<typeof createToastStore>;
+}
+
+export function createStores(keyValueStorage: StateStorage): Stores {
+  const document = createDocumentStore();
+  return {
+    account: createAccountStore(),
+    document,
+    levels: createLevelStore(),
+    library: createLibraryStore(),
+    outputs: createOutputStore(),
+    preferences: createPreferencesStore(keyValueStorage),
+    sources: createSourceStore(),
+    switcher: createSwitcherStore(document),
+    toasts: createToastStore(),
+  };
+}

@@ -1,0 +1,20 @@
+import type { PlatformServices } from '../../src/platform/platform-services';
+import { createEmitter } from '../../src/utils/emitter';
+import { createFakeEngine } from './fake-engine';
+import { createMemoryFileSystem } from './memory-file-system';
+import { createMemoryStorage } from './memory-storage';
+
+export function createFakePlatform() {
+  const foreground = createEmitter<boolean>();
+  const platform = {
+    engine: createFakeEngine(),
+    fileSystem: createMemoryFileSystem(),
+    keyValueStorage: createMemoryStorage(),
+    languageTag: 'en',
+    lifecycle: { subscribeToForeground: foreground.subscribe, setForeground: foreground.emit },
+    mediaPicker: { pickFile: async () => ({ name: 'Intro.mp4', uri: 'file:///picked/Intro.mp4' }) },
+    secureStorage: createMemoryStorage(),
+    VideoView: () => null,
+  };
+  return platform satisfies PlatformServices;
+}
