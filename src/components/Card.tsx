@@ -1,0 +1,18 @@
+import type { ClassValue } from 'clsx';
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { useTheme } from '../theme/theme';
+
+interface CardProps extends ViewProps {
+  classes?: ClassValue;
+}
+
+export function Card({ classes, style, ...props }: CardProps): ReactElement {
+  const { tw, cardShadow } = useTheme();
+  return (
+    <View
+      {...props}
+      style={[tw('rounded-card border border-border bg-surface', classes), cardShadow, style]}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import type { ClassValue } from 'clsx';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useTheme } from '../theme/theme';
+
+const ACTIVATE_ACTIONS = [{ name: 'activate' }];
+
+interface LiveButtonProps extends ViewProps {
+  label: string;
+  onTouchDown(): void;
+  classes?: ClassValue;
+  children: ReactNode;
+}
+
+/**
+ * A button that acts on touch-down, also while another finger is on another control. `Pressable`
+ * cannot do that, because React Native has one responder at a time.
+ */
+export function LiveButton({
+  label,
+  onTouchDown,
+  classes,
+  style,
+  ...props
+}: LiveButtonProps): ReactElement {
+  const { tw } = useTheme();
+  const [isPressed, setIsPressed] = useState(false);
+  const gesture = Gesture.Tap()
+    .runOnJS(true)
+    .onBegin(() => {
+      onTouchDown();
+      setIsPressed(true);
+    })
+    .onFinalize(() => setIsPressed(false));
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="button"
+        aria-label={label}
+        accessibilityActions={ACTIVATE_ACTIONS}
+        onAccessibilityAction={onTouchDown}
+        {...props}
+        style={[tw(classes, isPressed && 'opacity-80'), style]}
+      />
+    </GestureDetector>
+  );
+}

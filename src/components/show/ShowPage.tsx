@@ -1,0 +1,48 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useScreenClass } from '../../hooks/use-screen-class';
+import { useShowNavigation } from '../../navigation/routes';
+import { useTheme } from '../../theme/theme';
+import { IconButton } from '../Button';
+import { OutputSummary } from './OutputSummary';
+import { ShowNavigation } from './ShowNavigation';
+import { ShowTitle } from './ShowTitle';
+import { useLeaveShow } from './use-leave-show';
+
+interface ShowPageProps {
+  /** The screen's name. The Switcher has none. */
+  title?: string;
+  children: ReactNode;
+}
+
+/** The frame of every screen inside a show, with the same top bar. */
+export function ShowPage({ title, children }: ShowPageProps): ReactElement {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const { isPhone } = useScreenClass();
+  const navigation = useShowNavigation();
+  const leaveShow = useLeaveShow();
+
+  return (
+    <SafeAreaView style={tw('flex-1 bg-background')}>
+      <View
+        style={tw('flex-row items-center', isPhone ? 'h-13 gap-1.5 px-2.5' : 'h-15 gap-2 px-3')}
+      >
+        <IconButton
+          icon={ChevronLeft}
+          label={t(title ? 'show.backToSwitcher' : 'show.leave')}
+          onPress={title ? () => navigation.popTo('Switcher') : leaveShow}
+        />
+        <ShowTitle title={title} />
+        <View style={tw('flex-row items-center gap-2', !isPhone && 'grow pl-3')}>
+          <OutputSummary />
+        </View>
+        <ShowNavigation />
+      </View>
+      <View style={tw('flex-1')}>{children}</View>
+    </SafeAreaView>
+  );
+}

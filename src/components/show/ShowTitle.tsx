@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatVideoSettings } from '../../domain/document/video-settings';
+import { getEffectiveVideoSettings } from '../../domain/entitlement/gates';
+import { useAppStore, useShow } from '../../hooks/use-runtime';
+import { useScreenClass } from '../../hooks/use-screen-class';
+import { useTheme } from '../../theme/theme';
+import { CONSOLE_FONT_SCALE, Text } from '../Text';
+
+interface ShowTitleProps {
+  /** The screen's name. The Switcher has none and shows the show's. */
+  title?: string;
+}
+
+export function ShowTitle({ title }: ShowTitleProps): ReactElement {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const { isPhone } = useScreenClass();
+  const showName = useShow(({ name }) => name);
+  const entitlement = useAppStore('account', (state) => state.entitlement);
+  const format = useShow((document) =>
+    formatVideoSettings(getEffectiveVideoSettings(document, entitlement)),
+  );
+  const saveStatus = useAppStore('document', (state) => state.saveStatus);
+  const hasSaveFailed = saveStatus === 'failed';
+
+  return (
+    <View style={tw(isPhone ? 'flex-1' : 'min-w-24 max-w-52 shrink')}>
+      <Text
+        role="heading"
+        font="semibold"
+        numberOfLines={1}
+        maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
+        classes="text-base"
+      >
+        {title ?? showName}
+      </Text>
+      <Text
+        numberOfLines={1}
+        maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
+        classes={['text-xs', hasSaveFailed ? 'text-danger' : 'text-muted']}
+      >
+        {title && !hasSaveFailed ? showName : `${format} · ${t(`show.saveStatus.${saveStatus}`)}`}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '../../theme/theme';
+import { CONSOLE_FONT_SCALE, Text, type TextProps } from '../Text';
+
+const TONES = {
+  plain: { container: 'bg-scrim', text: 'text-on-fill' },
+  program: { container: 'bg-program-fill', text: 'text-on-fill uppercase tracking-wide' },
+  preview: { container: 'bg-preview', text: 'text-on-key uppercase tracking-wide' },
+};
+
+interface VideoLabelProps extends Pick<TextProps, 'font'> {
+  label: string;
+  tone?: keyof typeof TONES;
+  edge?: 'top' | 'bottom';
+  isCompact?: boolean;
+  /** Shown before the label. */
+  children?: ReactNode;
+}
+
+/** A badge in the left corner of a picture. */
+export function VideoLabel({
+  label,
+  tone = 'plain',
+  edge = 'bottom',
+  font = 'semibold',
+  isCompact = false,
+  children,
+}: VideoLabelProps): ReactElement {
+  const { tw } = useTheme();
+  const margin = isCompact ? '1.5' : '2';
+  return (
+    <View
+      style={[
+        tw('absolute flex-row', `inset-x-${margin} ${edge}-${margin}`),
+        { pointerEvents: 'none' },
+      ]}
+    >
+      <View
+        style={tw(
+          'shrink flex-row items-center gap-1 rounded-badge',
+          isCompact ? 'px-1.5 py-0.5' : 'px-2 py-1',
+          TONES[tone].container,
+        )}
+      >
+        {children}
+        <Text
+          font={font}
+          numberOfLines={1}
+          maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
+          classes={['shrink text-xs', TONES[tone].text]}
+        >
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
+}
