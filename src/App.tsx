@@ -1,0 +1,34 @@
+import { NavigationContainer } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { OverlayHost } from './components/overlay/OverlayHost';
+import { RuntimeContext } from './hooks/use-runtime';
+import { i18n } from './i18n';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { AppRuntime } from './services/create-app-runtime';
+
+interface AppProps {
+  runtime: AppRuntime;
+}
+
+export function App({ runtime }: AppProps): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <RuntimeContext value={runtime}>
+          <I18nextProvider i18n={i18n}>
+            <StatusBar barStyle="dark-content" />
+            <OverlayHost>
+              <NavigationContainer documentTitle={{ enabled: false }}>
+                <RootNavigator />
+              </NavigationContainer>
+            </OverlayHost>
+          </I18nextProvider>
+        </RuntimeContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,57 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { TabBar } from '../components/TabBar';
+import { useAppStore } from '../hooks/use-runtime';
+import { DocumentsScreen } from '../screens/documents/DocumentsScreen';
+import { useTheme } from '../theme/theme';
+import { useRootNavigation } from './routes';
+
+const Tabs = createBottomTabNavigator();
+
+const HOME_TABS = [
+  { name: 'Documents', labelKey: 'documents.title', icon: LayoutGrid, component: DocumentsScreen },
+] as const;
+
+const TAB_WIDTH = 112;
+const MIN_BOTTOM_MARGIN = 16;
+
+export function HomeTabs(): ReactElement {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const rootNavigation = useRootNavigation();
+  const isShowOpen = useAppStore('document', ({ document }) => document !== null);
+  const tabs = HOME_TABS.map((tab) => ({ ...tab, label: t(tab.labelKey) }));
+
+  // Whatever opens or closes a show, navigation follows the store.
+  useEffect(() => {
+    rootNavigation.navigate(isShowOpen ? 'Show' : 'Home', undefined, { pop: true });
+  }, [isShowOpen, rootNavigation]);
+
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={({ state, navigation, insets }) => (
+        <View
+          style={[
+            tw('absolute inset-x-3 items-center'),
+            { bottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN), pointerEvents: 'box-none' },
+          ]}
+        >
+          <TabBar
+            state={state}
+            navigation={navigation}
+            tabs={tabs}
+            classes={`w-full max-w-[${tabs.length * TAB_WIDTH}px]`}
+          />
+        </View>
+      )}
+    >
+      {HOME_TABS.map(({ name, component }) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,22 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ReactElement } from 'react';
+import { ThemeProvider } from '../theme/theme';
+import { HomeTabs } from './HomeTabs';
+import type { RootRoutes } from './routes';
+import { ShowNavigator } from './ShowNavigator';
+import { STACK_OPTIONS } from './stack-options';
+
+const Stack = createStackNavigator<RootRoutes>();
+
+function renderInDarkTheme({ children }: { children: ReactElement }): ReactElement {
+  return <ThemeProvider scheme="dark">{children}</ThemeProvider>;
+}
+
+export function RootNavigator(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="Home" component={HomeTabs} />
+      <Stack.Screen name="Show" component={ShowNavigator} layout={renderInDarkTheme} />
+    </Stack.Navigator>
+  );
+}

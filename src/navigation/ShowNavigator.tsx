@@ -1,0 +1,31 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ReactElement } from 'react';
+import { StatusBar } from 'react-native';
+import { useLeaveShow } from '../components/show/use-leave-show';
+import { useAppStore } from '../hooks/use-runtime';
+import { OutputsScreen } from '../screens/outputs/OutputsScreen';
+import { SourcesScreen } from '../screens/sources/SourcesScreen';
+import { SwitcherScreen } from '../screens/switcher/SwitcherScreen';
+import type { ShowRoutes } from './routes';
+import { STACK_OPTIONS } from './stack-options';
+
+const Stack = createStackNavigator<ShowRoutes>();
+
+export function ShowNavigator(): ReactElement | null {
+  const isShowOpen = useAppStore('document', ({ document }) => document !== null);
+  usePreventRemove(isShowOpen, useLeaveShow());
+  if (!isShowOpen) {
+    return null;
+  }
+  return (
+    <>
+      <StatusBar barStyle="light-content" />
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        <Stack.Screen name="Switcher" component={SwitcherScreen} />
+        <Stack.Screen name="Sources" component={SourcesScreen} />
+        <Stack.Screen name="Outputs" component={OutputsScreen} />
+      </Stack.Navigator>
+    </>
+  );
+}

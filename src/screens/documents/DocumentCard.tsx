@@ -1,0 +1,74 @@
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, View } from 'react-native';
+import { IconButton } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { useOpenOverlay } from '../../components/overlay/overlay-context';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { VideoLabel } from '../../components/video/VideoLabel';
+import type { ShowDocument } from '../../domain/document/document-schema';
+import { formatVideoSettings } from '../../domain/document/video-settings';
+import { useAppStore, useRuntime } from '../../hooks/use-runtime';
+import { getThumbnailPath } from '../../services/library/storage-paths';
+import { useTheme } from '../../theme/theme';
+import { DocumentMenu } from './DocumentMenu';
+import { formatUpdatedTime } from './format-updated-time';
+
+interface DocumentCardProps {
+  document: ShowDocument;
+  nowMs: number;
+}
+
+export function DocumentCard({ document, nowMs }: DocumentCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const { platform, services } = useRuntime();
+  const openOverlay = useOpenOverlay();
+  const thumbnailTimeMs = useAppStore('library', (state) => state.thumbnailTimesMs[document.id]);
+  // The query makes the image cache load a replaced file.
+  const thumbnailUri = `${platform.fileSystem.getUri(getThumbnailPath(document.id))}?time=${thumbnailTimeMs}`;
+  const details = `${formatUpdatedTime(Date.parse(document.updatedAt), nowMs)} · ${t('documents.sourceCount', { count: document.sources.length })}`;
+
+  return (
+    <Card>
+      <Touchable
+        aria-label={t('documents.open', { name: document.name })}
+        accessibilityHint={details}
+        onPress={() => services.show.openShow(document)}
+        classes="p-2"
+      >
+        <View
+          style={tw(
+            'aspect-video items-center justify-center overflow-hidden rounded-control bg-control',
+          )}
+        >
+          {thumbnailTimeMs === undefined ? (
+            <Icon icon={Clapperboard} color="accent" size={36} />
+          ) : (
+            <Image source={{ uri: thumbnailUri }} style={tw('absolute inset-0')} />
+          )}
+          <VideoLabel font="mono" label={formatVideoSettings(document)} />
+        </View>
+        <View style={tw('gap-0.5 pb-1.5 pl-2 pr-22 pt-3')}>
+          <Text font="semibold" numberOfLines={1} classes="text-base">
+            {document.name}
+          </Text>
+          <Text numberOfLines={1} classes="text-muted">
+            {details}
+          </Text>
+        </View>
+      </Touchable>
+      <View style={tw('absolute bottom-3 right-2 flex-row items-center')}>
+        <IconButton
+          icon={Ellipsis}
+          label={t('common.moreFor', { name: document.name })}
+          onPress={() => openOverlay(<DocumentMenu document={document} />)}
+        />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,84 @@
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import Search from 'lucide-react-native/icons/search';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CardGrid } from '../../components/CardGrid';
+import { Field, VERBATIM_INPUT } from '../../components/Field';
+import { HomePage, useHomeContentStyle } from '../../components/HomePage';
+import { searchDocuments } from '../../domain/document/search-documents';
+import { useNow } from '../../hooks/use-now';
+import { useAppStore } from '../../hooks/use-runtime';
+import { useScreenClass } from '../../hooks/use-screen-class';
+import { useTheme } from '../../theme/theme';
+import { DocumentCard } from './DocumentCard';
+import { LibraryEmptyState } from './LibraryEmptyState';
+import { NewShowButton } from './NewShowButton';
+import { UnreadableFilesNotice } from './UnreadableFilesNotice';
+
+const CARD_GAP = 20;
+const TIME_REFRESH_INTERVAL_MS = 30_000;
+
+export function DocumentsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const { isPhone, isLandscape } = useScreenClass();
+  const contentStyle = useHomeContentStyle(CARD_GAP / 2);
+  const nowMs = useNow(TIME_REFRESH_INTERVAL_MS);
+  const documents = useAppStore('library', (state) => state.documents);
+  const [query, setQuery] = useState('');
+  const matches = useMemo(
+    () => searchDocuments(Object.values(documents), query),
+    [documents, query],
+  );
+  const showCount = Object.keys(documents).length;
+  const hasShows = showCount > 0;
+
+  const searchField = (
+    <Field
+      {...VERBATIM_INPUT}
+      icon={Search}
+      label={t('documents.search')}
+      returnKeyType="search"
+      value={query}
+      onChangeText={setQuery}
+      classes={isLandscape && 'w-56'}
+    />
+  );
+
+  return (
+    <HomePage
+      icon={Clapperboard}
+      title={t('documents.title')}
+      subtitle={hasShows ? t('documents.showCount', { count: showCount }) : undefined}
+      actions={
+        hasShows && (
+          <>
+            {isLandscape && searchField}
+            <NewShowButton />
+          </>
+        )
+      }
+    >
+      <CardGrid
+        items={matches}
+        minCardWidth={isPhone && isLandscape ? 240 : 320}
+        gap={CARD_GAP}
+        contentContainerStyle={contentStyle}
+        renderCard={(document) => <DocumentCard document={document} nowMs={nowMs} />}
+        ListHeaderComponent={
+          <View style={tw('gap-2 px-2.5 pb-1')}>
+            {hasShows && !isLandscape && searchField}
+            <UnreadableFilesNotice />
+          </View>
+        }
+        ListEmptyComponent={
+          <LibraryEmptyState
+            query={hasShows ? query.trim() : ''}
+            onClearQuery={() => setQuery('')}
+          />
+        }
+      />
+    </HomePage>
+  );
+}

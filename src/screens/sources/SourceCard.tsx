@@ -1,0 +1,70 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { useOpenOverlay } from '../../components/overlay/overlay-context';
+import { StatusPill } from '../../components/StatusPill';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { SOURCE_ICONS } from '../../components/video/source-icons';
+import { SourcePicture } from '../../components/video/SourcePicture';
+import { useSourceCondition } from '../../components/video/use-source-condition';
+import { VideoLabel } from '../../components/video/VideoLabel';
+import type { MediaInfo } from '../../domain/engine/source-protocol';
+import type { Source } from '../../domain/source/source-schema';
+import { useTally } from '../../hooks/use-composition';
+import { useAppStore } from '../../hooks/use-runtime';
+import { useTheme } from '../../theme/theme';
+import { formatDuration } from '../../utils/format-duration';
+import { SourceMenu } from './SourceMenu';
+
+interface SourceCardProps {
+  source: Source;
+}
+
+function formatMediaInfo({ width, height, durationUs }: MediaInfo): string {
+  return `${width}×${height}${durationUs > 0 ? ` · ${formatDuration(durationUs / 1000, 'short')}` : ''}`;
+}
+
+export function SourceCard({ source }: SourceCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const openOverlay = useOpenOverlay();
+  const tally = useTally(source.id);
+  const condition = useSourceCondition(source.id);
+  const status = useAppStore('sources', ({ statuses }) => statuses[source.id]);
+  const info = status?.status === 'ready' ? status.info : null;
+
+  return (
+    <Card>
+      <Touchable
+        aria-label={t('common.moreFor', { name: source.name })}
+        accessibilityHint={condition.label}
+        onPress={() => openOverlay(<SourceMenu sourceId={source.id} />)}
+        classes="p-2"
+      >
+        <SourcePicture sourceId={source.id}>
+          {tally !== 'idle' && <VideoLabel edge="top" tone={tally} label={t(`common.${tally}`)} />}
+          {info && <VideoLabel font="mono" label={formatMediaInfo(info)} />}
+        </SourcePicture>
+        <View style={tw('flex-row items-center gap-3 px-2 pb-1 pt-2.5')}>
+          <View style={tw('flex-1 gap-0.5')}>
+            <Text font="semibold" numberOfLines={1} classes="text-base">
+              {source.name}
+            </Text>
+            <View style={tw('flex-row items-center gap-1.5')}>
+              <Icon icon={SOURCE_ICONS[source.kind]} color="muted" size={14} />
+              <Text numberOfLines={1} classes="shrink text-muted">
+                {t(`sources.kinds.${source.kind}`)}
+              </Text>
+            </View>
+          </View>
+          <StatusPill tone={condition.tone} label={condition.label} />
+          <Icon icon={Ellipsis} color="muted" size={20} />
+        </View>
+      </Touchable>
+    </Card>
+  );
+}

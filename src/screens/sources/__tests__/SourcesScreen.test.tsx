@@ -1,0 +1,38 @@
+import { screen } from '@testing-library/react-native';
+import { createColorSource, createShow } from '../../../../test/factories';
+import { press, renderApp, typeText } from '../../../../test/render-app';
+import { openTestShow } from '../../../../test/test-runtime';
+
+async function renderSources() {
+  const runtime = await openTestShow(createShow([createColorSource({ name: 'Red' })]));
+  await renderApp(runtime);
+  await press('Sources');
+  return runtime;
+}
+
+it('M7: names a refused file and the cause', async () => {
+  const { platform } = await renderSources();
+  platform.engine.responses.probe = { errorCode: 'damagedFile' };
+  await press('Add source');
+  await press('Video file');
+  expect(screen.getByRole('alert')).toHaveTextContent(/^“Intro.mp4” is damaged or incomplete/);
+});
+
+it('refuses a colour that is not hex', async () => {
+  const { getDocument } = await renderSources();
+  await press('Add source');
+  await press('Colour');
+  typeText('Hex colour', 'sky');
+  await press('Add');
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Type a hex colour/);
+  expect(getDocument().sources).toHaveLength(1);
+});
+
+it('asks before it removes a source that is on Program', async () => {
+  const { getDocument } = await renderSources();
+  await press('More for Red');
+  await press('Remove');
+  expect(screen.getByText(/It is on Program now/)).toBeOnTheScreen();
+  await press('Remove');
+  expect(getDocument().sources).toEqual([]);
+});

@@ -1,0 +1,30 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '../../../components/Icon';
+import { useOpenOverlay } from '../../../components/overlay/overlay-context';
+import { CONSOLE_FONT_SCALE, Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { AddSourceSheet } from '../../sources/AddSourceSheet';
+
+export function FreeTile(): ReactElement {
+  const { t } = useTranslation();
+  const openOverlay = useOpenOverlay();
+  return (
+    <Touchable
+      aria-label={t('sources.add')}
+      onPress={() => openOverlay(<AddSourceSheet />)}
+      classes="aspect-video items-center justify-center gap-1 rounded-video border border-dashed border-muted border-opacity-40"
+    >
+      <Icon icon={Plus} color="muted" />
+      <Text
+        font="medium"
+        numberOfLines={1}
+        maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
+        classes="text-xs text-muted"
+      >
+        {t('sources.add')}
+      </Text>
+    </Touchable>
+  );
+}

@@ -1,0 +1,67 @@
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '../../../components/Icon';
+import { LevelMeter } from '../../../components/LevelMeter';
+import { LiveButton } from '../../../components/LiveButton';
+import { CONSOLE_FONT_SCALE, Text } from '../../../components/Text';
+import { SOURCE_ICONS } from '../../../components/video/source-icons';
+import { SourcePicture } from '../../../components/video/SourcePicture';
+import { VideoLabel } from '../../../components/video/VideoLabel';
+import { findSource } from '../../../domain/source/source-edits';
+import { useCompositionName, useTally } from '../../../hooks/use-composition';
+import { useShow } from '../../../hooks/use-runtime';
+import type { LevelState } from '../../../stores/level-store';
+import { useSwitchOnTap } from '../use-switch-on-tap';
+
+interface SourceTileProps {
+  sourceId: string;
+  /** From 1, as on the keyboard. */
+  number: number;
+  isCompact: boolean;
+}
+
+export function SourceTile({ sourceId, number, isCompact }: SourceTileProps): ReactElement {
+  const { t } = useTranslation();
+  const name = useCompositionName(sourceId);
+  const tally = useTally(sourceId);
+  const kind = useShow((document) => findSource(document, sourceId)?.kind);
+  const channelIndex = useShow(
+    ({ audio }) => audio.channels.find(({ inputRef }) => inputRef === sourceId)?.index,
+  );
+  const selectPeak = useCallback(
+    ({ channels }: LevelState) => channels.find(({ index }) => index === channelIndex)?.peak ?? 0,
+    [channelIndex],
+  );
+  const handleTap = useSwitchOnTap(sourceId);
+
+  return (
+    <LiveButton
+      label={t(`switcher.tile.${tally}`, { name })}
+      aria-selected={tally !== 'idle'}
+      onTouchDown={handleTap}
+    >
+      <SourcePicture sourceId={sourceId} isCompact={isCompact}>
+        {tally !== 'idle' && (
+          <VideoLabel isCompact edge="top" tone={tally} label={t(`switcher.tallyMark.${tally}`)} />
+        )}
+        <VideoLabel label={name} isCompact={isCompact}>
+          {!isCompact && kind && (
+            <>
+              <Text
+                font="medium"
+                maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
+                classes="text-xs text-video-muted"
+              >
+                {number}
+              </Text>
+              <Icon icon={SOURCE_ICONS[kind]} color="on-fill" size={12} />
+            </>
+          )}
+        </VideoLabel>
+        {!isCompact && channelIndex !== undefined && (
+          <LevelMeter selectPeak={selectPeak} classes="absolute inset-y-2.5 right-2" />
+        )}
+      </SourcePicture>
+    </LiveButton>
+  );
+}

@@ -1,0 +1,65 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { TabBar } from '../../../components/TabBar';
+import { useScreenClass } from '../../../hooks/use-screen-class';
+import { useTheme } from '../../../theme/theme';
+import { SwitchPanel } from './SwitchPanel';
+
+const Tabs = createBottomTabNavigator();
+
+/** Each panel fills the same card, which is 190 to 340 points high. */
+const PANELS = [
+  {
+    name: 'SwitchPanel',
+    labelKey: 'switcher.panels.switch',
+    icon: ArrowLeftRight,
+    component: SwitchPanel,
+  },
+] as const;
+
+interface PanelsProps {
+  tabPosition: 'left' | 'bottom';
+  /** Controls between the card and bottom tabs, which no panel covers. */
+  children?: ReactNode;
+}
+
+export function Panels({ tabPosition, children }: PanelsProps): ReactElement {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const { isPhone } = useScreenClass();
+  const tabs = PANELS.map((panel) => ({ ...panel, label: t(panel.labelKey) }));
+  const isVertical = tabPosition === 'left';
+
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarPosition: tabPosition,
+        sceneStyle: tw('bg-background'),
+      }}
+      screenLayout={({ children: panel }) => (
+        <Card classes={['flex-1 overflow-hidden', isPhone ? 'p-2' : 'p-3.5']}>{panel}</Card>
+      )}
+      tabBar={({ state, navigation }) => (
+        <View style={tw('gap-2', isVertical ? 'mr-2' : 'mt-2')}>
+          {children}
+          <TabBar
+            state={state}
+            navigation={navigation}
+            tabs={tabs}
+            isVertical={isVertical}
+            classes={isVertical && 'w-17 flex-1'}
+          />
+        </View>
+      )}
+    >
+      {PANELS.map(({ name, component }) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

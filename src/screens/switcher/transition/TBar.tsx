@@ -1,0 +1,125 @@
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type AccessibilityActionEvent } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gradient } from '../../../components/Gradient';
+import { useMeasuredSize } from '../../../hooks/use-measured-size';
+import { useAppStore, useRuntime } from '../../../hooks/use-runtime';
+import { useTheme } from '../../../theme/theme';
+
+const HANDLE_LENGTH = 48;
+const TRACK_PADDING = 4;
+/** A finger that rests on the handle must not start a transition. */
+const MIN_DRAG_DISTANCE = 3;
+const ACCESSIBILITY_STEP = 0.25;
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const TICK_INDICES = Array.from({ length: 13 }, (_, index) => index);
+
+interface TBarProps {
+  isVertical: boolean;
+}
+
+function Track({ isVertical }: TBarProps): ReactElement {
+  const { tw } = useTheme();
+  if (!isVertical) {
+    return <View style={tw('absolute inset-x-5 top-1/2 -mt-[3px] h-1.5 rounded-full bg-border')} />;
+  }
+  return (
+    <View style={tw('absolute inset-x-0 inset-y-7 items-center justify-between')}>
+      {TICK_INDICES.map((index) => (
+        <View
+          key={index}
+          style={tw(
+            'h-px border-muted border-opacity-30',
+            index % 6 === 0 ? 'w-15 border-x-[16px]' : 'w-15 border-x-8',
+          )}
+        />
+      ))}
+      <View style={tw('absolute -inset-y-1 w-2 rounded-full bg-border')} />
+    </View>
+  );
+}
+
+/** Moves by dragging, never by jumping to a touch. Each completed move reverses its direction. */
+export function TBar({ isVertical }: TBarProps): ReactElement {
+  const { t } = useTranslation();
+  const { tw, colors } = useTheme();
+  const { switcher } = useRuntime().stores;
+  const position = useAppStore('switcher', (state) => state.tBarPosition);
+  const isReversed = useAppStore('switcher', (state) => state.isTBarReversed);
+  const [size, onLayout] = useMeasuredSize();
+  const travel = Math.max(
+    1,
+    (isVertical ? size.height : size.width) - HANDLE_LENGTH - 2 * TRACK_PADDING,
+  );
+  const dragStart = useRef({ position, isReversed, coordinate: 0 });
+
+  const gesture = Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(MIN_DRAG_DISTANCE)
+    .onBegin(({ absoluteX, absoluteY }) => {
+      const { tBarPosition, isTBarReversed } = switcher.getState();
+      dragStart.current = {
+        position: tBarPosition,
+        isReversed: isTBarReversed,
+        coordinate: isVertical ? absoluteY : absoluteX,
+      };
+    })
+    .onUpdate(({ absoluteX, absoluteY }) => {
+      const { isTBarReversed, moveTBar } = switcher.getState();
+      const start = dragStart.current;
+      // Once the move has completed, the rest of the drag is ignored.
+      if (isTBarReversed === start.isReversed) {
+        const distance = (isVertical ? absoluteY : absoluteX) - start.coordinate;
+        moveTBar(start.position + (isTBarReversed ? -distance : distance) / travel);
+      }
+    });
+
+  function adjustPosition({ nativeEvent }: AccessibilityActionEvent): void {
+    switcher
+      .getState()
+      .moveTBar(
+        position +
+          (nativeEvent.actionName === 'increment' ? ACCESSIBILITY_STEP : -ACCESSIBILITY_STEP),
+      );
+  }
+
+  const offset = (isReversed ? 1 - position : position) * travel;
+  const handleStyle = isVertical
+    ? { height: HANDLE_LENGTH, transform: [{ translateY: offset }] }
+    : { width: HANDLE_LENGTH, transform: [{ translateX: offset }] };
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="slider"
+        aria-label={t('switcher.tBar')}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={Math.round(position * 100)}
+        accessibilityActions={ADJUST_ACTIONS}
+        onAccessibilityAction={adjustPosition}
+        onLayout={onLayout}
+        style={[
+          tw('rounded-[14px]', isVertical ? 'w-21 bg-inset' : 'h-13 flex-row bg-surface'),
+          { padding: TRACK_PADDING },
+        ]}
+      >
+        <Track isVertical={isVertical} />
+        <View
+          style={[tw('items-center justify-center overflow-hidden rounded-video'), handleStyle]}
+        >
+          <Gradient colors={[colors.key, colors['key-shade']]} angleDegrees={180} />
+          <View
+            style={tw(
+              'rounded-full',
+              isVertical ? 'h-1 w-12' : 'h-6 w-1',
+              position > 0 ? 'bg-program' : 'bg-accent-fill',
+            )}
+          />
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}

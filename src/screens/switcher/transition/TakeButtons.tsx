@@ -1,0 +1,44 @@
+import type { ClassValue } from 'clsx';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { LiveButton } from '../../../components/LiveButton';
+import { Text } from '../../../components/Text';
+import { useAppStore, useRuntime } from '../../../hooks/use-runtime';
+import { useTheme } from '../../../theme/theme';
+
+const BUTTON_CLASSES = 'flex-1 items-center justify-center rounded-[14px]';
+const LABEL_CLASSES = 'text-[22px] leading-7 tracking-wide';
+
+interface TakeButtonsProps {
+  classes?: ClassValue;
+}
+
+export function TakeButtons({ classes }: TakeButtonsProps): ReactElement {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const { cut, startAuto } = useRuntime().stores.switcher.getState();
+  const isAutoRunning = useAppStore('switcher', ({ transition }) =>
+    Boolean(transition?.durationMs),
+  );
+
+  return (
+    <View style={tw('flex-row gap-2', classes)}>
+      <LiveButton label={t('switcher.cut')} onTouchDown={cut} classes={[BUTTON_CLASSES, 'bg-key']}>
+        <Text font="bold" allowFontScaling={false} classes={[LABEL_CLASSES, 'text-on-key']}>
+          {t('switcher.cut')}
+        </Text>
+      </LiveButton>
+      <LiveButton
+        label={t('switcher.auto')}
+        aria-busy={isAutoRunning}
+        onTouchDown={startAuto}
+        classes={[BUTTON_CLASSES, isAutoRunning ? 'bg-program-fill' : 'bg-accent-fill']}
+      >
+        <Text font="bold" allowFontScaling={false} classes={[LABEL_CLASSES, 'text-on-fill']}>
+          {t('switcher.auto')}
+        </Text>
+      </LiveButton>
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../src/App';
+import type { AppRuntime } from '../src/services/create-app-runtime';
+
+/** Renders the whole app. With an open show it starts on the Switcher. */
+export async function renderApp(runtime: AppRuntime) {
+  render(<App runtime={runtime} />);
+  await act(async () => undefined);
+}
+
+/** Presses the topmost control with that role and name, and waits for its effects. */
+export async function press(name: string | RegExp, role = 'button') {
+  const control = (await screen.findAllByRole(role, { name })).at(-1)!;
+  await act(async () => fireEvent.press(control));
+}
+
+/** Activates a touch-down control, as a screen reader does. */
+export function activate(name: string | RegExp) {
+  fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'activate' },
+  });
+}
+
+export function typeText(label: string, text: string) {
+  fireEvent.changeText(screen.getAllByLabelText(label).at(-1)!, text);
+}
