@@ -1,0 +1,16 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../src/App';
+import { createAppRuntime } from '../src/services/create-app-runtime';
+import { DevMenu } from './menu/DevMenu';
+import './preview.css';
+import { createBrowserPlatform } from './stand-ins/create-browser-platform';
+
+void createBrowserPlatform().then((platform) => {
+  const runtime = createAppRuntime(platform);
+  createRoot(document.getElementById('root') as HTMLElement).render(
+    <>
+      <App runtime={runtime} />
+      <DevMenu runtime={runtime} />
+    </>,
+  );
+});

@@ -1,0 +1,16 @@
+import type { AppRuntime } from '../../src/services/create-app-runtime';
+import { loadSampleShow } from '../sample-show/load-sample-show';
+
+export interface MenuAction {
+  label: string;
+  run(runtime: AppRuntime): unknown;
+}
+
+/** What a desk cannot do, by section. Browser tests use the same buttons. */
+export const MENU_SECTIONS: Record<string, MenuAction[]> = {
+  Show: [{ label: 'Load sample show', run: loadSampleShow }],
+  Tier: [
+    { label: 'Free', run: ({ stores }) => stores.account.setState({ entitlement: 'free' }) },
+    { label: 'Pro', run: ({ stores }) => stores.account.setState({ entitlement: 'pro' }) },
+  ],
+};

@@ -1,0 +1,37 @@
+import type { PickedFile } from '../../src/platform/media-picker';
+import type { AppRuntime } from '../../src/services/create-app-runtime';
+import { SWATCHES } from '../../src/theme/colors';
+import { createId } from '../../src/utils/create-id';
+import { createCanvasContext } from '../stand-ins/engine/stand-in-context';
+import { drawStage, type StageName } from './draw-stage';
+import introUrl from './intro.mp4';
+
+function createStageFile(name: string, stageName: StageName): PickedFile {
+  const context = createCanvasContext(1280, 720);
+  drawStage(context, stageName, 0);
+  return { name: `${name}.jpg`, uri: context.canvas.toDataURL('image/jpeg', 0.92) };
+}
+
+/** Builds a show through the app's own services, and leaves it open. */
+export async function loadSampleShow({ services, stores }: AppRuntime): Promise<void> {
+  const { library, show, sources } = services;
+  await show.closeShow();
+  show.openShow(await library.createShow('Sunday'));
+
+  await sources.addFileSource('image', createStageFile('Wide', 'wide'));
+  const lecternId = await sources.addFileSource('image', createStageFile('Lectern', 'lectern'));
+  const guestsId = await sources.addFileSource('image', createStageFile('Guests', 'guests'));
+  await sources.addFileSource('image', createStageFile('Audience', 'audience'));
+  await sources.addFileSource('media', { name: 'Intro.mp4', uri: introUrl });
+  sources.addSource({
+    id: createId(),
+    kind: 'color',
+    name: 'Backdrop',
+    colorA: SWATCHES.navy,
+    colorB: SWATCHES.teal,
+    gradientAngle: 135,
+  });
+
+  stores.switcher.getState().takeToProgram(lecternId);
+  stores.switcher.getState().selectPreview(guestsId);
+}

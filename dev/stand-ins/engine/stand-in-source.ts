@@ -1,0 +1,19 @@
+import type { EngineSourceDescriptor } from '../../../src/domain/engine/protocol';
+import type { MediaControl } from '../../../src/domain/engine/source-protocol';
+
+export interface Picture {
+  image: CanvasImageSource;
+  width: number;
+  height: number;
+  /** Changes whenever the image does. */
+  revision: string;
+}
+
+export interface StandInSource {
+  getPicture(): Picture | null;
+  audioNode?: AudioNode;
+  /** Applies a changed descriptor, or returns false if the source must be opened again. */
+  updateDescriptor?(descriptor: EngineSourceDescriptor): boolean;
+  controlMedia?(control: MediaControl): void;
+  close?(): void;
+}
