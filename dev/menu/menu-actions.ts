@@ -1,5 +1,6 @@
 import type { AppRuntime } from '../../src/services/create-app-runtime';
 import { loadSampleShow } from '../sample-show/load-sample-show';
+import { PERMISSION_ACTIONS } from './permission-actions';
 
 export interface MenuAction {
   label: string;
@@ -9,6 +10,7 @@ export interface MenuAction {
 /** What a desk cannot do, by section. Browser tests use the same buttons. */
 export const MENU_SECTIONS: Record<string, MenuAction[]> = {
   Show: [{ label: 'Load sample show', run: loadSampleShow }],
+  Permissions: PERMISSION_ACTIONS,
   Tier: [
     { label: 'Free', run: ({ stores }) => stores.account.setState({ entitlement: 'free' }) },
     { label: 'Pro', run: ({ stores }) => stores.account.setState({ entitlement: 'pro' }) },

@@ -5,6 +5,7 @@ import { browserMediaPicker } from './browser-media-picker';
 import { createBrowserStorage } from './browser-storage';
 import { connectRealEngine } from './connect-real-engine';
 import { createStandInEngine } from './engine/create-stand-in-engine';
+import { standInPermissions } from './stand-in-permissions';
 
 export async function createBrowserPlatform(): Promise<PlatformServices> {
   return {
@@ -20,6 +21,7 @@ export async function createBrowserPlatform(): Promise<PlatformServices> {
       },
     },
     mediaPicker: browserMediaPicker,
+    permissions: standInPermissions,
     secureStorage: createBrowserStorage('secrets'),
   };
 }

@@ -2,6 +2,7 @@ import type { AppLifecycle } from './app-lifecycle';
 import type { FileSystem } from './file-system';
 import type { MediaEngine } from './media-engine';
 import type { MediaPicker } from './media-picker';
+import type { Permissions } from './permissions';
 import type { KeyValueStorage, SecureStorage } from './storage';
 import type { VideoViewComponent } from './video-view';
 
@@ -14,6 +15,7 @@ export interface PlatformServices {
   languageTag: string;
   lifecycle: AppLifecycle;
   mediaPicker: MediaPicker;
+  permissions: Permissions;
   secureStorage: SecureStorage;
   VideoView: VideoViewComponent;
 }

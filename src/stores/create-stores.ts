@@ -1,5 +1,6 @@
 import type { StateStorage } from 'zustand/middleware';
 import { createAccountStore } from './account-store';
+import { createDescriptorStore } from './descriptor-store';
 import { createDocumentStore } from './document-store';
 import { createLevelStore } from './level-store';
 import { createLibraryStore } from './library-store';
@@ -11,6 +12,7 @@ import { createToastStore } from './toast-store';
 
 export interface Stores {
   account: ReturnType<typeof createAccountStore>;
+  descriptors: ReturnType<typeof createDescriptorStore>;
   document: ReturnType<typeof createDocumentStore>;
   levels: ReturnType<typeof createLevelStore>;
   library: ReturnType<typeof createLibraryStore>;
@@ -25,6 +27,7 @@ export function createStores(keyValueStorage: StateStorage): Stores {
   const document = createDocumentStore();
   return {
     account: createAccountStore(),
+    descriptors: createDescriptorStore(),
     document,
     levels: createLevelStore(),
     library: createLibraryStore(),

@@ -1,6 +1,7 @@
 import type { PlatformServices } from '../../src/platform/platform-services';
 import { createEmitter } from '../../src/utils/emitter';
 import { createFakeEngine } from './fake-engine';
+import { createFakePermissions } from './fake-permissions';
 import { createMemoryFileSystem } from './memory-file-system';
 import { createMemoryStorage } from './memory-storage';
 
@@ -13,6 +14,7 @@ export function createFakePlatform() {
     languageTag: 'en',
     lifecycle: { subscribeToForeground: foreground.subscribe, setForeground: foreground.emit },
     mediaPicker: { pickFile: async () => ({ name: 'Intro.mp4', uri: 'file:///picked/Intro.mp4' }) },
+    permissions: createFakePermissions(),
     secureStorage: createMemoryStorage(),
     VideoView: () => null,
   };

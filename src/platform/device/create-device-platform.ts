@@ -5,6 +5,7 @@ import { createDeviceEngine } from './device-engine';
 import { deviceFileSystem } from './device-file-system';
 import { deviceLifecycle } from './device-lifecycle';
 import { deviceMediaPicker } from './device-media-picker';
+import { devicePermissions } from './device-permissions';
 import { deviceSecureStorage } from './device-secure-storage';
 import { DeviceVideoView } from './DeviceVideoView';
 
@@ -16,6 +17,7 @@ export function createDevicePlatform(): PlatformServices {
     languageTag: getLocales()[0]?.languageTag ?? 'en',
     lifecycle: deviceLifecycle,
     mediaPicker: deviceMediaPicker,
+    permissions: devicePermissions,
     secureStorage: deviceSecureStorage,
     VideoView: DeviceVideoView,
   };
