@@ -1,5 +1,6 @@
 import type { AppRuntime } from '../../src/services/create-app-runtime';
 import { loadSampleShow } from '../sample-show/load-sample-show';
+import { OUTPUT_MENU_SECTIONS } from './output-actions';
 import { PERMISSION_ACTIONS } from './permission-actions';
 
 export interface MenuAction {
@@ -15,4 +16,5 @@ export const MENU_SECTIONS: Record<string, MenuAction[]> = {
     { label: 'Free', run: ({ stores }) => stores.account.setState({ entitlement: 'free' }) },
     { label: 'Pro', run: ({ stores }) => stores.account.setState({ entitlement: 'pro' }) },
   ],
+  ...OUTPUT_MENU_SECTIONS,
 };

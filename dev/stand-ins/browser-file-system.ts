@@ -1,5 +1,6 @@
 import type { FileSystem } from '../../src/platform/file-system';
 import { dataDirectory, deviceId } from '../preview-settings';
+import { simulatedFreeByteCount } from './simulated-disk';
 
 /** Returns the preview server's URL of a path that the app handed to the engine. */
 export function getFileUrl(absolutePath: string): string {
@@ -48,5 +49,5 @@ export const browserFileSystem: FileSystem = {
   importFile: async (url, destinationPath) =>
     uploadFile(resolvePath(destinationPath), await (await fetch(url)).blob()),
   deleteFile: (path) => callServer('deleteFile', path),
-  getFreeByteCount: () => callServer('getFreeByteCount'),
+  getFreeByteCount: async () => simulatedFreeByteCount.getValue() ?? callServer('getFreeByteCount'),
 };

@@ -1,7 +1,10 @@
 import type { PlatformServices } from '../../src/platform/platform-services';
 import { usesRealEngine } from '../preview-settings';
+import { browserExternalDisplay } from './browser-external-display';
+import { browserFileSharing } from './browser-file-sharing';
 import { browserFileSystem } from './browser-file-system';
 import { browserMediaPicker } from './browser-media-picker';
+import { browserNetwork } from './browser-network';
 import { createBrowserStorage } from './browser-storage';
 import { connectRealEngine } from './connect-real-engine';
 import { createStandInEngine } from './engine/create-stand-in-engine';
@@ -10,6 +13,8 @@ import { standInPermissions } from './stand-in-permissions';
 export async function createBrowserPlatform(): Promise<PlatformServices> {
   return {
     ...(usesRealEngine ? await connectRealEngine() : createStandInEngine()),
+    externalDisplay: browserExternalDisplay,
+    fileSharing: browserFileSharing,
     fileSystem: browserFileSystem,
     keyValueStorage: createBrowserStorage('values'),
     languageTag: navigator.language,
@@ -22,6 +27,7 @@ export async function createBrowserPlatform(): Promise<PlatformServices> {
     },
     mediaPicker: browserMediaPicker,
     permissions: standInPermissions,
+    network: browserNetwork,
     secureStorage: createBrowserStorage('secrets'),
   };
 }

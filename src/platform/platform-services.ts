@@ -1,7 +1,10 @@
 import type { AppLifecycle } from './app-lifecycle';
+import type { ExternalDisplay } from './external-display';
+import type { FileSharing } from './file-sharing';
 import type { FileSystem } from './file-system';
 import type { MediaEngine } from './media-engine';
 import type { MediaPicker } from './media-picker';
+import type { Network } from './network';
 import type { Permissions } from './permissions';
 import type { KeyValueStorage, SecureStorage } from './storage';
 import type { VideoViewComponent } from './video-view';
@@ -9,6 +12,8 @@ import type { VideoViewComponent } from './video-view';
 /** Everything that the app needs from a device. The entry point hands it in. */
 export interface PlatformServices {
   engine: MediaEngine;
+  externalDisplay: ExternalDisplay;
+  fileSharing: FileSharing;
   fileSystem: FileSystem;
   keyValueStorage: KeyValueStorage;
   /** The user's preferred language, as a BCP 47 tag. */
@@ -16,6 +21,7 @@ export interface PlatformServices {
   lifecycle: AppLifecycle;
   mediaPicker: MediaPicker;
   permissions: Permissions;
+  network: Network;
   secureStorage: SecureStorage;
   VideoView: VideoViewComponent;
 }

@@ -1,6 +1,9 @@
 import type { PlatformServices } from '../../src/platform/platform-services';
 import { createEmitter } from '../../src/utils/emitter';
 import { createFakeEngine } from './fake-engine';
+import { createFakeExternalDisplay } from './fake-external-display';
+import { createFakeFileSharing } from './fake-file-sharing';
+import { createFakeNetwork } from './fake-network';
 import { createFakePermissions } from './fake-permissions';
 import { createMemoryFileSystem } from './memory-file-system';
 import { createMemoryStorage } from './memory-storage';
@@ -9,12 +12,15 @@ export function createFakePlatform() {
   const foreground = createEmitter<boolean>();
   const platform = {
     engine: createFakeEngine(),
+    externalDisplay: createFakeExternalDisplay(),
+    fileSharing: createFakeFileSharing(),
     fileSystem: createMemoryFileSystem(),
     keyValueStorage: createMemoryStorage(),
     languageTag: 'en',
     lifecycle: { subscribeToForeground: foreground.subscribe, setForeground: foreground.emit },
     mediaPicker: { pickFile: async () => ({ name: 'Intro.mp4', uri: 'file:///picked/Intro.mp4' }) },
     permissions: createFakePermissions(),
+    network: createFakeNetwork(),
     secureStorage: createMemoryStorage(),
     VideoView: () => null,
   };

@@ -2,9 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'react-native-localize';
 import type { PlatformServices } from '../platform-services';
 import { createDeviceEngine } from './device-engine';
+import { deviceExternalDisplay } from './device-external-display';
+import { deviceFileSharing } from './device-file-sharing';
 import { deviceFileSystem } from './device-file-system';
 import { deviceLifecycle } from './device-lifecycle';
 import { deviceMediaPicker } from './device-media-picker';
+import { createDeviceNetwork } from './device-network';
 import { devicePermissions } from './device-permissions';
 import { deviceSecureStorage } from './device-secure-storage';
 import { DeviceVideoView } from './DeviceVideoView';
@@ -12,12 +15,15 @@ import { DeviceVideoView } from './DeviceVideoView';
 export function createDevicePlatform(): PlatformServices {
   return {
     engine: createDeviceEngine(),
+    externalDisplay: deviceExternalDisplay,
+    fileSharing: deviceFileSharing,
     fileSystem: deviceFileSystem,
     keyValueStorage: AsyncStorage,
     languageTag: getLocales()[0]?.languageTag ?? 'en',
     lifecycle: deviceLifecycle,
     mediaPicker: deviceMediaPicker,
     permissions: devicePermissions,
+    network: createDeviceNetwork(),
     secureStorage: deviceSecureStorage,
     VideoView: DeviceVideoView,
   };
