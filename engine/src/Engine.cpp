@@ -49,7 +49,7 @@ void Engine::dispatchCommands() {
 }
 
 void Engine::runRenderLoop() {
-  Pipeline pipeline(context_, monitors_, pushedInputs_);
+  Pipeline pipeline(context_, monitors_, pushedInputs_, createNdiRuntime());
   Clock& clock = *context_.options.clock;
   int64_t dueTimeNs = clock.getTimeUs() * kNanosecondsPerMicrosecond;
 

@@ -27,7 +27,8 @@ VideoFormat parseFormat(const Json& json) {
 }  // namespace
 
 Pipeline::Pipeline(EngineContext& context, MonitorPresenter& monitors,
-                   std::shared_ptr<PushedInputs> pushedInputs)
+                   std::shared_ptr<PushedInputs> pushedInputs,
+                   const std::shared_ptr<NdiRuntime>& ndiRuntime)
     : context_(context),
       monitors_(monitors),
       pushedInputs_(std::move(pushedInputs)),
@@ -35,7 +36,9 @@ Pipeline::Pipeline(EngineContext& context, MonitorPresenter& monitors,
       timeline_(context),
       mixer_(context),
       renderer_(context.options.createGlContext()),
-      outputs_(context) {
+      outputs_(context),
+      ndiInputs_(context, sources_, ndiRuntime),
+      ndiOutputs_(context, ndiRuntime) {
   context.commands.addHandler("setFormat",
                               [this](const Json& command) { setFormat(command.at("format")); });
   addLiveSourceKinds();
@@ -55,7 +58,7 @@ void Pipeline::addLiveSourceKinds() {
 
 void Pipeline::setFormat(const Json& format) {
   const auto parsedFormat = parseFormat(format);
-  if (parsedFormat != format_ && outputs_.hasRunningOutput()) {
+  if (parsedFormat != format_ && (outputs_.hasRunningOutput() || ndiOutputs_.hasRunningOutput())) {
     throw std::logic_error("The format cannot change while an output runs");
   }
   format_ = parsedFormat;
@@ -75,6 +78,7 @@ void Pipeline::processFrame(int64_t timeUs, bool isLate) {
 
   renderer_.beginFrame(snapshot_, isLate);
   outputs_.processFrame(tick, renderer_, mixer_.getOutput());
+  ndiOutputs_.processFrame(tick, renderer_, mixer_.getOutput());
   monitors_.submitSnapshot(snapshot_);
   reportStats(tick, context_.options.clock->getTimeUs() - startTimeUs);
 }

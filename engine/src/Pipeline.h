@@ -2,6 +2,8 @@
 
 #include "EngineContext.h"
 #include "audio/AudioMixer.h"
+#include "ndi/NdiInputs.h"
+#include "ndi/NdiOutputManager.h"
 #include "output/OutputManager.h"
 #include "source/SourceRegistry.h"
 #include "source/live/PushedInputs.h"
@@ -14,8 +16,10 @@ namespace takedeck {
 /** The work of one frame: sources, scene, mix, outputs, monitors. Owned by the render thread. */
 class Pipeline {
  public:
+  /** `ndiRuntime` is null where NDI is unavailable. */
   Pipeline(EngineContext& context, MonitorPresenter& monitors,
-           std::shared_ptr<PushedInputs> pushedInputs = std::make_shared<PushedInputs>());
+           std::shared_ptr<PushedInputs> pushedInputs,
+           const std::shared_ptr<NdiRuntime>& ndiRuntime);
 
   /** Processes the frame that is due at `timeUs`. */
   void processFrame(int64_t timeUs, bool isLate);
@@ -53,6 +57,8 @@ class Pipeline {
   AudioMixer mixer_;
   FeedRenderer renderer_;
   OutputManager outputs_;
+  NdiInputs ndiInputs_;
+  NdiOutputManager ndiOutputs_;
   std::shared_ptr<const SceneSnapshot> snapshot_;
 };
 

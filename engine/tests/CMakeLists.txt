@@ -8,9 +8,17 @@ target_compile_definitions(takedeck-test-support PUBLIC
   FIXTURE_DIRECTORY="${CMAKE_CURRENT_SOURCE_DIR}/fixtures")
 
 # One executable per area, so that a change rebuilds and reruns only its own tests.
-foreach(AREA protocol source video audio output live)
+foreach(AREA protocol source video audio output live ndi)
   file(GLOB AREA_SOURCES CONFIGURE_DEPENDS ${AREA}/*.cpp)
   add_executable(${AREA}-tests ${AREA_SOURCES})
   target_link_libraries(${AREA}-tests PRIVATE takedeck-test-support)
   add_test(NAME ${AREA} COMMAND ${AREA}-tests --gtest_brief=1)
 endforeach()
+
+if(NDI_SDK_DIR)
+  file(GLOB NDI_SDK_TEST_SOURCES CONFIGURE_DEPENDS ndi/sdk/*.cpp)
+  add_executable(ndi-sdk-tests ${NDI_SDK_TEST_SOURCES})
+  target_link_libraries(ndi-sdk-tests PRIVATE takedeck-test-support ndi-sdk)
+  add_test(NAME ndi-sdk
+    COMMAND ${CMAKE_CURRENT_SOURCE_DIR}/ndi/sdk/run-isolated $<TARGET_FILE:ndi-sdk-tests>)
+endif()

@@ -18,7 +18,7 @@ bool hasFields(const Json& event, const Json& fields) {
 
 }  // namespace
 
-EngineHarness::EngineHarness()
+EngineHarness::EngineHarness(const std::shared_ptr<NdiRuntime>& ndiRuntime)
     : context_({.clock = std::make_shared<SimulatedClock>(),
                 .createGlContext = [] { return std::make_unique<EglContext>(); },
                 .videoEncoderName = "libx264"},
@@ -27,7 +27,7 @@ EngineHarness::EngineHarness()
                  events_.push_back(Json::parse(eventJson));
                }),
       monitors_(context_),
-      pipeline_(context_, monitors_) {
+      pipeline_(context_, monitors_, std::make_shared<PushedInputs>(), ndiRuntime) {
   av_log_set_level(AV_LOG_QUIET);
   sendCommand(
       {{"type", "setFormat"}, {"format", {{"width", 320}, {"height", 180}, {"frameRate", 30}}}});
@@ -39,6 +39,19 @@ void EngineHarness::advanceFrames(int frameCount) {
     context_.options.clock->sleepUntil(timeNs_ / 1000);
     pipeline_.processFrame(timeNs_ / 1000, false);
   }
+}
+
+bool EngineHarness::advanceUntil(const std::function<bool()>& isDone) {
+  const auto startTime = std::chrono::steady_clock::now();
+  for (auto dueTime = startTime; dueTime - startTime < kEventTimeout;) {
+    dueTime += std::chrono::nanoseconds(pipeline_.getFrameDurationNs());
+    std::this_thread::sleep_until(dueTime);
+    advanceFrames();
+    if (isDone()) {
+      return true;
+    }
+  }
+  return false;
 }
 
 void EngineHarness::showSources(const std::vector<Json>& sources) {
@@ -73,6 +86,11 @@ std::vector<Json> EngineHarness::getEvents(const std::string& type) {
   std::ranges::copy_if(events_, std::back_inserter(events),
                        [&](const Json& event) { return event["type"] == type; });
   return events;
+}
+
+bool EngineHarness::hasLatestEvent(const Json& fields) {
+  const auto events = getEvents(fields.at("type"));
+  return !events.empty() && hasFields(events.back(), fields);
 }
 
 Json EngineHarness::waitForEvent(const Json& fields) {

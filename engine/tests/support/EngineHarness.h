@@ -27,10 +27,12 @@ class SimulatedClock final : public Clock {
 /** Runs the real pipeline in simulated time at 320x180 and 30 fps, on the test's thread. */
 class EngineHarness {
  public:
-  EngineHarness();
+  explicit EngineHarness(const std::shared_ptr<NdiRuntime>& ndiRuntime = nullptr);
 
   void sendCommand(const Json& command) { context_.commands.dispatch(command.dump()); }
   void advanceFrames(int frameCount = 1);
+  /** Advances at the pace of real time, for live senders. Returns false after a timeout. */
+  bool advanceUntil(const std::function<bool()>& isDone);
 
   /** Opens `sources`, gives each a full-frame composition, and puts the first on Program. */
   void showSources(const std::vector<Json>& sources);
@@ -43,6 +45,8 @@ class EngineHarness {
   std::vector<float> recordLeftChannel(int frameCount);
 
   std::vector<Json> getEvents(const std::string& type);
+  /** Whether the latest event of the type in `fields` has all of `fields`. */
+  bool hasLatestEvent(const Json& fields);
   /** Waits in real time for an event that has all of `fields`. Throws after a timeout. */
   Json waitForEvent(const Json& fields);
 
