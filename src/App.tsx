@@ -8,6 +8,7 @@ import { OverlayHost } from './components/overlay/OverlayHost';
 import { RuntimeContext } from './hooks/use-runtime';
 import { i18n } from './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
+import { SubscriptionOfferListener } from './screens/account/SubscriptionOfferListener';
 import type { AppRuntime } from './services/create-app-runtime';
 
 interface AppProps {
@@ -25,6 +26,7 @@ export function App({ runtime }: AppProps): ReactElement {
               <NavigationContainer documentTitle={{ enabled: false }}>
                 <RootNavigator />
               </NavigationContainer>
+              <SubscriptionOfferListener />
             </OverlayHost>
           </I18nextProvider>
         </RuntimeContext>

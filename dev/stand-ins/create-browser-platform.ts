@@ -1,5 +1,5 @@
 import type { PlatformServices } from '../../src/platform/platform-services';
-import { usesRealEngine } from '../preview-settings';
+import { apiUrl, usesRealEngine } from '../preview-settings';
 import { browserExternalDisplay } from './browser-external-display';
 import { browserFileSharing } from './browser-file-sharing';
 import { browserFileSystem } from './browser-file-system';
@@ -15,6 +15,8 @@ export async function createBrowserPlatform(): Promise<PlatformServices> {
     ...(usesRealEngine ? await connectRealEngine() : createStandInEngine()),
     externalDisplay: browserExternalDisplay,
     fileSharing: browserFileSharing,
+    apiUrl,
+    deviceClass: Math.min(screen.width, screen.height) < 600 ? 'phone' : 'tablet',
     fileSystem: browserFileSystem,
     keyValueStorage: createBrowserStorage('values'),
     languageTag: navigator.language,

@@ -4,6 +4,7 @@ import errors from './locales/en/errors.json';
 import outputs from './locales/en/outputs.json';
 import show from './locales/en/show.json';
 import sources from './locales/en/sources.json';
+import subscription from './locales/en/subscription.json';
 import switcher from './locales/en/switcher.json';
 
 export const resources = {
@@ -15,6 +16,7 @@ export const resources = {
       outputs,
       show,
       sources,
+      subscription,
       switcher,
     },
   },

@@ -1,3 +1,4 @@
+import type { DeviceClass } from '../domain/entitlement/gates';
 import type { AppLifecycle } from './app-lifecycle';
 import type { ExternalDisplay } from './external-display';
 import type { FileSharing } from './file-sharing';
@@ -11,6 +12,9 @@ import type { VideoViewComponent } from './video-view';
 
 /** Everything that the app needs from a device. The entry point hands it in. */
 export interface PlatformServices {
+  /** The Takedeck server's address, without a trailing slash. It is a build setting. */
+  apiUrl: string;
+  deviceClass: DeviceClass;
   engine: MediaEngine;
   externalDisplay: ExternalDisplay;
   fileSharing: FileSharing;

@@ -1,6 +1,7 @@
 import { i18n } from '../i18n';
 import type { PlatformServices } from '../platform/platform-services';
 import { createStores } from '../stores/create-stores';
+import { startAllowanceTracking } from './account/track-allowance';
 import { startAudioSync } from './engine/audio-sync';
 import { startEngineEventHandling } from './engine/engine-events';
 import { startSceneSync } from './engine/scene-sync';
@@ -27,6 +28,8 @@ export interface AppRuntime extends ServiceContext {
 export function createAppRuntime(platform: PlatformServices): AppRuntime {
   const context = { platform, stores: createStores(platform.keyValueStorage) };
   void i18n.changeLanguage(platform.languageTag);
+
+  startAllowanceTracking(context);
 
   // Subscribers run in this order, so the engine learns of a source before any command names it.
   startSourceSync(context);

@@ -11,6 +11,9 @@ import { createMemoryStorage } from './memory-storage';
 export function createFakePlatform() {
   const foreground = createEmitter<boolean>();
   const platform = {
+    // No server can listen on port 0.
+    apiUrl: 'http://127.0.0.1:0',
+    deviceClass: 'tablet' as PlatformServices['deviceClass'],
     engine: createFakeEngine(),
     externalDisplay: createFakeExternalDisplay(),
     fileSharing: createFakeFileSharing(),

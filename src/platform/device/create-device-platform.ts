@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'react-native-localize';
+import { apiUrl } from '../../../app.json';
 import type { PlatformServices } from '../platform-services';
+import { getDeviceClass } from './device-class';
 import { createDeviceEngine } from './device-engine';
 import { deviceExternalDisplay } from './device-external-display';
 import { deviceFileSharing } from './device-file-sharing';
@@ -14,6 +16,8 @@ import { DeviceVideoView } from './DeviceVideoView';
 
 export function createDevicePlatform(): PlatformServices {
   return {
+    apiUrl,
+    deviceClass: getDeviceClass(),
     engine: createDeviceEngine(),
     externalDisplay: deviceExternalDisplay,
     fileSharing: deviceFileSharing,

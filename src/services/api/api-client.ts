@@ -46,7 +46,10 @@ export function createApiClient(apiUrl: string, bearerToken?: string): AxiosInst
     (response) => {
       // A captive portal answers any request with its own page and status 200.
       if (typeof response.data === 'string' && response.status !== 204) {
-        throw new ApiError('unreachable', `The response with status ${response.status} is not JSON`);
+        throw new ApiError(
+          'unreachable',
+          `The response with status ${response.status} is not JSON`,
+        );
       }
       return response;
     },

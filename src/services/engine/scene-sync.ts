@@ -1,5 +1,5 @@
 import { buildVideoFormat } from '../../domain/document/video-settings';
-import { getEffectiveVideoSettings } from '../../domain/entitlement/gates';
+import { getShowEntitlement, getShowVideoSettings } from '../../domain/entitlement/gates';
 import { buildScene } from '../../domain/scene/build-scene';
 import type { ServiceContext } from '../service-context';
 import { createStateSender } from './create-state-sender';
@@ -11,11 +11,12 @@ export function startSceneSync({ platform, stores }: ServiceContext): void {
   function sendScene(): void {
     const { document } = stores.document.getState();
     const { transition, isFadedToBlack } = stores.switcher.getState();
-    const { entitlement } = stores.account.getState();
+    const allowance = stores.account.getState();
+    const entitlement = getShowEntitlement(allowance);
     if (document) {
       sendState({
         type: 'setFormat',
-        format: buildVideoFormat(getEffectiveVideoSettings(document, entitlement)),
+        format: buildVideoFormat(getShowVideoSettings(document, allowance)),
       });
       sendState({
         type: 'setScene',
