@@ -1,7 +1,8 @@
 import type { ClassValue } from 'clsx';
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import type { ViewProps } from 'react-native';
 import { useTheme } from '../theme/theme';
+import { ControlGroup } from './lock/ControlGroup';
 
 interface CardProps extends ViewProps {
   classes?: ClassValue;
@@ -10,7 +11,7 @@ interface CardProps extends ViewProps {
 export function Card({ classes, style, ...props }: CardProps): ReactElement {
   const { tw, cardShadow } = useTheme();
   return (
-    <View
+    <ControlGroup
       {...props}
       style={[tw('rounded-card border border-border bg-surface', classes), cardShadow, style]}
     />

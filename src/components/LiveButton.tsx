@@ -3,12 +3,15 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useTheme } from '../theme/theme';
+import { useControlLock } from './lock/lock-context';
 
 const ACTIVATE_ACTIONS = [{ name: 'activate' }];
 
 interface LiveButtonProps extends ViewProps {
   label: string;
   onTouchDown(): void;
+  /** For a live picture, which the lock does not dim. */
+  isMonitor?: boolean;
   classes?: ClassValue;
   children: ReactNode;
 }
@@ -20,14 +23,17 @@ interface LiveButtonProps extends ViewProps {
 export function LiveButton({
   label,
   onTouchDown,
+  isMonitor = false,
   classes,
   style,
   ...props
 }: LiveButtonProps): ReactElement {
   const { tw } = useTheme();
+  const { isLocked, dimClass } = useControlLock();
   const [isPressed, setIsPressed] = useState(false);
   const gesture = Gesture.Tap()
     .runOnJS(true)
+    .enabled(!isLocked)
     .onBegin(() => {
       onTouchDown();
       setIsPressed(true);
@@ -41,9 +47,9 @@ export function LiveButton({
         role="button"
         aria-label={label}
         accessibilityActions={ACTIVATE_ACTIONS}
-        onAccessibilityAction={onTouchDown}
+        onAccessibilityAction={isLocked ? undefined : onTouchDown}
         {...props}
-        style={[tw(classes, isPressed && 'opacity-80'), style]}
+        style={[tw(classes, isPressed && 'opacity-80', !isMonitor && dimClass), style]}
       />
     </GestureDetector>
   );

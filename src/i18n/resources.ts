@@ -1,6 +1,7 @@
 import common from './locales/en/common.json';
 import documents from './locales/en/documents.json';
 import errors from './locales/en/errors.json';
+import lock from './locales/en/lock.json';
 import outputs from './locales/en/outputs.json';
 import show from './locales/en/show.json';
 import sources from './locales/en/sources.json';
@@ -13,6 +14,7 @@ export const resources = {
       common,
       documents,
       errors,
+      lock,
       outputs,
       show,
       sources,

@@ -4,6 +4,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useAppStore } from '../../hooks/use-runtime';
 import { ThemeProvider, type Scheme } from '../../theme/theme';
 import { createId } from '../../utils/create-id';
+import { SheetLock } from '../lock/SheetLock';
+import { useShowLock } from '../lock/use-show-lock';
 import {
   OpenOverlayContext,
   OverlayControlsContext,
@@ -27,6 +29,7 @@ interface Overlay {
 
 /** Stacks all sheets in one native modal, because iOS presents only one at a time. */
 function OverlayStack({ overlays }: { overlays: Overlay[] }): ReactElement {
+  const { isLocked, showUnlockHint } = useShowLock();
   const topOverlay = overlays.at(-1);
   if (!topOverlay) {
     return <ToastView />;
@@ -37,16 +40,19 @@ function OverlayStack({ overlays }: { overlays: Overlay[] }): ReactElement {
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={ALL_ORIENTATIONS}
-      onRequestClose={topOverlay.dismiss}
+      onRequestClose={isLocked ? showUnlockHint : topOverlay.dismiss}
     >
       <GestureHandlerRootView>
-        {overlays.map(({ id, element, scheme, controls }) => (
-          <View key={id} aria-hidden={id !== topOverlay.id} style={StyleSheet.absoluteFill}>
-            <ThemeProvider scheme={scheme}>
-              <OverlayControlsContext value={controls}>{element}</OverlayControlsContext>
-            </ThemeProvider>
-          </View>
-        ))}
+        <SheetLock>
+          {' '}
+          {overlays.map(({ id, element, scheme, controls }) => (
+            <View key={id} aria-hidden={id !== topOverlay.id} style={StyleSheet.absoluteFill}>
+              <ThemeProvider scheme={scheme}>
+                <OverlayControlsContext value={controls}>{element}</OverlayControlsContext>
+              </ThemeProvider>
+            </View>
+          ))}
+        </SheetLock>
         <ToastView />
       </GestureHandlerRootView>
     </Modal>

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,10 @@ import { useScreenClass } from '../../hooks/use-screen-class';
 import { useShowNavigation } from '../../navigation/routes';
 import { useTheme } from '../../theme/theme';
 import { IconButton } from '../Button';
+import { LockContext } from '../lock/lock-context';
+import { LockButton } from '../lock/LockButton';
+import { LockShield } from '../lock/LockShield';
+import { useShowLock } from '../lock/use-show-lock';
 import { OutputSummary } from './OutputSummary';
 import { ShowNavigation } from './ShowNavigation';
 import { ShowTitle } from './ShowTitle';
@@ -25,24 +30,30 @@ export function ShowPage({ title, children }: ShowPageProps): ReactElement {
   const { isPhone } = useScreenClass();
   const navigation = useShowNavigation();
   const leaveShow = useLeaveShow();
+  const { isLocked, showUnlockHint } = useShowLock();
+  usePreventRemove(isLocked, showUnlockHint);
 
   return (
     <SafeAreaView style={tw('flex-1 bg-background')}>
-      <View
-        style={tw('flex-row items-center', isPhone ? 'h-13 gap-1.5 px-2.5' : 'h-15 gap-2 px-3')}
-      >
-        <IconButton
-          icon={ChevronLeft}
-          label={t(title ? 'show.backToSwitcher' : 'show.leave')}
-          onPress={title ? () => navigation.popTo('Switcher') : leaveShow}
-        />
-        <ShowTitle title={title} />
-        <View style={tw('flex-row items-center gap-2', !isPhone && 'grow pl-3')}>
-          <OutputSummary />
+      <LockContext value={isLocked ? 'locked' : 'unlocked'}>
+        {' '}
+        <View
+          style={tw('flex-row items-center', isPhone ? 'h-13 gap-1.5 px-2.5' : 'h-15 gap-2 px-3')}
+        >
+          <IconButton
+            icon={ChevronLeft}
+            label={t(title ? 'show.backToSwitcher' : 'show.leave')}
+            onPress={title ? () => navigation.popTo('Switcher') : leaveShow}
+          />
+          <ShowTitle title={title} />
+          <View style={tw('flex-row items-center gap-2', !isPhone && 'grow pl-3')}>
+            <OutputSummary />
+          </View>
+          <ShowNavigation />
+          <LockButton />
         </View>
-        <ShowNavigation />
-      </View>
-      <View style={tw('flex-1')}>{children}</View>
+        <LockShield>{children}</LockShield>
+      </LockContext>
     </SafeAreaView>
   );
 }
