@@ -6,6 +6,7 @@ import { createLevelStore } from './level-store';
 import { createLibraryStore } from './library-store';
 import { createOutputStore } from './output-store';
 import { createPreferencesStore } from './preferences-store';
+import { createSelectionStore } from './selection-store';
 import { createSourceStore } from './source-store';
 import { createSwitcherStore } from './switcher-store';
 import { createToastStore } from './toast-store';
@@ -18,6 +19,7 @@ export interface Stores {
   library: ReturnType<typeof createLibraryStore>;
   outputs: ReturnType<typeof createOutputStore>;
   preferences: ReturnType<typeof createPreferencesStore>;
+  selection: ReturnType<typeof createSelectionStore>;
   sources: ReturnType<typeof createSourceStore>;
   switcher: ReturnType<typeof createSwitcherStore>;
   toasts: ReturnType<typeof createToastStore>;
@@ -33,6 +35,7 @@ export function createStores(keyValueStorage: StateStorage): Stores {
     library: createLibraryStore(),
     outputs: createOutputStore(),
     preferences: createPreferencesStore(keyValueStorage),
+    selection: createSelectionStore(document),
     sources: createSourceStore(),
     switcher: createSwitcherStore(document),
     toasts: createToastStore(),

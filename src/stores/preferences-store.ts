@@ -1,11 +1,15 @@
 import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { DEFAULT_VIDEO_SETTINGS, type VideoSettings } from '../domain/document/video-settings';
+import { DEFAULT_WHEEL_BUTTONS, type WheelActionId } from '../domain/switcher/action-ids';
 
 /** Settings of this device, as opposed to those of a show. */
 export interface PreferencesState {
   defaultVideoSettings: VideoSettings;
   isGuideDismissed: boolean;
+  showsSafeAreas: boolean;
+  /** Six actions, clockwise from the top right. */
+  wheelButtons: readonly WheelActionId[];
 }
 
 export function createPreferencesStore(storage: StateStorage): StoreApi<PreferencesState> {
@@ -14,6 +18,8 @@ export function createPreferencesStore(storage: StateStorage): StoreApi<Preferen
       (): PreferencesState => ({
         defaultVideoSettings: DEFAULT_VIDEO_SETTINGS,
         isGuideDismissed: false,
+        showsSafeAreas: false,
+        wheelButtons: DEFAULT_WHEEL_BUTTONS,
       }),
       {
         name: 'preferences',

@@ -12,3 +12,28 @@ export function fillFreeTile(tiles: readonly string[], sourceId: string): string
   const freeIndex = availableTiles.indexOf(BLACK_SOURCE_ID);
   return availableTiles.map((tile, index) => (index === freeIndex ? sourceId : tile));
 }
+
+/** Returns the source `offset` tiles from `sourceId`, skipping free tiles and wrapping around. */
+export function findAdjacentTile(
+  tiles: readonly string[],
+  sourceId: string,
+  offset: 1 | -1,
+): string | undefined {
+  const sourceIds = tiles.filter((tile) => tile !== BLACK_SOURCE_ID);
+  const index = sourceIds.indexOf(sourceId);
+  return index < 0 ? sourceIds[0] : sourceIds.at((index + offset) % sourceIds.length);
+}
+
+/** Puts `sourceId` on tile `tileIndex`. If another tile shows it already, the two swap. */
+export function assignTile(
+  tiles: readonly string[],
+  tileIndex: number,
+  sourceId: string,
+): string[] {
+  return tiles.map((tile, index) => {
+    if (index === tileIndex) {
+      return sourceId;
+    }
+    return tile === sourceId && sourceId !== BLACK_SOURCE_ID ? (tiles[tileIndex] ?? tile) : tile;
+  });
+}

@@ -1,0 +1,25 @@
+import type { Stores } from '../../stores/create-stores';
+import type { ServiceContext } from '../service-context';
+
+export interface Shortcut {
+  /** A digit, a capital letter, `Space`, `Enter`, `Left` or `Right`. */
+  key: string;
+  /** `command` is Ctrl or Cmd. */
+  modifier?: 'shift' | 'command';
+}
+
+/** Something the operator can do from a button, a key or the wheel. */
+export interface Action {
+  shortcut?: Shortcut;
+  isAllowedWhileLocked?: boolean;
+  /** The full name, for screen readers and Settings. */
+  getLabel(): string;
+  /** The word on a wheel button. */
+  getShortLabel(stores: Stores): string;
+  /** Returns text for the operator while the action cannot run. */
+  findDisabledReason?(stores: Stores): string | undefined;
+  isActive?(stores: Stores): boolean;
+  /** Whether the active state changes what is on air, which marks it red. */
+  isOnAirWhenActive?: boolean;
+  run(context: ServiceContext): void;
+}
