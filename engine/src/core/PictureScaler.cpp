@@ -14,6 +14,13 @@ bool isRgb(const AVFrame& picture) {
   return (descriptor->flags & (AV_PIX_FMT_FLAG_RGB | AV_PIX_FMT_FLAG_PAL)) != 0;
 }
 
+/** The accurate flags would rule out the vector code that keeps 1080p WebM alpha in real time. */
+int getScalerFlags(const AVFrame& picture) {
+  return picture.format == AV_PIX_FMT_YUVA420P
+             ? SWS_BILINEAR
+             : SWS_BILINEAR | SWS_ACCURATE_RND | SWS_FULL_CHR_H_INT;
+}
+
 }  // namespace
 
 AVColorSpace getColorSpace(const AVFrame& picture) {
@@ -36,8 +43,7 @@ FfmpegPtr<AVFrame> PictureScaler::convert(const AVFrame& picture, AVPixelFormat 
                                           Size size) {
   context_.reset(sws_getCachedContext(
       context_.release(), picture.width, picture.height, static_cast<AVPixelFormat>(picture.format),
-      size.width, size.height, pixelFormat, SWS_BILINEAR | SWS_ACCURATE_RND | SWS_FULL_CHR_H_INT,
-      nullptr, nullptr, nullptr));
+      size.width, size.height, pixelFormat, getScalerFlags(picture), nullptr, nullptr, nullptr));
   if (!context_) {
     throw EngineError("unsupportedCodec",
                       "No conversion from pixel format " + std::to_string(picture.format));

@@ -35,7 +35,13 @@ bool FrameCursor::decodeNextFrame() {
     return false;
   }
   maxHistoryCount_ = getMaxHistoryCount(*picture);
-  const int64_t timeUs = decoder_.getPositionUs(*picture);
+  int64_t timeUs = decoder_.getPositionUs(*picture);
+  if (!window_.empty() && timeUs <= window_.back().timeUs) {
+    // AVI gives no timestamp to the frames that are drained from the decoder at the end.
+    const size_t count = window_.size();
+    const int64_t intervalUs = count > 1 ? window_.back().timeUs - window_[count - 2].timeUs : 1;
+    timeUs = window_.back().timeUs + intervalUs;
+  }
   window_.push_back({timeUs, std::move(picture)});
   return true;
 }
@@ -65,7 +71,11 @@ void FrameCursor::seekBefore(int64_t positionUs) {
     const int64_t startUs = std::max<int64_t>(0, positionUs - marginUs);
     clearWindow();
     decoder_.seek(startUs);
-    if (decodeNextFrame() && (getTimeUs() <= positionUs || startUs == 0)) {
+    const auto isBeforePosition = [&] {
+      return window_.front().picture->best_effort_timestamp != AV_NOPTS_VALUE &&
+             getTimeUs() <= positionUs;
+    };
+    if (decodeNextFrame() && (startUs == 0 || isBeforePosition())) {
       return;
     }
     if (startUs == 0) {

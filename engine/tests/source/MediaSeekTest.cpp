@@ -97,6 +97,13 @@ TEST_F(MediaSeekTest, M2StepsByFramesAtAVariableFrameRate) {
   EXPECT_EQ(stepBy(2), 138);
 }
 
+TEST_F(MediaSeekTest, StepsBackwardFromTheEndOfAnAviWithReorderedFrames) {
+  openClip({"reordered.avi", "-c:v mpeg4 -bf 2 -q:v 1"});
+  const int lastIndex = stepBy(1000);
+  EXPECT_GE(lastIndex, kFrameCount - 3);
+  EXPECT_EQ(stepBy(-1), lastIndex - 1);
+}
+
 TEST_F(MediaSeekTest, ReportsTheTimeOfTheFrameAfterAStep) {
   openClip();
   stepBy(3);
