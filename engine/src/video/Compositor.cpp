@@ -1,5 +1,6 @@
 #include "video/Compositor.h"
 
+#include <array>
 #include <glm/glm.hpp>
 
 #include "core/PictureScaler.h"
@@ -12,6 +13,20 @@ constexpr float kNegligibleWeight = 0.0005F;
 /** A picture reduced by more than three is read from mipmaps, or fine detail would shimmer. */
 constexpr float kMaxBilinearReduction = 3.01F;
 constexpr int kMaxIdleFrameCount = 150;
+
+/** A sampling without an entry for the target's component count uses its entry for three. */
+constexpr std::array<std::pair<PlaneSampling, int>, 10> kShaderInputsAndOutputs{{
+    {PlaneSampling::None, 3},
+    {PlaneSampling::Rgba, 1},
+    {PlaneSampling::Rgba, 2},
+    {PlaneSampling::Rgba, 3},
+    {PlaneSampling::Luma, 1},
+    {PlaneSampling::Nv12Chroma, 2},
+    {PlaneSampling::Nv12, 3},
+    {PlaneSampling::Yuv420Chroma, 2},
+    {PlaneSampling::Yuv420, 3},
+    {PlaneSampling::Hdr, 3},
+}};
 
 /** Returns the matrix from frame coordinates to the clip space of `plane`. */
 glm::mat4 getProjection(const TargetPlane& plane) {
@@ -33,15 +48,27 @@ float getReduction(const DrawCall& call, Size targetSize) {
                       glm::distance(projectPoint({0.5F, 0}), projectPoint({0.5F, 1})));
 }
 
+/** Limits drawing to `rows`, fractions of the height, and a margin for the filter's reach. */
+void setScissorRows(const TargetPlane& plane, glm::vec2 rows) {
+  constexpr float kMargin = 0.02F;
+  const glm::vec2 planeRows = plane.isBottomUp ? 1.0F - glm::vec2(rows.y, rows.x) : rows;
+  const int start = static_cast<int>((planeRows.x - kMargin) * plane.size.height) - 1;
+  const int end = static_cast<int>((planeRows.y + kMargin) * plane.size.height) + 2;
+  glEnable(GL_SCISSOR_TEST);
+  glScissor(0, start, plane.size.width, end - start);
+}
+
 /** Leaves out the planes that `colorMatrix` gives no weight. */
-PlaneSampling chooseSampling(AVPixelFormat pixelFormat, const glm::mat4& colorMatrix) {
+PlaneSampling chooseSampling(AVPixelFormat pixelFormat, const glm::mat4& colorMatrix,
+                             int componentCount) {
   if (pixelFormat == AV_PIX_FMT_RGBA) {
     return PlaneSampling::Rgba;
   }
-  if (glm::length(colorMatrix[1]) + glm::length(colorMatrix[2]) < kNegligibleWeight) {
+  if (componentCount == 1 &&
+      glm::length(colorMatrix[1]) + glm::length(colorMatrix[2]) < kNegligibleWeight) {
     return PlaneSampling::Luma;
   }
-  const bool needsLuma = glm::length(colorMatrix[0]) >= kNegligibleWeight;
+  const bool needsLuma = componentCount != 2 || glm::length(colorMatrix[0]) >= kNegligibleWeight;
   if (pixelFormat == AV_PIX_FMT_NV12) {
     return needsLuma ? PlaneSampling::Nv12 : PlaneSampling::Nv12Chroma;
   }
@@ -64,10 +91,9 @@ Coverage Compositor::Layer::getCoverage() const {
 
 Compositor::Compositor() {
   // Every shader is compiled now, so that none is compiled on air.
-  using enum PlaneSampling;
-  for (const auto sampling : {None, Rgba, Luma, Nv12, Nv12Chroma, Yuv420, Yuv420Chroma, Hdr}) {
+  for (const auto& [sampling, componentCount] : kShaderInputsAndOutputs) {
     for (const auto coverage : {Coverage::Full, Coverage::AntialiasedEdges, Coverage::Mask}) {
-      const ShaderVariant variant{sampling, coverage};
+      const ShaderVariant variant{sampling, componentCount, coverage};
       shaders_.emplace(variant, variant);
     }
   }
@@ -141,13 +167,18 @@ void Compositor::drawLayer(const Layer& layer, const TargetPlane& plane) const {
         call.positionMatrix == glm::mat4(1.0F) && call.textureMatrix == glm::mat3(1.0F);
     layer.picture->bindTextures(layer.filter,
                                 isUntransformed ? std::optional(plane.size) : std::nullopt);
+    if (isUntransformed && call.frame && call.frame->hasAlpha) {
+      // Most of a lower third's picture is transparent.
+      setScissorRows(plane, layer.picture->getVisibleRows());
+    }
     if (call.frame && isHdr(*call.frame->picture)) {
       sampling = PlaneSampling::Hdr;
       uniforms.hdrToRgbMatrix = layer.picture->getToRgbMatrix();
       uniforms.isHlg = call.frame->picture->color_trc == AVCOL_TRC_ARIB_STD_B67;
     } else {
       uniforms.colorMatrix *= layer.picture->getToRgbMatrix();
-      sampling = chooseSampling(layer.picture->getPixelFormat(), uniforms.colorMatrix);
+      sampling = chooseSampling(layer.picture->getPixelFormat(), uniforms.colorMatrix,
+                                plane.componentCount);
     }
   }
   uniforms.colorMatrix *= call.opacity;
@@ -156,7 +187,10 @@ void Compositor::drawLayer(const Layer& layer, const TargetPlane& plane) const {
   } else {
     glDisable(GL_BLEND);
   }
-  shaders_.at({sampling, layer.getCoverage()}).drawQuad(uniforms);
+  ShaderVariant variant{sampling, plane.componentCount, layer.getCoverage()};
+  variant.componentCount = shaders_.contains(variant) ? plane.componentCount : 3;
+  shaders_.at(variant).drawQuad(uniforms);
+  glDisable(GL_SCISSOR_TEST);
 }
 
 void Compositor::drawLayers(const std::vector<Layer>& layers,

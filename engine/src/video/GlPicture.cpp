@@ -1,5 +1,6 @@
 #include "video/GlPicture.h"
 
+#include <cstring>
 #include <glm/glm.hpp>
 
 #include "core/PictureScaler.h"
@@ -14,6 +15,24 @@ const glm::mat4 kSelectChroma(glm::vec4(0), glm::vec4(1, 0, 0, 0), glm::vec4(0, 
                               glm::vec4(0, 0, 0, 1));
 const glm::mat4 kSelectLuma(glm::vec4(1, 0, 0, 0), glm::vec4(0), glm::vec4(0),
                             glm::vec4(0, 0, 0, 1));
+
+/** A premultiplied pixel is transparent when all its bytes are 0. */
+glm::vec2 findVisibleRows(const AVFrame& rgbaPicture) {
+  const std::vector<uint8_t> transparentRow(rgbaPicture.width * 4);
+  const auto isTransparent = [&](int row) {
+    return std::memcmp(rgbaPicture.data[0] + row * rgbaPicture.linesize[0], transparentRow.data(),
+                       transparentRow.size()) == 0;
+  };
+  int top = 0;
+  int bottom = rgbaPicture.height;
+  while (top < bottom && isTransparent(top)) {
+    ++top;
+  }
+  while (top < bottom && isTransparent(bottom - 1)) {
+    --bottom;
+  }
+  return glm::vec2(top, bottom) / static_cast<float>(rgbaPicture.height);
+}
 
 }  // namespace
 
@@ -38,7 +57,9 @@ void GlPicture::upload(const AVFrame& picture) {
   for (size_t index = 0; index < planes_.size(); ++index) {
     planes_[index].upload(picture.data[index], picture.linesize[index]);
   }
-  if (pixelFormat_ != AV_PIX_FMT_RGBA) {
+  if (pixelFormat_ == AV_PIX_FMT_RGBA) {
+    visibleRows_ = findVisibleRows(picture);
+  } else {
     toRgb_ = glm::inverse(getRgbToYuvMatrix(getColorSpace(picture), picture.color_range));
   }
 }
@@ -78,8 +99,8 @@ std::vector<TargetPlane> GlPicture::getTargetPlanes() {
     return {{framebuffers_[0].getName(), getSize()}};
   }
   const glm::mat4 toYuv = glm::inverse(toRgb_);
-  return {{framebuffers_[0].getName(), planes_[0].getSize(), kSelectLuma * toYuv},
-          {framebuffers_[1].getName(), planes_[1].getSize(), kSelectChroma * toYuv}};
+  return {{framebuffers_[0].getName(), planes_[0].getSize(), kSelectLuma * toYuv, false, 1},
+          {framebuffers_[1].getName(), planes_[1].getSize(), kSelectChroma * toYuv, false, 2}};
 }
 
 }  // namespace takedeck

@@ -17,6 +17,7 @@ struct TargetPlane {
   glm::mat4 fromRgb{1.0F};
   /** Window surfaces show their first row at the bottom. */
   bool isBottomUp = false;
+  int componentCount = 3;
 };
 
 /** A YUV420P, NV12 or RGBA picture in textures. Owned by the thread of its context. */
@@ -32,6 +33,9 @@ class GlPicture {
   Size getSize() const { return planes_.front().getSize(); }
   const glm::mat4& getToRgbMatrix() const { return toRgb_; }
 
+  /** The rows of the last upload that are not wholly transparent, as fractions of the height. */
+  glm::vec2 getVisibleRows() const { return visibleRows_; }
+
   void upload(const AVFrame& picture);
   FfmpegPtr<AVFrame> download();
   /** Does nothing if the mipmaps are those of the last upload. */
@@ -46,6 +50,7 @@ class GlPicture {
   std::vector<GlTexture> planes_;
   std::vector<GlHandle> framebuffers_;
   glm::mat4 toRgb_{1.0F};
+  glm::vec2 visibleRows_{0, 1};
   bool hasMipmaps_ = false;
 };
 

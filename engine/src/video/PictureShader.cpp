@@ -105,6 +105,18 @@ float getCoverage() {
   throw std::invalid_argument("coverage has an unknown value");
 }
 
+/** Leaves out the arithmetic for components that the target does not store. */
+std::string getMainSource(int componentCount) {
+  constexpr std::array kComponents{"mapped.r, 0.0, 0.0", "mapped.rg, 0.0", "mapped.rgb"};
+  return std::string(R"(
+void main() {
+  vec4 source = readSample();
+  vec4 mapped = colorMatrix * source;
+  float alpha = colorMatrix[3].a * source.a;
+  color = getCoverage() * vec4()") +
+         kComponents.at(componentCount - 1) + ", alpha);\n}";
+}
+
 void attachShader(GLuint program, GLenum stage, const std::string& body) {
   const GlHandle shader(glCreateShader(stage), [](GLuint name) { glDeleteShader(name); });
   const std::string source = "#version 300 es\n" + body;
@@ -122,8 +134,7 @@ PictureShader::PictureShader(ShaderVariant variant)
   attachShader(program, GL_VERTEX_SHADER, kVertexSource);
   attachShader(program, GL_FRAGMENT_SHADER,
                kFragmentDeclarations + getSampleSource(variant.sampling) +
-                   getCoverageSource(variant.coverage) +
-                   "void main() { color = colorMatrix * readSample() * getCoverage(); }");
+                   getCoverageSource(variant.coverage) + getMainSource(variant.componentCount));
   glLinkProgram(program);
 
   GLint linkStatus = GL_FALSE;

@@ -18,6 +18,8 @@ enum class Coverage { Full, AntialiasedEdges, Mask };
 
 struct ShaderVariant {
   PlaneSampling sampling;
+  /** The colour components that the target plane stores: 1 for Y, 2 for UV, 3 for RGB. */
+  int componentCount;
   Coverage coverage;
 
   auto operator<=>(const ShaderVariant&) const = default;

@@ -138,6 +138,17 @@ TEST_F(DownstreamKeyTest, BlendsOverProgramByAlpha) {
   EXPECT_THAT(engine.readProgramColor(0.75, 0.5), isNearColor(kRed));
 }
 
+TEST_F(DownstreamKeyTest, DrawsEveryRowOfALowerThird) {
+  addImage("lowerThird", "color=blue:320x30,format=rgba,pad=320:180:0:120:black@0");
+  scene["downstreamKey"] = createDrawItem("lowerThird");
+  runScene();
+  for (int row = 0; row < 180; ++row) {
+    ASSERT_THAT(engine.readProgramColor(0.5, (row + 0.5) / 180),
+                isNearColor(row >= 120 && row < 150 ? kBlue : kRed))
+        << row;
+  }
+}
+
 TEST_F(DownstreamKeyTest, IsAbsentFromTheCleanFeed) {
   runScene();
   EXPECT_THAT(readKeyedColor("cleanProgram"), isNearColor(kRed));
