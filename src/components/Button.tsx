@@ -11,6 +11,7 @@ const VARIANTS = {
   secondary: { container: 'bg-control', color: 'text' },
   outline: { container: 'bg-surface border border-border', color: 'accent' },
   ghost: { container: '', color: 'muted' },
+  link: { container: '', color: 'accent' },
   selected: { container: 'bg-accent-soft border border-accent', color: 'accent' },
   danger: { container: 'bg-program-fill', color: 'on-fill' },
 } satisfies Record<string, { container: string; color: ColorName }>;

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { findComposition } from '../domain/source/source-edits';
 import { getTally, type Tally } from '../domain/switcher/tally';
+import { isRoutedToStream } from '../services/source/source-tally';
 import { useAppStore, useShow } from './use-runtime';
 
 /** Returns the name of a source or layout, or "Black". */
@@ -11,5 +12,10 @@ export function useCompositionName(compositionId: string): string {
 
 export function useTally(compositionId: string): Tally {
   const transition = useAppStore('switcher', (state) => state.transition);
-  return useShow((document) => getTally(document, transition, compositionId));
+  const outputState = useAppStore('outputs', (state) => state);
+  return useShow((document) =>
+    isRoutedToStream(document, outputState, compositionId)
+      ? 'program'
+      : getTally(document, transition, compositionId),
+  );
 }

@@ -3,6 +3,7 @@ import documents from './locales/en/documents.json';
 import errors from './locales/en/errors.json';
 import lock from './locales/en/lock.json';
 import outputs from './locales/en/outputs.json';
+import phones from './locales/en/phones.json';
 import show from './locales/en/show.json';
 import sources from './locales/en/sources.json';
 import subscription from './locales/en/subscription.json';
@@ -16,6 +17,7 @@ export const resources = {
       errors,
       lock,
       outputs,
+      phones,
       show,
       sources,
       subscription,

@@ -10,11 +10,16 @@ import { createLibraryService, type LibraryService } from './library/library-ser
 import { createShowService, type ShowService } from './library/show-service';
 import { createOutputService, type OutputService } from './output/output-service';
 import type { ServiceContext } from './service-context';
+import {
+  createLocalNetworkService,
+  type LocalNetworkService,
+} from './source/local-network-service';
 import { startPlayWhenTaken } from './source/play-when-taken';
 import { createSourceService, type SourceService } from './source/source-service';
 
 export interface Services {
   library: LibraryService;
+  localNetwork: LocalNetworkService;
   outputs: OutputService;
   show: ShowService;
   sources: SourceService;
@@ -39,10 +44,11 @@ export function createAppRuntime(platform: PlatformServices): AppRuntime {
   startEngineEventHandling(context);
 
   const library = createLibraryService(context);
+  const localNetwork = createLocalNetworkService(context);
   const outputs = createOutputService(context);
   const show = createShowService(context, library, outputs);
   const sources = createSourceService(context);
   void library.loadLibrary();
 
-  return { ...context, services: { library, outputs, show, sources } };
+  return { ...context, services: { library, localNetwork, outputs, show, sources } };
 }

@@ -4,6 +4,7 @@ import { createDescriptorStore } from './descriptor-store';
 import { createDocumentStore } from './document-store';
 import { createLevelStore } from './level-store';
 import { createLibraryStore } from './library-store';
+import { createLocalNetworkStore } from './local-network-store';
 import { createOutputStore } from './output-store';
 import { createPreferencesStore } from './preferences-store';
 import { createSelectionStore } from './selection-store';
@@ -17,6 +18,7 @@ export interface Stores {
   document: ReturnType<typeof createDocumentStore>;
   levels: ReturnType<typeof createLevelStore>;
   library: ReturnType<typeof createLibraryStore>;
+  localNetwork: ReturnType<typeof createLocalNetworkStore>;
   outputs: ReturnType<typeof createOutputStore>;
   preferences: ReturnType<typeof createPreferencesStore>;
   selection: ReturnType<typeof createSelectionStore>;
@@ -33,6 +35,7 @@ export function createStores(keyValueStorage: StateStorage): Stores {
     document,
     levels: createLevelStore(),
     library: createLibraryStore(),
+    localNetwork: createLocalNetworkStore(),
     outputs: createOutputStore(),
     preferences: createPreferencesStore(keyValueStorage),
     selection: createSelectionStore(document),

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { EngineEvent } from '../domain/engine/protocol';
 
-export type SourceStatus = Extract<EngineEvent, { type: 'sourceStatus' }>;
+export type SourceStatus = Extract<EngineEvent, { type: 'sourceStatus' | 'liveStatus' }>;
 export type MediaPosition = Extract<EngineEvent, { type: 'mediaPosition' }>;
 
 export interface SourceState {

@@ -4,10 +4,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useShow } from '../../hooks/use-runtime';
 import { useScreenClass } from '../../hooks/use-screen-class';
 import { useShowNavigation } from '../../navigation/routes';
+import { needsLocalNetwork } from '../../services/source/local-network-service';
 import { useTheme } from '../../theme/theme';
 import { IconButton } from '../Button';
+import { LocalNetworkNotice } from '../LocalNetworkNotice';
 import { LockContext } from '../lock/lock-context';
 import { LockButton } from '../lock/LockButton';
 import { LockShield } from '../lock/LockShield';
@@ -29,6 +32,7 @@ export function ShowPage({ title, children }: ShowPageProps): ReactElement {
   const { tw } = useTheme();
   const { isPhone } = useScreenClass();
   const navigation = useShowNavigation();
+  const hasInputs = useShow(needsLocalNetwork);
   const leaveShow = useLeaveShow();
   const { isLocked, showUnlockHint } = useShowLock();
   usePreventRemove(isLocked, showUnlockHint);
@@ -36,7 +40,6 @@ export function ShowPage({ title, children }: ShowPageProps): ReactElement {
   return (
     <SafeAreaView style={tw('flex-1 bg-background')}>
       <LockContext value={isLocked ? 'locked' : 'unlocked'}>
-        {' '}
         <View
           style={tw('flex-row items-center', isPhone ? 'h-13 gap-1.5 px-2.5' : 'h-15 gap-2 px-3')}
         >
@@ -52,6 +55,7 @@ export function ShowPage({ title, children }: ShowPageProps): ReactElement {
           <ShowNavigation />
           <LockButton />
         </View>
+        {hasInputs && <LocalNetworkNotice classes="mx-3 mb-2" />}
         <LockShield>{children}</LockShield>
       </LockContext>
     </SafeAreaView>

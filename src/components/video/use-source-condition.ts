@@ -1,30 +1,53 @@
 import FileX from 'lucide-react-native/icons/file-x';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Lock from 'lucide-react-native/icons/lock';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
-import { useAppStore } from '../../hooks/use-runtime';
+import { isProOnlyInput } from '../../domain/entitlement/gates';
+import { useAppStore, useShow } from '../../hooks/use-runtime';
+import { i18n } from '../../i18n';
+import type { SourceStatus } from '../../stores/source-store';
 import type { IconComponent } from '../Icon';
 import type { PillTone } from '../StatusPill';
 
 export interface SourceCondition {
   label: string;
   tone: PillTone;
-  /** Present if the source has no picture because of a fault. */
+  /** Present if the source has no picture. */
   faultIcon?: IconComponent;
+}
+
+function describeStatus(status: SourceStatus | undefined): SourceCondition {
+  switch (status?.status) {
+    case undefined:
+      return { label: i18n.t('sources.status.opening'), tone: 'neutral' };
+    case 'ready':
+      return { label: i18n.t('sources.status.ready'), tone: 'success' };
+    case 'connecting':
+      return { label: i18n.t('phones.status.connecting'), tone: 'neutral', faultIcon: Hourglass };
+    case 'live':
+      return { label: i18n.t('phones.status.live'), tone: 'success' };
+    case 'lost':
+      return { label: i18n.t('phones.status.lost'), tone: 'warning', faultIcon: WifiOff };
+    case 'error': {
+      if (status.type === 'liveStatus') {
+        const label = i18n.t(`phones.status.${status.errorCode}`);
+        return { label, tone: 'warning', faultIcon: TriangleAlert };
+      }
+      const labelKey = status.errorCode === 'fileMissing' ? 'fileMissing' : 'unreadable';
+      return { label: i18n.t(`sources.status.${labelKey}`), tone: 'warning', faultIcon: FileX };
+    }
+  }
 }
 
 /** Describes a source's status for the operator. */
 export function useSourceCondition(sourceId: string): SourceCondition {
   const { t } = useTranslation();
   const status = useAppStore('sources', ({ statuses }) => statuses[sourceId]);
-  if (!status) {
-    return { label: t('sources.status.opening'), tone: 'neutral' };
-  }
-  if (status.status === 'error') {
-    const label = t(
-      status.errorCode === 'fileMissing'
-        ? 'sources.status.fileMissing'
-        : 'sources.status.unreadable',
-    );
-    return { label, tone: 'warning', faultIcon: FileX };
-  }
-  return { label: t('sources.status.ready'), tone: 'success' };
+  const sources = useShow((document) => document.sources);
+  const needsPro = useAppStore('account', (account) => isProOnlyInput(sources, sourceId, account));
+  return needsPro
+    ? { label: t('phones.status.pro'), tone: 'accent', faultIcon: Lock }
+    : describeStatus(status);
 }

@@ -5,6 +5,7 @@ export function startEngineEventHandling({ platform, stores }: ServiceContext): 
   platform.engine.subscribeToEvents((event) => {
     switch (event.type) {
       case 'sourceStatus':
+      case 'liveStatus':
         stores.sources.setState(({ statuses }) => ({
           statuses: { ...statuses, [event.sourceId]: event },
         }));
