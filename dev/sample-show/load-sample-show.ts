@@ -3,6 +3,7 @@ import type { AppRuntime } from '../../src/services/create-app-runtime';
 import { SWATCHES } from '../../src/theme/colors';
 import { createId } from '../../src/utils/create-id';
 import { createCanvasContext } from '../stand-ins/engine/stand-in-context';
+import { addSampleLayouts } from './add-sample-layouts';
 import { drawStage, type StageName } from './draw-stage';
 import introUrl from './intro.mp4';
 
@@ -13,7 +14,8 @@ function createStageFile(name: string, stageName: StageName): PickedFile {
 }
 
 /** Builds a show through the app's own services, and leaves it open. */
-export async function loadSampleShow({ services, stores }: AppRuntime): Promise<void> {
+export async function loadSampleShow(runtime: AppRuntime): Promise<void> {
+  const { services, stores } = runtime;
   const { library, show, sources } = services;
   await show.closeShow();
   show.openShow(await library.createShow('Sunday'));
@@ -31,6 +33,8 @@ export async function loadSampleShow({ services, stores }: AppRuntime): Promise<
     colorB: SWATCHES.teal,
     gradientAngle: 135,
   });
+
+  addSampleLayouts(runtime);
 
   stores.switcher.getState().takeToProgram(lecternId);
   stores.switcher.getState().selectPreview(guestsId);

@@ -1,6 +1,7 @@
 import common from './locales/en/common.json';
 import documents from './locales/en/documents.json';
 import errors from './locales/en/errors.json';
+import layouts from './locales/en/layouts.json';
 import lock from './locales/en/lock.json';
 import outputs from './locales/en/outputs.json';
 import phones from './locales/en/phones.json';
@@ -15,6 +16,7 @@ export const resources = {
       common,
       documents,
       errors,
+      layouts,
       lock,
       outputs,
       phones,

@@ -6,6 +6,8 @@ import { startAudioSync } from './engine/audio-sync';
 import { startEngineEventHandling } from './engine/engine-events';
 import { startSceneSync } from './engine/scene-sync';
 import { startSourceSync } from './engine/source-sync';
+import { startBlackSource } from './layout/black-source';
+import { createLayoutService, type LayoutService } from './layout/layout-service';
 import { createLibraryService, type LibraryService } from './library/library-service';
 import { createShowService, type ShowService } from './library/show-service';
 import { createOutputService, type OutputService } from './output/output-service';
@@ -18,6 +20,7 @@ import { startPlayWhenTaken } from './source/play-when-taken';
 import { createSourceService, type SourceService } from './source/source-service';
 
 export interface Services {
+  layouts: LayoutService;
   library: LibraryService;
   localNetwork: LocalNetworkService;
   outputs: OutputService;
@@ -38,11 +41,13 @@ export function createAppRuntime(platform: PlatformServices): AppRuntime {
 
   // Subscribers run in this order, so the engine learns of a source before any command names it.
   startSourceSync(context);
+  startBlackSource(context);
   startSceneSync(context);
   startAudioSync(context);
   startPlayWhenTaken(context);
   startEngineEventHandling(context);
 
+  const layouts = createLayoutService(context);
   const library = createLibraryService(context);
   const localNetwork = createLocalNetworkService(context);
   const outputs = createOutputService(context);
@@ -50,5 +55,5 @@ export function createAppRuntime(platform: PlatformServices): AppRuntime {
   const sources = createSourceService(context);
   void library.loadLibrary();
 
-  return { ...context, services: { library, localNetwork, outputs, show, sources } };
+  return { ...context, services: { layouts, library, localNetwork, outputs, show, sources } };
 }

@@ -2,6 +2,7 @@ import type { StateStorage } from 'zustand/middleware';
 import { createAccountStore } from './account-store';
 import { createDescriptorStore } from './descriptor-store';
 import { createDocumentStore } from './document-store';
+import { createLayoutEditorStore } from './layout-editor-store';
 import { createLevelStore } from './level-store';
 import { createLibraryStore } from './library-store';
 import { createLocalNetworkStore } from './local-network-store';
@@ -16,6 +17,7 @@ export interface Stores {
   account: ReturnType<typeof createAccountStore>;
   descriptors: ReturnType<typeof createDescriptorStore>;
   document: ReturnType<typeof createDocumentStore>;
+  layoutEditor: ReturnType<typeof createLayoutEditorStore>;
   levels: ReturnType<typeof createLevelStore>;
   library: ReturnType<typeof createLibraryStore>;
   localNetwork: ReturnType<typeof createLocalNetworkStore>;
@@ -33,6 +35,7 @@ export function createStores(keyValueStorage: StateStorage): Stores {
     account: createAccountStore(),
     descriptors: createDescriptorStore(),
     document,
+    layoutEditor: createLayoutEditorStore(document),
     levels: createLevelStore(),
     library: createLibraryStore(),
     localNetwork: createLocalNetworkStore(),

@@ -1,6 +1,7 @@
 import type { ShowDocument } from '../document/document-schema';
 import type { Scene, SceneTransition } from '../engine/scene-protocol';
 import { hasWatermark, type Entitlement } from '../entitlement/gates';
+import type { Layout } from '../layout/layout-schema';
 import { buildCompositions } from './build-compositions';
 import { createFullFrameItem } from './draw-items';
 
@@ -9,6 +10,8 @@ export interface SceneInput {
   transition: SceneTransition | null;
   isFadedToBlack: boolean;
   entitlement: Entitlement;
+  /** The layout in the editor. */
+  draftLayout?: Layout | null;
 }
 
 export function buildScene({
@@ -16,9 +19,10 @@ export function buildScene({
   transition,
   isFadedToBlack,
   entitlement,
+  draftLayout = null,
 }: SceneInput): Scene {
   return {
-    compositions: buildCompositions(document),
+    compositions: buildCompositions(document, draftLayout),
     programId: document.programSourceId,
     previewId: document.previewSourceId,
     downstreamKey:

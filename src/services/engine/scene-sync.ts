@@ -11,6 +11,7 @@ export function startSceneSync({ platform, stores }: ServiceContext): void {
   function sendScene(): void {
     const { document } = stores.document.getState();
     const { transition, isFadedToBlack } = stores.switcher.getState();
+    const draftLayout = stores.layoutEditor.getState().draft;
     const allowance = stores.account.getState();
     const entitlement = getShowEntitlement(allowance);
     if (document) {
@@ -20,13 +21,14 @@ export function startSceneSync({ platform, stores }: ServiceContext): void {
       });
       sendState({
         type: 'setScene',
-        scene: buildScene({ document, transition, isFadedToBlack, entitlement }),
+        scene: buildScene({ document, transition, isFadedToBlack, entitlement, draftLayout }),
       });
     }
   }
 
   stores.document.subscribe(sendScene);
   stores.account.subscribe(sendScene);
+  stores.layoutEditor.subscribe(sendScene);
   stores.switcher.subscribe(({ transition, tBarPosition }, previous) => {
     if (
       transition &&
