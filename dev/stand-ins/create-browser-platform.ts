@@ -3,6 +3,7 @@ import { apiUrl, usesRealEngine } from '../preview-settings';
 import { browserExternalDisplay } from './browser-external-display';
 import { browserFileSharing } from './browser-file-sharing';
 import { browserFileSystem } from './browser-file-system';
+import { browserKeepAwake } from './browser-keep-awake';
 import { browserMediaPicker } from './browser-media-picker';
 import { browserNetwork } from './browser-network';
 import { createBrowserStorage } from './browser-storage';
@@ -18,6 +19,7 @@ export async function createBrowserPlatform(): Promise<PlatformServices> {
     apiUrl,
     deviceClass: Math.min(screen.width, screen.height) < 600 ? 'phone' : 'tablet',
     fileSystem: browserFileSystem,
+    keepAwake: browserKeepAwake,
     keyValueStorage: createBrowserStorage('values'),
     languageTag: navigator.language,
     lifecycle: {

@@ -5,6 +5,7 @@ import layouts from './locales/en/layouts.json';
 import lock from './locales/en/lock.json';
 import outputs from './locales/en/outputs.json';
 import phones from './locales/en/phones.json';
+import settings from './locales/en/settings.json';
 import show from './locales/en/show.json';
 import sources from './locales/en/sources.json';
 import subscription from './locales/en/subscription.json';
@@ -20,6 +21,7 @@ export const resources = {
       lock,
       outputs,
       phones,
+      settings,
       show,
       sources,
       subscription,

@@ -1,11 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Settings from 'lucide-react-native/icons/settings';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TabBar } from '../components/TabBar';
 import { useAppStore } from '../hooks/use-runtime';
 import { DocumentsScreen } from '../screens/documents/DocumentsScreen';
+import { HomeSettingsScreen } from '../screens/settings/SettingsScreen';
 import { useTheme } from '../theme/theme';
 import { useRootNavigation } from './routes';
 
@@ -13,6 +15,7 @@ const Tabs = createBottomTabNavigator();
 
 const HOME_TABS = [
   { name: 'Documents', labelKey: 'documents.title', icon: LayoutGrid, component: DocumentsScreen },
+  { name: 'Settings', labelKey: 'settings.title', icon: Settings, component: HomeSettingsScreen },
 ] as const;
 
 const TAB_WIDTH = 112;

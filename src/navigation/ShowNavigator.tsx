@@ -3,8 +3,10 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import { StatusBar } from 'react-native';
 import { useLeaveShow } from '../components/show/use-leave-show';
+import { useKeepAwake } from '../hooks/use-keep-awake';
 import { useAppStore } from '../hooks/use-runtime';
 import { OutputsScreen } from '../screens/outputs/OutputsScreen';
+import { ShowSettingsScreen } from '../screens/settings/SettingsScreen';
 import { SourcesScreen } from '../screens/sources/SourcesScreen';
 import { SwitcherScreen } from '../screens/switcher/SwitcherScreen';
 import type { ShowRoutes } from './routes';
@@ -15,6 +17,7 @@ const Stack = createStackNavigator<ShowRoutes>();
 export function ShowNavigator(): ReactElement | null {
   const isShowOpen = useAppStore('document', ({ document }) => document !== null);
   usePreventRemove(isShowOpen, useLeaveShow());
+  useKeepAwake();
   if (!isShowOpen) {
     return null;
   }
@@ -25,6 +28,7 @@ export function ShowNavigator(): ReactElement | null {
         <Stack.Screen name="Switcher" component={SwitcherScreen} />
         <Stack.Screen name="Sources" component={SourcesScreen} />
         <Stack.Screen name="Outputs" component={OutputsScreen} />
+        <Stack.Screen name="Settings" component={ShowSettingsScreen} />
       </Stack.Navigator>
     </>
   );

@@ -10,6 +10,7 @@ export type ShowRoutes = {
   Switcher: undefined;
   Sources: undefined;
   Outputs: undefined;
+  Settings: undefined;
 };
 
 export type ShowRouteName = keyof ShowRoutes;

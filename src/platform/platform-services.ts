@@ -3,6 +3,7 @@ import type { AppLifecycle } from './app-lifecycle';
 import type { ExternalDisplay } from './external-display';
 import type { FileSharing } from './file-sharing';
 import type { FileSystem } from './file-system';
+import type { KeepAwake } from './keep-awake';
 import type { MediaEngine } from './media-engine';
 import type { MediaPicker } from './media-picker';
 import type { Network } from './network';
@@ -19,6 +20,7 @@ export interface PlatformServices {
   externalDisplay: ExternalDisplay;
   fileSharing: FileSharing;
   fileSystem: FileSystem;
+  keepAwake: KeepAwake;
   keyValueStorage: KeyValueStorage;
   /** The user's preferred language, as a BCP 47 tag. */
   languageTag: string;

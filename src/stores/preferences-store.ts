@@ -7,6 +7,8 @@ import { DEFAULT_WHEEL_BUTTONS, type WheelActionId } from '../domain/switcher/ac
 export interface PreferencesState {
   defaultVideoSettings: VideoSettings;
   isGuideDismissed: boolean;
+  /** Receives NDI senders that are not in use at proxy bandwidth. */
+  isNdiPreviewModeOn: boolean;
   showsSafeAreas: boolean;
   /** Six actions, clockwise from the top right. */
   wheelButtons: readonly WheelActionId[];
@@ -18,6 +20,7 @@ export function createPreferencesStore(storage: StateStorage): StoreApi<Preferen
       (): PreferencesState => ({
         defaultVideoSettings: DEFAULT_VIDEO_SETTINGS,
         isGuideDismissed: false,
+        isNdiPreviewModeOn: false,
         showsSafeAreas: false,
         wheelButtons: DEFAULT_WHEEL_BUTTONS,
       }),

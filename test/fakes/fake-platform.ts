@@ -3,6 +3,7 @@ import { createEmitter } from '../../src/utils/emitter';
 import { createFakeEngine } from './fake-engine';
 import { createFakeExternalDisplay } from './fake-external-display';
 import { createFakeFileSharing } from './fake-file-sharing';
+import { createFakeKeepAwake } from './fake-keep-awake';
 import { createFakeNetwork } from './fake-network';
 import { createFakePermissions } from './fake-permissions';
 import { createMemoryFileSystem } from './memory-file-system';
@@ -18,6 +19,7 @@ export function createFakePlatform() {
     externalDisplay: createFakeExternalDisplay(),
     fileSharing: createFakeFileSharing(),
     fileSystem: createMemoryFileSystem(),
+    keepAwake: createFakeKeepAwake(),
     keyValueStorage: createMemoryStorage(),
     languageTag: 'en',
     lifecycle: { subscribeToForeground: foreground.subscribe, setForeground: foreground.emit },

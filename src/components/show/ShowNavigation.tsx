@@ -1,5 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -12,6 +13,7 @@ import { useOpenOverlay } from '../overlay/overlay-context';
 import { SHOW_DESTINATIONS } from './show-destinations';
 
 const MIN_LABELLED_WIDTH = 1100;
+const SETTINGS = { name: 'Settings', labelKey: 'settings.title', icon: Settings } as const;
 
 /** The top bar's links: labelled on a wide tablet, icons on a narrow one, a menu on a phone. */
 export function ShowNavigation(): ReactElement {
@@ -33,7 +35,7 @@ export function ShowNavigation(): ReactElement {
   }
 
   if (isPhone) {
-    const items = SHOW_DESTINATIONS.map(({ name, labelKey, icon }) => ({
+    const items = [...SHOW_DESTINATIONS, SETTINGS].map(({ name, labelKey, icon }) => ({
       title: t(labelKey),
       icon,
       onSelect: () => openScreen(name),
@@ -60,6 +62,12 @@ export function ShowNavigation(): ReactElement {
           onPress={() => openScreen(name)}
         />
       ))}
+      <IconButton
+        icon={SETTINGS.icon}
+        label={t(SETTINGS.labelKey)}
+        variant={currentName === SETTINGS.name ? 'selected' : 'ghost'}
+        onPress={() => openScreen(SETTINGS.name)}
+      />
     </View>
   );
 }

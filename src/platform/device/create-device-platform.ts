@@ -7,6 +7,7 @@ import { createDeviceEngine } from './device-engine';
 import { deviceExternalDisplay } from './device-external-display';
 import { deviceFileSharing } from './device-file-sharing';
 import { deviceFileSystem } from './device-file-system';
+import { deviceKeepAwake } from './device-keep-awake';
 import { deviceLifecycle } from './device-lifecycle';
 import { deviceMediaPicker } from './device-media-picker';
 import { createDeviceNetwork } from './device-network';
@@ -22,6 +23,7 @@ export function createDevicePlatform(): PlatformServices {
     externalDisplay: deviceExternalDisplay,
     fileSharing: deviceFileSharing,
     fileSystem: deviceFileSystem,
+    keepAwake: deviceKeepAwake,
     keyValueStorage: AsyncStorage,
     languageTag: getLocales()[0]?.languageTag ?? 'en',
     lifecycle: deviceLifecycle,

@@ -1,0 +1,68 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import Info from 'lucide-react-native/icons/info';
+import MonitorPlay from 'lucide-react-native/icons/monitor-play';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { TabBar } from '../../components/TabBar';
+import { useScreenClass } from '../../hooks/use-screen-class';
+import { useTheme } from '../../theme/theme';
+import { AboutTab } from './AboutTab';
+import { SettingsSidebar } from './SettingsSidebar';
+import { VideoTab } from './VideoTab';
+
+const Tabs = createBottomTabNavigator();
+
+const SETTINGS_TABS = [
+  { name: 'Video', labelKey: 'settings.tabs.video', icon: MonitorPlay, component: VideoTab },
+  { name: 'About', labelKey: 'settings.tabs.about', icon: Info, component: AboutTab },
+] as const;
+
+interface SettingsTabsProps {
+  /** The room to leave below the last row, in points. */
+  bottomPadding: number;
+}
+
+export function SettingsTabs({ bottomPadding }: SettingsTabsProps): ReactElement {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const { isPhone, isLandscape } = useScreenClass();
+  const hasSidebar = !isPhone || isLandscape;
+  const tabs = SETTINGS_TABS.map((tab) => ({ ...tab, label: t(tab.labelKey) }));
+
+  return (
+    <View style={tw('flex-1', hasSidebar && (isPhone ? 'pl-5' : 'pl-12'))}>
+      <Tabs.Navigator
+        backBehavior="none"
+        screenOptions={{
+          headerShown: false,
+          tabBarPosition: hasSidebar ? 'left' : 'top',
+          sceneStyle: tw('bg-transparent'),
+        }}
+        screenLayout={({ navigation, children }) => (
+          // The scenes are transparent, so one that is not selected would show through.
+          <ScrollView
+            style={tw(!navigation.isFocused() && 'hidden')}
+            contentContainerStyle={[
+              tw('gap-6 pt-5', isPhone ? 'px-4' : 'pl-8 pr-12'),
+              { paddingBottom: bottomPadding },
+            ]}
+          >
+            {children}
+          </ScrollView>
+        )}
+        tabBar={({ state, navigation }) =>
+          hasSidebar ? (
+            <SettingsSidebar state={state} navigation={navigation} tabs={tabs} />
+          ) : (
+            <TabBar state={state} navigation={navigation} tabs={tabs} classes="mx-4" />
+          )
+        }
+      >
+        {SETTINGS_TABS.map(({ name, component }) => (
+          <Tabs.Screen key={name} name={name} component={component} />
+        ))}
+      </Tabs.Navigator>
+    </View>
+  );
+}
