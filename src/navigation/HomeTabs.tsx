@@ -28,9 +28,11 @@ export function HomeTabs(): ReactElement {
   const isShowOpen = useAppStore('document', ({ document }) => document !== null);
   const tabs = HOME_TABS.map((tab) => ({ ...tab, label: t(tab.labelKey) }));
 
-  // Whatever opens or closes a show, navigation follows the store.
+  // Whatever opens a show, navigation follows the store. Closing it removes the route.
   useEffect(() => {
-    rootNavigation.navigate(isShowOpen ? 'Show' : 'Home', undefined, { pop: true });
+    if (isShowOpen) {
+      rootNavigation.navigate('Show');
+    }
   }, [isShowOpen, rootNavigation]);
 
   return (

@@ -1,5 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
+import { useAppStore } from '../hooks/use-runtime';
 import { ThemeProvider } from '../theme/theme';
 import { HomeTabs } from './HomeTabs';
 import type { RootRoutes } from './routes';
@@ -13,10 +14,13 @@ function renderInDarkTheme({ children }: { children: ReactElement }): ReactEleme
 }
 
 export function RootNavigator(): ReactElement {
+  const isShowOpen = useAppStore('document', ({ document }) => document !== null);
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Home" component={HomeTabs} />
-      <Stack.Screen name="Show" component={ShowNavigator} layout={renderInDarkTheme} />
+      {isShowOpen && (
+        <Stack.Screen name="Show" component={ShowNavigator} layout={renderInDarkTheme} />
+      )}
     </Stack.Navigator>
   );
 }
