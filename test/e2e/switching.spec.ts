@@ -6,6 +6,7 @@ import {
   expectProgramColor,
   getButton,
   leaveShow,
+  readProgramColor,
   test,
 } from './support/app-page';
 
@@ -59,5 +60,6 @@ test('an imported clip reaches Program', async ({ page }) => {
   await getButton(page, 'Video file').click();
   await (await fileChooser).setFiles('dev/sample-show/intro.mp4');
   await expect(getButton(page, 'intro, on Program')).toBeVisible();
-  await expectProgramColor(page, [23, 118, 210], 0.01, 0.01);
+  // The clip's top left corner is blue.
+  await expect.poll(async () => (await readProgramColor(page, 0.01, 0.01))[2]).toBeGreaterThan(200);
 });

@@ -4,7 +4,13 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { createColorSource } from '../factories';
 import { waitUntil } from '../wait-until';
 import { createTemporaryDirectory } from './support/cleanup';
-import { decodeCenterColors, decodeLeftChannel, probeStreams, runFfmpeg } from './support/media';
+import {
+  decodeCenterColors,
+  decodeLeftChannel,
+  probeFrameTimes,
+  probeStreams,
+  runFfmpeg,
+} from './support/media';
 import { startReceiver } from './support/receiver';
 import { openSystemShow } from './support/system-show';
 
@@ -98,9 +104,8 @@ it('keeps audio within one frame of video', async () => {
   });
 
   for (const filePath of filePaths) {
-    const flashSeconds =
-      Number(probeStreams(filePath).video.start_time) +
-      decodeCenterColors(filePath).map(nameColor).indexOf('white') / 30;
+    const flashIndex = decodeCenterColors(filePath).map(nameColor).indexOf('white');
+    const flashSeconds = probeFrameTimes(filePath)[flashIndex];
     const toneSeconds =
       decodeLeftChannel(filePath).findIndex((sample) => Math.abs(sample) > 0.1) / 48_000;
     expect(Math.abs(toneSeconds - flashSeconds)).toBeLessThan(1 / 30);

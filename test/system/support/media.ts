@@ -93,3 +93,21 @@ export function getDecodeErrors(filePath: string) {
   ]);
   return result.stderr.toString();
 }
+
+/** Returns the time of each decodable video frame, in seconds. */
+export function probeFrameTimes(filePath: string): number[] {
+  const output = execFileSync('ffprobe', [
+    '-v',
+    'quiet',
+    '-select_streams',
+    'v',
+    '-show_entries',
+    'frame=pts_time',
+    '-of',
+    'json',
+    filePath,
+  ]);
+  return JSON.parse(output.toString()).frames.map((frame: { pts_time: string }) =>
+    Number(frame.pts_time),
+  );
+}
