@@ -77,23 +77,36 @@ PlaneSampling chooseSampling(AVPixelFormat pixelFormat, const glm::mat4& colorMa
 
 }  // namespace
 
-bool Compositor::Layer::needsBlending() const {
-  return call.opacity < 1 || getCoverage() != Coverage::Full ||
-         (call.frame && call.frame->hasAlpha);
+bool Compositor::Layer::canCrossFadeTo(const Layer& other) const {
+  const auto isPlainPicture = [](const Layer& layer) {
+    return layer.call.frame && layer.call.coversFrame() && !isHdr(*layer.call.frame->picture);
+  };
+  return isPlainPicture(*this) && isPlainPicture(other) && filter == other.filter &&
+         call.textureMatrix == other.call.textureMatrix &&
+         picture->getPixelFormat() == other.picture->getPixelFormat() &&
+         picture->getToRgbMatrix() == other.picture->getToRgbMatrix();
 }
 
-Coverage Compositor::Layer::getCoverage() const {
-  if (mask) {
-    return Coverage::Mask;
+bool Compositor::Layer::needsBlending() const {
+  return call.opacity < 1 || mask || !call.isAxisAligned() || (call.frame && call.frame->hasAlpha);
+}
+
+Effect Compositor::Layer::getEffect() const {
+  if (crossFadePicture != nullptr) {
+    return Effect::CrossFade;
   }
-  return call.isAxisAligned() ? Coverage::Full : Coverage::AntialiasedEdges;
+  if (mask) {
+    return Effect::Mask;
+  }
+  return call.isAxisAligned() ? Effect::None : Effect::AntialiasedEdges;
 }
 
 Compositor::Compositor() {
   // Every shader is compiled now, so that none is compiled on air.
   for (const auto& [sampling, componentCount] : kShaderInputsAndOutputs) {
-    for (const auto coverage : {Coverage::Full, Coverage::AntialiasedEdges, Coverage::Mask}) {
-      const ShaderVariant variant{sampling, componentCount, coverage};
+    for (const auto effect :
+         {Effect::None, Effect::AntialiasedEdges, Effect::Mask, Effect::CrossFade}) {
+      const ShaderVariant variant{sampling, componentCount, effect};
       shaders_.emplace(variant, variant);
     }
   }
@@ -157,16 +170,32 @@ Compositor::Layer Compositor::flattenComposition(const std::vector<DrawCall>& ca
   return {&*flattenedPicture_};
 }
 
+void Compositor::appendIncoming(const RenderPlan& plan, const std::vector<TargetPlane>& planes,
+                                std::vector<Layer>& layers) {
+  Layer incoming = flattenComposition(plan.incoming, planes);
+  if (!plan.incomingMask && !layers.empty() && layers.back().canCrossFadeTo(incoming)) {
+    layers.back().crossFadePicture = incoming.picture;
+    layers.back().crossFadeAmount = plan.incomingOpacity;
+    return;
+  }
+  incoming.call.opacity = plan.incomingOpacity;
+  incoming.mask = plan.incomingMask;
+  layers.push_back(std::move(incoming));
+}
+
 void Compositor::drawLayer(const Layer& layer, const TargetPlane& plane) const {
   const DrawCall& call = layer.call;
   DrawUniforms uniforms{getProjection(plane) * call.positionMatrix, call.textureMatrix,
-                        plane.fromRgb, layer.mask.value_or(Mask{})};
+                        plane.fromRgb, layer.mask.value_or(Mask{}), layer.crossFadeAmount};
   PlaneSampling sampling = PlaneSampling::None;
   if (layer.picture != nullptr) {
     const bool isUntransformed =
         call.positionMatrix == glm::mat4(1.0F) && call.textureMatrix == glm::mat3(1.0F);
-    layer.picture->bindTextures(layer.filter,
-                                isUntransformed ? std::optional(plane.size) : std::nullopt);
+    const auto unscaledSize = isUntransformed ? std::optional(plane.size) : std::nullopt;
+    layer.picture->bindTextures(0, layer.filter, unscaledSize);
+    if (layer.crossFadePicture != nullptr) {
+      layer.crossFadePicture->bindTextures(kCrossFadeTextureUnit, layer.filter, unscaledSize);
+    }
     if (isUntransformed && call.frame && call.frame->hasAlpha) {
       // Most of a lower third's picture is transparent.
       setScissorRows(plane, layer.picture->getVisibleRows());
@@ -187,7 +216,7 @@ void Compositor::drawLayer(const Layer& layer, const TargetPlane& plane) const {
   } else {
     glDisable(GL_BLEND);
   }
-  ShaderVariant variant{sampling, plane.componentCount, layer.getCoverage()};
+  ShaderVariant variant{sampling, plane.componentCount, layer.getEffect()};
   variant.componentCount = shaders_.contains(variant) ? plane.componentCount : 3;
   shaders_.at(variant).drawQuad(uniforms);
   glDisable(GL_SCISSOR_TEST);
@@ -212,9 +241,7 @@ void Compositor::drawPlan(const RenderPlan& plan, const std::vector<TargetPlane>
   const Size size = planes.front().size;
   auto layers = uploadLayers(plan.base, size);
   if (plan.incomingOpacity > 0) {
-    Layer& incoming = layers.emplace_back(flattenComposition(plan.incoming, planes));
-    incoming.call.opacity = plan.incomingOpacity;
-    incoming.mask = plan.incomingMask;
+    appendIncoming(plan, planes, layers);
   }
   for (const auto& call : plan.overlays) {
     layers.push_back(uploadLayer(call, size));

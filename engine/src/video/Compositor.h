@@ -33,15 +33,21 @@ class Compositor {
     DrawCall call;
     TextureFilter filter = TextureFilter::Bilinear;
     std::optional<Mask> mask;
+    const GlPicture* crossFadePicture = nullptr;
+    float crossFadeAmount = 0;
 
+    /** Whether both fill the frame and are read and converted in the same way. */
+    bool canCrossFadeTo(const Layer& other) const;
     bool needsBlending() const;
-    Coverage getCoverage() const;
+    Effect getEffect() const;
   };
 
   Layer uploadLayer(const DrawCall& call, Size targetSize);
   std::vector<Layer> uploadLayers(const std::vector<DrawCall>& calls, Size targetSize);
   Layer flattenComposition(const std::vector<DrawCall>& calls,
                            const std::vector<TargetPlane>& planes);
+  void appendIncoming(const RenderPlan& plan, const std::vector<TargetPlane>& planes,
+                      std::vector<Layer>& layers);
   void drawLayers(const std::vector<Layer>& layers, const std::vector<TargetPlane>& planes) const;
   void drawLayer(const Layer& layer, const TargetPlane& plane) const;
 

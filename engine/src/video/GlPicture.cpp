@@ -84,9 +84,10 @@ void GlPicture::updateMipmaps() {
   }
 }
 
-void GlPicture::bindTextures(TextureFilter filter, std::optional<Size> unscaledSize) const {
+void GlPicture::bindTextures(int firstUnit, TextureFilter filter,
+                             std::optional<Size> unscaledSize) const {
   for (size_t index = 0; index < planes_.size(); ++index) {
-    glActiveTexture(GL_TEXTURE0 + index);
+    glActiveTexture(GL_TEXTURE0 + firstUnit + index);
     planes_[index].bind(planes_[index].getSize() == unscaledSize ? TextureFilter::Nearest : filter);
   }
 }

@@ -41,7 +41,7 @@ class GlPicture {
   /** Does nothing if the mipmaps are those of the last upload. */
   void updateMipmaps();
   /** A plane of `unscaledSize` maps one to one to the target, so it is not interpolated. */
-  void bindTextures(TextureFilter filter, std::optional<Size> unscaledSize) const;
+  void bindTextures(int firstUnit, TextureFilter filter, std::optional<Size> unscaledSize) const;
   /** For NV12 and RGBA pictures. */
   std::vector<TargetPlane> getTargetPlanes();
 

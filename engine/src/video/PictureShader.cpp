@@ -20,11 +20,11 @@ void main() {
 
 constexpr const char* kFragmentDeclarations = R"(
 precision highp float;
-uniform mediump sampler2D plane0, plane1, plane2;
+uniform mediump sampler2D planes[6];
 uniform mat4 colorMatrix;
 in vec2 corner, coordinate;
 out vec4 color;
-#define READ(plane) texture(plane, coordinate)
+#define READ_UNIT(unit) texture(planes[unit], coordinate)
 )";
 
 // The transfer functions are those of ITU-R BT.2100, on a display of 1000 cd/m2 for HLG.
@@ -49,7 +49,7 @@ vec3 convertPqToNits(vec3 signal) {
 }
 
 vec4 readSample() {
-  vec4 yuv = vec4(READ(plane0).r, READ(plane1).r, READ(plane2).r, 1.0);
+  vec4 yuv = vec4(READ(0).r, READ(1).r, READ(2).r, 1.0);
   vec3 signal = clamp((hdrToRgbMatrix * yuv).rgb, 0.0, 1.0);
   vec3 nits = isHlg ? convertHlgToNits(signal) : convertPqToNits(signal);
   vec3 light = max(bt2020ToBt709 * nits / referenceWhiteNits, 0.0);
@@ -59,6 +59,14 @@ vec4 readSample() {
   return vec4(pow(light * gain, vec3(1.0 / 2.4)), 1.0);
 })";
 
+/** Defines `READ(plane)`. */
+const char* getReadSource(Effect effect) {
+  return effect != Effect::CrossFade ? "#define READ(plane) READ_UNIT(plane)\n" : R"(
+uniform float crossFadeAmount;
+#define READ(plane) mix(READ_UNIT(plane), READ_UNIT(plane + 3), crossFadeAmount)
+)";
+}
+
 std::string getSampleSource(PlaneSampling sampling) {
   const auto defineSample = [](const std::string& components) {
     return "vec4 readSample() { return vec4(" + components + "); }";
@@ -67,42 +75,43 @@ std::string getSampleSource(PlaneSampling sampling) {
     case PlaneSampling::None:
       return defineSample("0.0, 0.0, 0.0, 1.0");
     case PlaneSampling::Rgba:
-      return defineSample("READ(plane0)");
+      return defineSample("READ(0)");
     case PlaneSampling::Luma:
-      return defineSample("READ(plane0).r, 0.0, 0.0, 1.0");
+      return defineSample("READ(0).r, 0.0, 0.0, 1.0");
     case PlaneSampling::Nv12:
-      return defineSample("READ(plane0).r, READ(plane1).rg, 1.0");
+      return defineSample("READ(0).r, READ(1).rg, 1.0");
     case PlaneSampling::Nv12Chroma:
-      return defineSample("0.0, READ(plane1).rg, 1.0");
+      return defineSample("0.0, READ(1).rg, 1.0");
     case PlaneSampling::Yuv420:
-      return defineSample("READ(plane0).r, READ(plane1).r, READ(plane2).r, 1.0");
+      return defineSample("READ(0).r, READ(1).r, READ(2).r, 1.0");
     case PlaneSampling::Yuv420Chroma:
-      return defineSample("0.0, READ(plane1).r, READ(plane2).r, 1.0");
+      return defineSample("0.0, READ(1).r, READ(2).r, 1.0");
     case PlaneSampling::Hdr:
       return kHdrSampleSource;
   }
   throw std::invalid_argument("sampling has an unknown value");
 }
 
-const char* getCoverageSource(Coverage coverage) {
-  switch (coverage) {
-    case Coverage::Full:
+const char* getCoverageSource(Effect effect) {
+  switch (effect) {
+    case Effect::None:
+    case Effect::CrossFade:
       return "float getCoverage() { return 1.0; }";
-    case Coverage::AntialiasedEdges:
+    case Effect::AntialiasedEdges:
       return R"(
 float getCoverage() {
   vec2 pixelSize = max(abs(dFdx(corner)), abs(dFdy(corner)));
   vec2 ramp = clamp(min(corner, 1.0 - corner) / pixelSize, 0.0, 1.0);
   return ramp.x * ramp.y;
 })";
-    case Coverage::Mask:
+    case Effect::Mask:
       return R"(
 uniform vec2 maskCenter, maskScale, maskRamp;
 float getCoverage() {
   return 1.0 - smoothstep(maskRamp.x, maskRamp.y, length((corner - maskCenter) * maskScale));
 })";
   }
-  throw std::invalid_argument("coverage has an unknown value");
+  throw std::invalid_argument("effect has an unknown value");
 }
 
 /** Leaves out the arithmetic for components that the target does not store. */
@@ -133,8 +142,9 @@ PictureShader::PictureShader(ShaderVariant variant)
   const GLuint program = program_.getName();
   attachShader(program, GL_VERTEX_SHADER, kVertexSource);
   attachShader(program, GL_FRAGMENT_SHADER,
-               kFragmentDeclarations + getSampleSource(variant.sampling) +
-                   getCoverageSource(variant.coverage) + getMainSource(variant.componentCount));
+               std::string(kFragmentDeclarations) + getReadSource(variant.effect) +
+                   getSampleSource(variant.sampling) + getCoverageSource(variant.effect) +
+                   getMainSource(variant.componentCount));
   glLinkProgram(program);
 
   GLint linkStatus = GL_FALSE;
@@ -145,8 +155,8 @@ PictureShader::PictureShader(ShaderVariant variant)
     throw std::runtime_error(std::string("glLinkProgram failed: ") + log.data());
   }
   glUseProgram(program);
-  glUniform1i(getLocation("plane1"), 1);
-  glUniform1i(getLocation("plane2"), 2);
+  constexpr std::array<GLint, 6> kTextureUnits{0, 1, 2, 3, 4, 5};
+  glUniform1iv(getLocation("planes"), kTextureUnits.size(), kTextureUnits.data());
 }
 
 void PictureShader::drawQuad(const DrawUniforms& uniforms) const {
@@ -156,11 +166,14 @@ void PictureShader::drawQuad(const DrawUniforms& uniforms) const {
   glUniformMatrix3fv(getLocation("textureMatrix"), 1, GL_FALSE,
                      glm::value_ptr(uniforms.textureMatrix));
   glUniformMatrix4fv(getLocation("colorMatrix"), 1, GL_FALSE, glm::value_ptr(uniforms.colorMatrix));
-  if (variant_.coverage == Coverage::Mask) {
+  if (variant_.effect == Effect::Mask) {
     const Mask& mask = uniforms.mask;
     glUniform2f(getLocation("maskCenter"), mask.center.x, mask.center.y);
     glUniform2f(getLocation("maskScale"), mask.scale.x, mask.scale.y);
     glUniform2f(getLocation("maskRamp"), mask.radius - mask.softness, mask.radius);
+  }
+  if (variant_.effect == Effect::CrossFade) {
+    glUniform1f(getLocation("crossFadeAmount"), uniforms.crossFadeAmount);
   }
   if (variant_.sampling == PlaneSampling::Hdr) {
     glUniformMatrix4fv(getLocation("hdrToRgbMatrix"), 1, GL_FALSE,

@@ -13,14 +13,18 @@ namespace takedeck {
 /** Which planes of a picture a draw reads. `Hdr` reads YUV420P and tone-maps it to BT.709 RGB. */
 enum class PlaneSampling { None, Rgba, Luma, Nv12, Nv12Chroma, Yuv420, Yuv420Chroma, Hdr };
 
-/** Which part of the quad a draw covers. */
-enum class Coverage { Full, AntialiasedEdges, Mask };
+/** `CrossFade` blends with a second picture of the same format, which saves a mix its second pass.
+ */
+enum class Effect { None, AntialiasedEdges, Mask, CrossFade };
+
+/** The texture unit of the first plane of a cross-fade's second picture. */
+constexpr int kCrossFadeTextureUnit = 3;
 
 struct ShaderVariant {
   PlaneSampling sampling;
   /** The colour components that the target plane stores: 1 for Y, 2 for UV, 3 for RGB. */
   int componentCount;
-  Coverage coverage;
+  Effect effect;
 
   auto operator<=>(const ShaderVariant&) const = default;
 };
@@ -31,6 +35,7 @@ struct DrawUniforms {
   /** From the sampled components to the target plane's, multiplied by the opacity. */
   glm::mat4 colorMatrix;
   Mask mask;
+  float crossFadeAmount = 0;
   /** For `Hdr`: from YUV to BT.2020 RGB, and whether the transfer function is HLG or PQ. */
   glm::mat4 hdrToRgbMatrix{1.0F};
   bool isHlg = false;
