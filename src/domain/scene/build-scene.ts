@@ -30,5 +30,6 @@ export function buildScene({
     hasWatermark: hasWatermark(entitlement),
     fadeToBlack: { isActive: isFadedToBlack, durationMs: document.transition.durationMs },
     transition,
+    preloadedWipeSourceId: document.transition.wipeSourceId,
   };
 }

@@ -31,7 +31,7 @@ function Track({ isVertical }: TBarProps): ReactElement {
           key={index}
           style={tw(
             'h-px border-muted border-opacity-30',
-            index % 6 === 0 ? 'w-15 border-x-[16px]' : 'w-15 border-x-8',
+            index % 6 === 0 ? 'w-15 border-l-[16px] border-r-[16px]' : 'w-15 border-l-8 border-r-8',
           )}
         />
       ))}
