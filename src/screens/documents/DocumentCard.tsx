@@ -15,6 +15,7 @@ import { formatVideoSettings } from '../../domain/document/video-settings';
 import { useAppStore, useRuntime } from '../../hooks/use-runtime';
 import { getThumbnailPath } from '../../services/library/storage-paths';
 import { useTheme } from '../../theme/theme';
+import { BackupStatusButton } from './BackupStatusButton';
 import { DocumentMenu } from './DocumentMenu';
 import { formatUpdatedTime } from './format-updated-time';
 
@@ -63,6 +64,7 @@ export function DocumentCard({ document, nowMs }: DocumentCardProps): ReactEleme
         </View>
       </Touchable>
       <View style={tw('absolute bottom-3 right-2 flex-row items-center')}>
+        <BackupStatusButton document={document} />
         <IconButton
           icon={Ellipsis}
           label={t('common.moreFor', { name: document.name })}

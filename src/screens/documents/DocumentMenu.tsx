@@ -26,7 +26,7 @@ export function DocumentMenu({ document }: DocumentMenuProps): ReactElement {
       title={t('documents.renameShow')}
       submitLabel={t('common.save')}
       initialName={document.name}
-      onSubmit={(name) => library.saveDocument({ ...document, name })}
+      onSubmit={(name) => library.renameShow(document.id, name)}
     />
   );
   const deleteConfirmation = (

@@ -4,6 +4,7 @@ import { createUniqueName, fitName } from '../../domain/document/fields';
 import { i18n } from '../../i18n';
 import { createSerialQueue } from '../../utils/create-serial-queue';
 import { omitKey } from '../../utils/omit-key';
+import type { BackupLedger } from '../backup/backup-ledger';
 import { copyDocumentSecrets, deleteDocumentSecrets } from '../document-secrets';
 import type { ServiceContext } from '../service-context';
 import { UserError } from '../user-error';
@@ -17,16 +18,83 @@ export interface LibraryService {
   /** Writes `document` with the current time as `updatedAt`. */
   saveDocument(document: ShowDocument): Promise<void>;
   createShow(name: string): Promise<ShowDocument>;
+  renameShow(documentId: string, name: string): Promise<void>;
   duplicateShow(document: ShowDocument): Promise<void>;
   deleteShow(documentId: string): Promise<void>;
+  /**
+   * Stores another device's `document` in place of `expected`, which is absent for a new show.
+   * Returns false, with nothing changed, if the show is open or no longer equals `expected`.
+   */
+  applyRemoteSave(document: ShowDocument, expected?: ShowDocument): Promise<boolean>;
+  /** Deletes a show that another device deleted, under the conditions of `applyRemoteSave`. */
+  applyRemoteDeletion(expected: ShowDocument): Promise<boolean>;
   /** Records that a show's thumbnail file has been written. */
   markThumbnailChanged(documentId: string): void;
 }
 
-export function createLibraryService(context: ServiceContext): LibraryService {
+/** The backup tells versions apart by `updatedAt`, so two saves never share one. */
+function createUpdatedAt(previousUpdatedAt: string | undefined): string {
+  const nowMs = Date.now();
+  const isTaken = previousUpdatedAt !== undefined && Date.parse(previousUpdatedAt) === nowMs;
+  return new Date(isTaken ? nowMs + 1 : nowMs).toISOString();
+}
+
+export function createLibraryService(context: ServiceContext, ledger: BackupLedger): LibraryService {
   const { fileSystem, secureStorage } = context.platform;
   const { library, preferences } = context.stores;
   const enqueue = createSerialQueue();
+
+  function findDocument(documentId: string): ShowDocument | undefined {
+    return library.getState().documents[documentId];
+  }
+
+  function isOpen(documentId: string): boolean {
+    return context.stores.document.getState().document?.id === documentId;
+  }
+
+  async function writeDocument(document: ShowDocument): Promise<void> {
+    await fileSystem
+      .writeTextAtomically(getDocumentPath(document.id), JSON.stringify(document))
+      .catch(() => {
+        throw new UserError(i18n.t('errors.saveFailed', { name: document.name }));
+      });
+    library.setState(({ documents }) => ({ documents: { ...documents, [document.id]: document } }));
+  }
+
+  function writeEdit(document: ShowDocument): Promise<void> {
+    const updatedAt = createUpdatedAt(findDocument(document.id)?.updatedAt);
+    return writeDocument({ ...document, updatedAt });
+  }
+
+  async function deleteDocument(documentId: string): Promise<void> {
+    await deleteDocumentSecrets(secureStorage, documentId);
+    await fileSystem.deleteFile(getDocumentPath(documentId));
+    library.setState(({ documents, thumbnailTimesMs }) => ({
+      documents: omitKey(documents, documentId),
+      thumbnailTimesMs: omitKey(thumbnailTimesMs, documentId),
+    }));
+    await fileSystem.deleteFile(getThumbnailPath(documentId));
+    await deleteUnusedMedia(context);
+  }
+
+  /** If the operator opens the show while `applyChange` runs, the version they opened is kept. */
+  function applyRemoteChange(
+    documentId: string,
+    expected: ShowDocument | undefined,
+    applyChange: () => Promise<void>,
+  ): Promise<boolean> {
+    return enqueue(async () => {
+      if (findDocument(documentId) !== expected || isOpen(documentId)) {
+        return false;
+      }
+      await applyChange();
+      if (expected && isOpen(documentId)) {
+        await writeDocument(expected);
+        return false;
+      }
+      return true;
+    });
+  }
 
   const service: LibraryService = {
     loadLibrary: () =>
@@ -40,18 +108,7 @@ export function createLibraryService(context: ServiceContext): LibraryService {
         await deleteUnusedMedia(context).catch(console.warn);
       }),
 
-    saveDocument: (document) =>
-      enqueue(async () => {
-        const savedDocument = { ...document, updatedAt: new Date().toISOString() };
-        await fileSystem
-          .writeTextAtomically(getDocumentPath(document.id), JSON.stringify(savedDocument))
-          .catch(() => {
-            throw new UserError(i18n.t('errors.saveFailed', { name: document.name }));
-          });
-        library.setState(({ documents }) => ({
-          documents: { ...documents, [document.id]: savedDocument },
-        }));
-      }),
+    saveDocument: (document) => enqueue(() => writeEdit(document)),
 
     async createShow(name) {
       const document = createDocument(
@@ -63,10 +120,19 @@ export function createLibraryService(context: ServiceContext): LibraryService {
       return document;
     },
 
+    renameShow: (documentId, name) =>
+      enqueue(async () => {
+        const document = findDocument(documentId);
+        if (document) {
+          await writeEdit({ ...document, name });
+        }
+      }),
+
     async duplicateShow(document) {
       const { documents, thumbnailTimesMs } = library.getState();
       const name = fitName(document.name, i18n.t('documents.copySuffix'));
       const copy = copyDocument(document, createUniqueName(name, Object.values(documents)));
+      await ledger.copyOwner(document.id, copy.id);
       await service.saveDocument(copy);
       await copyDocumentSecrets(secureStorage, document.id, copy.id);
       if (document.id in thumbnailTimesMs) {
@@ -77,15 +143,16 @@ export function createLibraryService(context: ServiceContext): LibraryService {
 
     deleteShow: (documentId) =>
       enqueue(async () => {
-        await deleteDocumentSecrets(secureStorage, documentId);
-        await fileSystem.deleteFile(getDocumentPath(documentId));
-        library.setState(({ documents, thumbnailTimesMs }) => ({
-          documents: omitKey(documents, documentId),
-          thumbnailTimesMs: omitKey(thumbnailTimesMs, documentId),
-        }));
-        await fileSystem.deleteFile(getThumbnailPath(documentId));
-        await deleteUnusedMedia(context);
+        // A full disk must not prevent the deletion that would free it.
+        await ledger.updateRecord(documentId, { isDeleted: true }).catch(console.warn);
+        await deleteDocument(documentId);
       }),
+
+    applyRemoteSave: (document, expected) =>
+      applyRemoteChange(document.id, expected, () => writeDocument(document)),
+
+    applyRemoteDeletion: (expected) =>
+      applyRemoteChange(expected.id, expected, () => deleteDocument(expected.id)),
 
     markThumbnailChanged(documentId) {
       library.setState(({ thumbnailTimesMs }) => ({
