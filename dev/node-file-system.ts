@@ -33,6 +33,9 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
       await fs.writeFile(temporaryPath, text, { flush: true });
       await fs.rename(temporaryPath, resolvePath(relativePath));
     },
+    readBase64: (relativePath) => fs.readFile(resolvePath(relativePath), 'base64'),
+    writeBase64: (relativePath, base64) =>
+      fs.writeFile(resolvePath(relativePath), base64, 'base64'),
     copyFile: (sourcePath, destinationPath) =>
       fs.copyFile(resolvePath(sourcePath), resolvePath(destinationPath)),
     importFile: (absolutePath, destinationPath) =>

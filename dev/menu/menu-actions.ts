@@ -2,6 +2,7 @@ import type { AppRuntime } from '../../src/services/create-app-runtime';
 import { loadSampleShow } from '../sample-show/load-sample-show';
 import { OUTPUT_MENU_SECTIONS } from './output-actions';
 import { PERMISSION_ACTIONS } from './permission-actions';
+import { STORE_ACTIONS } from './store-actions';
 
 export interface MenuAction {
   label: string;
@@ -12,6 +13,7 @@ export interface MenuAction {
 export const MENU_SECTIONS: Record<string, MenuAction[]> = {
   Show: [{ label: 'Load sample show', run: loadSampleShow }],
   Permissions: PERMISSION_ACTIONS,
+  'App store': STORE_ACTIONS,
   Tier: [
     { label: 'Free', run: ({ stores }) => stores.account.setState({ entitlement: 'free' }) },
     { label: 'Pro', run: ({ stores }) => stores.account.setState({ entitlement: 'pro' }) },

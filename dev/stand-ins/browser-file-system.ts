@@ -45,6 +45,8 @@ export const browserFileSystem: FileSystem = {
   listFiles: (directory) => callServer('listFiles', directory),
   readText: (path) => callServer('readText', path),
   writeTextAtomically: (path, text) => callServer('writeTextAtomically', path, text),
+  readBase64: (path) => callServer('readBase64', path),
+  writeBase64: (path, base64) => callServer('writeBase64', path, base64),
   copyFile: (sourcePath, destinationPath) => callServer('copyFile', sourcePath, destinationPath),
   importFile: async (url, destinationPath) =>
     uploadFile(resolvePath(destinationPath), await (await fetch(url)).blob()),

@@ -1,5 +1,6 @@
 import type { PlatformServices } from '../../src/platform/platform-services';
 import { apiUrl, usesRealEngine } from '../preview-settings';
+import { browserBilling } from './browser-billing';
 import { browserExternalDisplay } from './browser-external-display';
 import { browserFileSharing } from './browser-file-sharing';
 import { browserFileSystem } from './browser-file-system';
@@ -17,6 +18,7 @@ export async function createBrowserPlatform(): Promise<PlatformServices> {
     externalDisplay: browserExternalDisplay,
     fileSharing: browserFileSharing,
     apiUrl,
+    billing: browserBilling,
     deviceClass: Math.min(screen.width, screen.height) < 600 ? 'phone' : 'tablet',
     fileSystem: browserFileSystem,
     keepAwake: browserKeepAwake,

@@ -43,6 +43,7 @@ export function useBackupSummary(): BackupSummary {
   }
 
   const showCount = t('documents.showCount', { count: documents.length });
-  const label = documents.length > 0 ? `${showCount} · ${describeState()}` : t('documents.empty.title');
+  const label =
+    documents.length > 0 ? `${showCount} · ${describeState()}` : t('documents.empty.title');
   return { label, pendingCount };
 }

@@ -1,3 +1,5 @@
+import account from './locales/en/account.json';
+import backup from './locales/en/backup.json';
 import common from './locales/en/common.json';
 import documents from './locales/en/documents.json';
 import errors from './locales/en/errors.json';
@@ -14,6 +16,8 @@ import switcher from './locales/en/switcher.json';
 export const resources = {
   en: {
     translation: {
+      account,
+      backup,
       common,
       documents,
       errors,

@@ -1,11 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Settings from 'lucide-react-native/icons/settings';
+import User from 'lucide-react-native/icons/user';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TabBar } from '../components/TabBar';
 import { useAppStore } from '../hooks/use-runtime';
+import { AccountScreen } from '../screens/account/AccountScreen';
 import { DocumentsScreen } from '../screens/documents/DocumentsScreen';
 import { HomeSettingsScreen } from '../screens/settings/SettingsScreen';
 import { useTheme } from '../theme/theme';
@@ -15,6 +17,7 @@ const Tabs = createBottomTabNavigator();
 
 const HOME_TABS = [
   { name: 'Documents', labelKey: 'documents.title', icon: LayoutGrid, component: DocumentsScreen },
+  { name: 'Account', labelKey: 'account.title', icon: User, component: AccountScreen },
   { name: 'Settings', labelKey: 'settings.title', icon: Settings, component: HomeSettingsScreen },
 ] as const;
 

@@ -15,6 +15,8 @@ export interface FileSystem {
   readText(path: string): Promise<string>;
   /** Syncs the text to disk and then replaces the file in one step. */
   writeTextAtomically(path: string, text: string): Promise<void>;
+  readBase64(path: string): Promise<string>;
+  writeBase64(path: string, base64: string): Promise<void>;
   copyFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Stores a file that the media picker returned. */
   importFile(pickedUri: string, destinationPath: string): Promise<void>;

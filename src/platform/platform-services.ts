@@ -1,5 +1,6 @@
 import type { DeviceClass } from '../domain/entitlement/gates';
 import type { AppLifecycle } from './app-lifecycle';
+import type { Billing } from './billing';
 import type { ExternalDisplay } from './external-display';
 import type { FileSharing } from './file-sharing';
 import type { FileSystem } from './file-system';
@@ -15,6 +16,7 @@ import type { VideoViewComponent } from './video-view';
 export interface PlatformServices {
   /** The Takedeck server's address, without a trailing slash. It is a build setting. */
   apiUrl: string;
+  billing: Billing;
   deviceClass: DeviceClass;
   engine: MediaEngine;
   externalDisplay: ExternalDisplay;

@@ -1,7 +1,14 @@
 import { i18n } from '../i18n';
 import type { PlatformServices } from '../platform/platform-services';
 import { createStores } from '../stores/create-stores';
+import { createAccountService, type AccountService } from './account/account-service';
+import {
+  createSubscriptionService,
+  type SubscriptionService,
+} from './account/subscription-service';
 import { startAllowanceTracking } from './account/track-allowance';
+import { createBackupLedger } from './backup/backup-ledger';
+import { createBackupService, type BackupService } from './backup/backup-service';
 import { startAudioSync } from './engine/audio-sync';
 import { startEngineEventHandling } from './engine/engine-events';
 import { startSceneSync } from './engine/scene-sync';
@@ -20,12 +27,15 @@ import { startPlayWhenTaken } from './source/play-when-taken';
 import { createSourceService, type SourceService } from './source/source-service';
 
 export interface Services {
+  account: AccountService;
+  backup: BackupService;
   layouts: LayoutService;
   library: LibraryService;
   localNetwork: LocalNetworkService;
   outputs: OutputService;
   show: ShowService;
   sources: SourceService;
+  subscription: SubscriptionService;
 }
 
 export interface AppRuntime extends ServiceContext {
@@ -48,12 +58,30 @@ export function createAppRuntime(platform: PlatformServices): AppRuntime {
   startEngineEventHandling(context);
 
   const layouts = createLayoutService(context);
-  const library = createLibraryService(context);
+  const ledger = createBackupLedger(context);
+  const library = createLibraryService(context, ledger);
   const localNetwork = createLocalNetworkService(context);
   const outputs = createOutputService(context);
   const show = createShowService(context, library, outputs);
   const sources = createSourceService(context);
+  const account = createAccountService(context);
+  const subscription = createSubscriptionService(context, account);
+  const backup = createBackupService(context, { account, ledger, library });
+  void account.loadSession();
   void library.loadLibrary();
 
-  return { ...context, services: { layouts, library, localNetwork, outputs, show, sources } };
+  return {
+    ...context,
+    services: {
+      account,
+      backup,
+      subscription,
+      layouts,
+      library,
+      localNetwork,
+      outputs,
+      show,
+      sources,
+    },
+  };
 }

@@ -1,5 +1,6 @@
 import type { StateStorage } from 'zustand/middleware';
 import { createAccountStore } from './account-store';
+import { createBackupStore } from './backup-store';
 import { createDescriptorStore } from './descriptor-store';
 import { createDocumentStore } from './document-store';
 import { createLayoutEditorStore } from './layout-editor-store';
@@ -15,6 +16,7 @@ import { createToastStore } from './toast-store';
 
 export interface Stores {
   account: ReturnType<typeof createAccountStore>;
+  backup: ReturnType<typeof createBackupStore>;
   descriptors: ReturnType<typeof createDescriptorStore>;
   document: ReturnType<typeof createDocumentStore>;
   layoutEditor: ReturnType<typeof createLayoutEditorStore>;
@@ -33,6 +35,7 @@ export function createStores(keyValueStorage: StateStorage): Stores {
   const document = createDocumentStore();
   return {
     account: createAccountStore(),
+    backup: createBackupStore(),
     descriptors: createDescriptorStore(),
     document,
     layoutEditor: createLayoutEditorStore(document),

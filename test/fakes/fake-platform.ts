@@ -1,3 +1,4 @@
+import { createFakeBilling } from '../../dev/stand-ins/fake-billing';
 import type { PlatformServices } from '../../src/platform/platform-services';
 import { createEmitter } from '../../src/utils/emitter';
 import { createFakeEngine } from './fake-engine';
@@ -14,6 +15,7 @@ export function createFakePlatform() {
   const platform = {
     // No server can listen on port 0.
     apiUrl: 'http://127.0.0.1:0',
+    billing: createFakeBilling(createMemoryStorage()),
     deviceClass: 'tablet' as PlatformServices['deviceClass'],
     engine: createFakeEngine(),
     externalDisplay: createFakeExternalDisplay(),

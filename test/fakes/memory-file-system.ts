@@ -34,6 +34,8 @@ export function createMemoryFileSystem() {
         })),
     readText,
     writeTextAtomically: writeText,
+    readBase64: readText,
+    writeBase64: writeText,
     copyFile: async (sourcePath, destinationPath) =>
       writeText(destinationPath, await readText(sourcePath)),
     importFile: (pickedUri, destinationPath) => writeText(destinationPath, pickedUri),

@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'react-native-localize';
-import { apiUrl } from '../../../app.json';
+import { apiUrl, proProductId } from '../../../app.json';
+import NativeBilling from '../../../specs/NativeBilling';
 import type { PlatformServices } from '../platform-services';
+import { createDeviceBilling } from './device-billing';
 import { getDeviceClass } from './device-class';
 import { createDeviceEngine } from './device-engine';
 import { deviceExternalDisplay } from './device-external-display';
@@ -18,6 +20,7 @@ import { DeviceVideoView } from './DeviceVideoView';
 export function createDevicePlatform(): PlatformServices {
   return {
     apiUrl,
+    billing: createDeviceBilling(NativeBilling, proProductId),
     deviceClass: getDeviceClass(),
     engine: createDeviceEngine(),
     externalDisplay: deviceExternalDisplay,

@@ -22,6 +22,8 @@ export const deviceFileSystem: FileSystem = {
   },
   readText: (path) => RNFS.readFile(resolvePath(path), 'utf8'),
   writeTextAtomically: (path, text) => NativeAtomicFile.writeText(resolvePath(path), text),
+  readBase64: (path) => RNFS.readFile(resolvePath(path), 'base64'),
+  writeBase64: (path, base64) => RNFS.writeFile(resolvePath(path), base64, 'base64'),
   copyFile: (sourcePath, destinationPath) =>
     RNFS.copyFile(resolvePath(sourcePath), resolvePath(destinationPath)),
   // The picker returns the file URI of a temporary copy that belongs to the app.

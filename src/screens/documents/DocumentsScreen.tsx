@@ -7,6 +7,7 @@ import { CardGrid } from '../../components/CardGrid';
 import { Field, VERBATIM_INPUT } from '../../components/Field';
 import { HomePage, useHomeContentStyle } from '../../components/HomePage';
 import { searchDocuments } from '../../domain/document/search-documents';
+import { useBackupSummary } from '../../hooks/use-backup-summary';
 import { useNow } from '../../hooks/use-now';
 import { useAppStore } from '../../hooks/use-runtime';
 import { useScreenClass } from '../../hooks/use-screen-class';
@@ -14,6 +15,7 @@ import { useTheme } from '../../theme/theme';
 import { DocumentCard } from './DocumentCard';
 import { LibraryEmptyState } from './LibraryEmptyState';
 import { NewShowButton } from './NewShowButton';
+import { RestoreNotice } from './RestoreNotice';
 import { UnreadableFilesNotice } from './UnreadableFilesNotice';
 
 const CARD_GAP = 20;
@@ -31,8 +33,8 @@ export function DocumentsScreen(): ReactElement {
     () => searchDocuments(Object.values(documents), query),
     [documents, query],
   );
-  const showCount = Object.keys(documents).length;
-  const hasShows = showCount > 0;
+  const hasShows = Object.keys(documents).length > 0;
+  const backupSummary = useBackupSummary();
 
   const searchField = (
     <Field
@@ -50,7 +52,7 @@ export function DocumentsScreen(): ReactElement {
     <HomePage
       icon={Clapperboard}
       title={t('documents.title')}
-      subtitle={hasShows ? t('documents.showCount', { count: showCount }) : undefined}
+      subtitle={hasShows ? backupSummary.label : undefined}
       actions={
         hasShows && (
           <>
@@ -70,6 +72,7 @@ export function DocumentsScreen(): ReactElement {
           <View style={tw('gap-2 px-2.5 pb-1')}>
             {hasShows && !isLandscape && searchField}
             <UnreadableFilesNotice />
+            <RestoreNotice hasShows={hasShows} />
           </View>
         }
         ListEmptyComponent={

@@ -21,7 +21,11 @@ export interface BackupService {
 /** While an account is signed in, uploads each save and retries until the server has it. */
 export function createBackupService(
   context: ServiceContext,
-  { account, ledger, library }: { account: AccountService; ledger: BackupLedger; library: LibraryService },
+  {
+    account,
+    ledger,
+    library,
+  }: { account: AccountService; ledger: BackupLedger; library: LibraryService },
 ): BackupService {
   const { platform, stores } = context;
   const enqueue = createSerialQueue();

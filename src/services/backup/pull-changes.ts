@@ -54,7 +54,10 @@ async function applySummary(
     record.isDeleted ||
     unreadableFiles.some(({ fileName }) => fileName === `${id}.json`);
   // Local edits meet the other version when they are uploaded.
-  if (isExcluded || (document && (record.revision === revision || hasLocalEdits(document, record)))) {
+  if (
+    isExcluded ||
+    (document && (record.revision === revision || hasLocalEdits(document, record)))
+  ) {
     return;
   }
   if (!deleted) {

@@ -28,7 +28,11 @@ async function readThumbnail(
 }
 
 /** Learns whether an unanswered upload was stored. Otherwise the device conflicts with itself. */
-async function confirmUpload({ api, ledger }: SyncContext, documentId: string, updatedAt: string): Promise<void> {
+async function confirmUpload(
+  { api, ledger }: SyncContext,
+  documentId: string,
+  updatedAt: string,
+): Promise<void> {
   const backup = await api.getDocument(documentId);
   const wasStored = backup?.document.updatedAt === updatedAt;
   await ledger.updateRecord(documentId, {

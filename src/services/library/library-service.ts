@@ -39,7 +39,10 @@ function createUpdatedAt(previousUpdatedAt: string | undefined): string {
   return new Date(isTaken ? nowMs + 1 : nowMs).toISOString();
 }
 
-export function createLibraryService(context: ServiceContext, ledger: BackupLedger): LibraryService {
+export function createLibraryService(
+  context: ServiceContext,
+  ledger: BackupLedger,
+): LibraryService {
   const { fileSystem, secureStorage } = context.platform;
   const { library, preferences } = context.stores;
   const enqueue = createSerialQueue();
