@@ -131,7 +131,9 @@ export function createSubscriptionService(
 
   stores.account.subscribe(({ session }, previous) => {
     if (session !== previous.session) {
-      clearInterval(checkTimer);
+      if (checkTimer !== undefined) {
+        clearInterval(checkTimer);
+      }
       checkTimer = session ? setInterval(checkEntitlement, CHECK_INTERVAL_MS) : undefined;
       applyCache();
       void refreshEntitlement();

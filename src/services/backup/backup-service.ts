@@ -52,7 +52,9 @@ export function createBackupService(
 
   async function runPass(): Promise<void> {
     queuedPass = undefined;
-    clearTimeout(retryTimer);
+    if (retryTimer !== undefined) {
+      clearTimeout(retryTimer);
+    }
     const { session } = stores.account.getState();
     if (!session || stores.library.getState().loadStatus !== 'ready') {
       return;
