@@ -115,8 +115,8 @@ class LiveSyncTest : public LiveBufferTest {
       for (int index = 0; index < kBlockSampleCount; ++index) {
         samples[index] = 1 + startSeconds + static_cast<float>(index) / kSampleRate;
       }
-      const auto sendTimeUs = static_cast<double>(timestampUs + kSecondUs / 30);
-      runUntil(std::llround(sendTimeUs / (1 + clockErrorPpm / 1e6)));
+      const int64_t sendTimeUs = timestampUs + kSecondUs / 30;
+      runUntil(std::llround(static_cast<double>(sendTimeUs) / (1 + clockErrorPpm / 1e6)));
       pushFrame(timestampUs);
       inputs.pushAudio("device", {samples, 1, kSampleRate, timestampUs});
     }
@@ -234,6 +234,25 @@ TEST_F(LiveBufferTest, ResumesASenderWhoseClockPaused) {
   runUntil(25 * kSecondUs);
   sendFrames(27 * kSecondUs, 20 * kSecondUs - 50'000);
   EXPECT_GT(shownTimestampsUs.back(), 6'900'000);
+}
+
+TEST_F(LiveBufferTest, TakesPushesFromAnotherThreadWhileItIsRead) {
+  std::atomic<bool> isStopping = false;
+  std::thread sender([&] {
+    const std::vector<float> samples(kSampleRate / 100);
+    while (!isStopping) {
+      pushFrame(clock->getTimeUs());
+      inputs.pushAudio("device", {samples, 1, kSampleRate, clock->getTimeUs()});
+      std::this_thread::sleep_for(std::chrono::milliseconds(1));
+    }
+  });
+  while (shownTimestampsUs.size() < 50) {
+    runUntil(clock->getTimeUs() + 10'000);
+    std::this_thread::sleep_for(std::chrono::milliseconds(1));
+  }
+  isStopping = true;
+  sender.join();
+  EXPECT_TRUE(std::ranges::is_sorted(shownTimestampsUs));
 }
 
 TEST_F(LiveBufferTest, StaysBoundedWhileNothingReads) {

@@ -22,7 +22,7 @@ constexpr size_t kFadeSampleCount = 96;
 
 /** Ramps up from the first value of `samples`. On a reversed range it fades out. */
 template <typename Iterator>
-void applyFade(Iterator samples, size_t valueCount) {
+void applyFade(const Iterator& samples, size_t valueCount) {
   const size_t fadeValueCount = std::min(valueCount, kFadeSampleCount * kAudioChannelCount);
   for (size_t index = 0; index < fadeValueCount; ++index) {
     samples[index] *= static_cast<float>(index) / static_cast<float>(fadeValueCount);
