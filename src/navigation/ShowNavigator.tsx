@@ -5,6 +5,7 @@ import { StatusBar } from 'react-native';
 import { useLeaveShow } from '../components/show/use-leave-show';
 import { useKeepAwake } from '../hooks/use-keep-awake';
 import { useAppStore } from '../hooks/use-runtime';
+import { LayoutsScreen } from '../screens/layouts/LayoutsScreen';
 import { OutputsScreen } from '../screens/outputs/OutputsScreen';
 import { ShowSettingsScreen } from '../screens/settings/SettingsScreen';
 import { SourcesScreen } from '../screens/sources/SourcesScreen';
@@ -27,6 +28,7 @@ export function ShowNavigator(): ReactElement | null {
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Switcher" component={SwitcherScreen} />
         <Stack.Screen name="Sources" component={SourcesScreen} />
+        <Stack.Screen name="Layouts" component={LayoutsScreen} />
         <Stack.Screen name="Outputs" component={OutputsScreen} />
         <Stack.Screen name="Settings" component={ShowSettingsScreen} />
       </Stack.Navigator>

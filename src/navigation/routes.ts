@@ -9,6 +9,7 @@ export type RootRoutes = {
 export type ShowRoutes = {
   Switcher: undefined;
   Sources: undefined;
+  Layouts: undefined;
   Outputs: undefined;
   Settings: undefined;
 };

@@ -3,6 +3,7 @@ import { createAccountStore } from './account-store';
 import { createBackupStore } from './backup-store';
 import { createDescriptorStore } from './descriptor-store';
 import { createDocumentStore } from './document-store';
+import { createDragModeStore } from './drag-mode-store';
 import { createLayoutEditorStore } from './layout-editor-store';
 import { createLevelStore } from './level-store';
 import { createLibraryStore } from './library-store';
@@ -19,6 +20,7 @@ export interface Stores {
   backup: ReturnType<typeof createBackupStore>;
   descriptors: ReturnType<typeof createDescriptorStore>;
   document: ReturnType<typeof createDocumentStore>;
+  dragMode: ReturnType<typeof createDragModeStore>;
   layoutEditor: ReturnType<typeof createLayoutEditorStore>;
   levels: ReturnType<typeof createLevelStore>;
   library: ReturnType<typeof createLibraryStore>;
@@ -38,6 +40,7 @@ export function createStores(keyValueStorage: StateStorage): Stores {
     backup: createBackupStore(),
     descriptors: createDescriptorStore(),
     document,
+    dragMode: createDragModeStore(),
     layoutEditor: createLayoutEditorStore(document),
     levels: createLevelStore(),
     library: createLibraryStore(),

@@ -18,6 +18,8 @@ type Side = -1 | 0 | 1;
 /** The part of a layer that a finger holds: a corner, an edge or, with both sides 0, its body. */
 export type Handle = Record<Axis, Side>;
 
+export type DragMode = 'move' | 'crop';
+
 export interface LayerDrag {
   /** As it was when the drag began. */
   layer: Layer;
@@ -29,7 +31,7 @@ export interface LayerDrag {
 
 const FRAME_SPAN = { start: 0, size: 1 };
 
-function isBody({ x, y }: Handle): boolean {
+export function isBody({ x, y }: Handle): boolean {
   return x === 0 && y === 0;
 }
 

@@ -7,6 +7,7 @@ import { MAX_LAYER_COUNT, type Layer, type Layout } from './layout-schema';
 export type LayerRectangle = Pick<Layer, 'x' | 'y' | 'w' | 'h'>;
 
 export const NO_CROP = { cropL: 0, cropR: 0, cropT: 0, cropB: 0 };
+export const PLAIN_STYLE = { opacity: 1, rotX: 0, rotY: 0 };
 
 const NEW_LAYER_SIDE = 0.4;
 /** Each new layer is offset from the last, so that it hides none completely. */
@@ -21,7 +22,7 @@ export function findLayer(layout: Layout | undefined, layerId: string | null): L
 }
 
 export function createLayer(sourceId: string, rectangle: LayerRectangle): Layer {
-  return { id: createId(), sourceId, ...rectangle, ...NO_CROP, opacity: 1, rotX: 0, rotY: 0 };
+  return { id: createId(), sourceId, ...rectangle, ...NO_CROP, ...PLAIN_STYLE };
 }
 
 /** Returns the show's first source that `layout` does not use yet, or black. */

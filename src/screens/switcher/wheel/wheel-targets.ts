@@ -1,3 +1,4 @@
+import { LAYER_TARGET } from '../layouts/layer-target';
 import { CLIP_TARGET } from './clip-target';
 import type { WheelTarget } from './wheel-target';
 
@@ -5,4 +6,4 @@ import type { WheelTarget } from './wheel-target';
  * The first target that the selection has gets the wheel: a channel, then a layer, then the source
  * on the selected bus. With none, the wheel sets the transition's duration.
  */
-export const WHEEL_TARGETS: readonly WheelTarget[] = [CLIP_TARGET];
+export const WHEEL_TARGETS: readonly WheelTarget[] = [LAYER_TARGET, CLIP_TARGET];

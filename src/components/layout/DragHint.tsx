@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppStore } from '../../hooks/use-runtime';
+import { Text } from '../Text';
+
+interface DragHintProps {
+  hasSelection: boolean;
+  /** Takes the place of the hint. */
+  warning?: string;
+}
+
+/** Says what a finger on the layout's picture does now. */
+export function DragHint({ hasSelection, warning }: DragHintProps): ReactElement {
+  const { t } = useTranslation();
+  const dragMode = useAppStore('dragMode', (state) => state.dragMode);
+  return (
+    <Text numberOfLines={2} classes={['text-center', warning ? 'text-danger' : 'text-muted']}>
+      {warning ?? t(`layouts.hints.${hasSelection ? dragMode : 'select'}`)}
+    </Text>
+  );
+}

@@ -1,0 +1,129 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SectionLabel, Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import type { LayerField } from '../../../domain/layout/layer-fields';
+import { NO_CROP, PLAIN_STYLE } from '../../../domain/layout/layout-edits';
+import type { Layer } from '../../../domain/layout/layout-schema';
+import { useTheme } from '../../../theme/theme';
+import { FieldSlider } from './FieldSlider';
+import { NumberField } from './NumberField';
+import { useChangeLayer } from './use-change-layer';
+import { useLayerInput } from './use-layer-input';
+
+const BOX_FIELDS = ['x', 'y', 'w', 'h'] as const;
+const CROP_FIELDS = ['cropL', 'cropR', 'cropT', 'cropB'] as const;
+const STYLE_FIELDS = ['opacity', 'rotX', 'rotY'] as const;
+
+interface SectionProps {
+  title: string;
+  layer: Layer;
+  /** The values that Reset restores. It is offered while the layer has others. */
+  defaults?: Partial<Record<LayerField, number>>;
+  errorMessage: string | undefined;
+  children: ReactNode;
+}
+
+function Section({
+  title,
+  layer,
+  defaults = {},
+  errorMessage,
+  children,
+}: SectionProps): ReactElement {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const changeLayer = useChangeLayer();
+  const canReset = Object.entries(defaults).some(
+    ([field, value]) => layer[field as LayerField] !== value,
+  );
+
+  return (
+    <View style={tw('gap-1')}>
+      <View style={tw('h-5 flex-row items-center justify-between')}>
+        <SectionLabel>{title}</SectionLabel>
+        {canReset && (
+          <Touchable
+            aria-label={t('layouts.editor.resetSection', { title })}
+            hitSlop={{ top: 14, bottom: 12, left: 12, right: 12 }}
+            onPress={() => changeLayer({ ...layer, ...defaults })}
+          >
+            <Text font="semibold" classes="text-accent">
+              {t('layouts.editor.reset')}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+      {children}
+      {errorMessage && (
+        <Text role="alert" classes="text-danger">
+          {errorMessage}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+interface FieldRowSectionProps extends Pick<SectionProps, 'title' | 'layer' | 'defaults'> {
+  fields: readonly LayerField[];
+}
+
+function FieldRowSection({ fields, ...props }: FieldRowSectionProps): ReactElement {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const { getFieldProps, errorMessage } = useLayerInput(props.layer);
+  return (
+    <Section {...props} errorMessage={errorMessage}>
+      <View style={tw('flex-row gap-2')}>
+        {fields.map((field) => (
+          <View key={field} style={tw('flex-1 gap-1')}>
+            <Text numberOfLines={1}>{t(`layouts.fields.${field}`)}</Text>
+            <NumberField {...getFieldProps(field)} />
+          </View>
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+export function GeometrySections({ layer }: { layer: Layer }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <FieldRowSection
+        title={t('layouts.editor.positionAndSize')}
+        layer={layer}
+        fields={BOX_FIELDS}
+      />
+      <FieldRowSection
+        title={t('layouts.crop')}
+        layer={layer}
+        fields={CROP_FIELDS}
+        defaults={NO_CROP}
+      />
+    </>
+  );
+}
+
+export function StyleSection({ layer }: { layer: Layer }): ReactElement {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const { getFieldProps, errorMessage } = useLayerInput(layer);
+  return (
+    <Section
+      title={t('layouts.editor.opacityAndRotation')}
+      layer={layer}
+      defaults={PLAIN_STYLE}
+      errorMessage={errorMessage}
+    >
+      {STYLE_FIELDS.map((field) => (
+        <View key={field} style={tw('flex-row items-center gap-2')}>
+          <Text classes="w-16">{t(`layouts.fields.${field}`)}</Text>
+          <FieldSlider layer={layer} field={field} />
+          <NumberField {...getFieldProps(field)} classes="w-19" />
+        </View>
+      ))}
+    </Section>
+  );
+}
