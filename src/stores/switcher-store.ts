@@ -1,8 +1,9 @@
+import isEqual from 'fast-deep-equal';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ShowDocument } from '../domain/document/document-schema';
 import { BLACK_SOURCE_ID } from '../domain/document/fields';
 import type { SceneTransition } from '../domain/engine/scene-protocol';
-import { findComposition } from '../domain/source/source-edits';
+import { findComposition, findSource } from '../domain/source/source-edits';
 import {
   applyTake,
   createAutoTransition,
@@ -36,13 +37,16 @@ const IDLE_STATE = {
   isFadedToBlack: false,
 };
 
-function replaceRemovedSides(transition: SceneTransition, document: ShowDocument): SceneTransition {
+function replaceRemovedSources(
+  transition: SceneTransition,
+  document: ShowDocument,
+): SceneTransition {
   const resolveId = (id: string): string => (findComposition(document, id) ? id : BLACK_SOURCE_ID);
   const fromId = resolveId(transition.fromId);
   const toId = resolveId(transition.toId);
-  return fromId === transition.fromId && toId === transition.toId
-    ? transition
-    : { ...transition, fromId, toId };
+  const wipeSourceId = findSource(document, transition.wipeSourceId)?.id ?? null;
+  const updatedTransition = { ...transition, fromId, toId, wipeSourceId };
+  return isEqual(updatedTransition, transition) ? transition : updatedTransition;
 }
 
 /** The switcher's state that is never saved. The buses themselves are in the document. */
@@ -138,7 +142,7 @@ export function createSwitcherStore(documentStore: DocumentStore): SwitcherStore
     if (document?.id !== previous.document?.id) {
       store.setState(IDLE_STATE);
     } else if (document && transition) {
-      store.setState({ transition: replaceRemovedSides(transition, document) });
+      store.setState({ transition: replaceRemovedSources(transition, document) });
     }
   });
   return store;

@@ -1,3 +1,4 @@
+import type { ShowDocument } from '../document/document-schema';
 import { BLACK_SOURCE_ID } from '../document/fields';
 import { TILE_COUNTS } from './switcher-schema';
 
@@ -36,4 +37,11 @@ export function assignTile(
     }
     return tile === sourceId && sourceId !== BLACK_SOURCE_ID ? (tiles[tileIndex] ?? tile) : tile;
   });
+}
+
+/** Added tiles take the sources that have none. Mutates `document`. */
+export function changeTileCount(document: ShowDocument, tileCount: number): void {
+  const { tiles } = document.multiview;
+  const spareSourceIds = document.sources.map(({ id }) => id).filter((id) => !tiles.includes(id));
+  document.multiview.tiles = resizeTiles([...tiles, ...spareSourceIds], tileCount);
 }

@@ -1,4 +1,5 @@
 import { clamp } from '../../utils/clamp';
+import { parseNumber } from '../../utils/parse-number';
 import type { ShowDocument } from '../document/document-schema';
 import type { Source } from '../source/source-schema';
 import {
@@ -8,7 +9,7 @@ import {
   type TransitionType,
 } from './switcher-schema';
 
-export const DURATION_STEP_MS = 100;
+const DURATION_STEP_MS = 100;
 
 export function isWipeClip(source: Source): boolean {
   return source.kind === 'media' && source.hasAlpha;
@@ -16,17 +17,6 @@ export function isWipeClip(source: Source): boolean {
 
 export function isTransitionTypeAvailable(document: ShowDocument, type: TransitionType): boolean {
   return type !== 'videoWipe' || document.sources.some(isWipeClip);
-}
-
-/** A video wipe without a clip takes the show's first clip with alpha. Mutates `document`. */
-export function setTransitionType(document: ShowDocument, type: TransitionType): void {
-  if (!isTransitionTypeAvailable(document, type)) {
-    return;
-  }
-  document.transition.type = type;
-  if (type === 'videoWipe') {
-    document.transition.wipeSourceId ??= document.sources.find(isWipeClip)?.id ?? null;
-  }
 }
 
 export function getNextTransitionType(document: ShowDocument): TransitionType {
@@ -46,4 +36,13 @@ export function setTransitionDuration(document: ShowDocument, durationMs: number
 /** Mutates `document`. */
 export function stepTransitionDuration(document: ShowDocument, stepCount: number): void {
   setTransitionDuration(document, document.transition.durationMs + stepCount * DURATION_STEP_MS);
+}
+
+/** Parses `750`, `750 ms` or `0,75 s`. Returns null for other text and outside the limits. */
+export function parseTransitionDuration(text: string): number | null {
+  const [, numberText = '', unit = 'ms'] = /^(.*?)(ms|s)?$/.exec(text.trim().toLowerCase()) ?? [];
+  const durationMs = Math.round((parseNumber(numberText) ?? NaN) * (unit === 's' ? 1000 : 1));
+  return durationMs >= MIN_TRANSITION_DURATION_MS && durationMs <= MAX_TRANSITION_DURATION_MS
+    ? durationMs
+    : null;
 }

@@ -1,48 +1,96 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { BusMonitor } from '../../components/video/BusMonitor';
-import { FRAME_ASPECT_RATIO } from '../../domain/document/video-settings';
+import { Card } from '../../components/Card';
 import type { Size } from '../../hooks/use-measured-size';
+import { useShow } from '../../hooks/use-runtime';
 import { useTheme } from '../../theme/theme';
+import {
+  getColumnWidth,
+  getLandscapeTabletGeometry,
+  getPortraitTabletGrid,
+  TABLET_GAP,
+} from './console-geometry';
 import { MasterMeter } from './MasterMeter';
+import { PreviewMonitor, ProgramMonitor } from './monitors/Monitors';
+import { MonitorTools } from './monitors/MonitorTools';
 import { Multiview } from './multiview/Multiview';
 import { Panels } from './panels/Panels';
-import { TransitionCard } from './transition/TransitionCard';
+import { TransitionCard, WideTransitionCard } from './transition/TransitionCard';
+import { ControlWheel } from './wheel/ControlWheel';
 
-const GAP = 8;
-const MIN_CONTROLS_HEIGHT = 316;
-const MONITOR_SIDE_WIDTH = 48;
-const LANDSCAPE_TILE_HEIGHT = 106;
+/** Shares of the console's width. */
+const TRANSITION_FRACTION = 0.355;
+const WHEEL_FRACTIONS = { landscape: 0.25, portrait: 0.37 };
 
 interface TabletConsoleProps {
   size: Size;
 }
 
+/** Equal monitors between the meter and the tools, above the tiles. */
+function LandscapePictures({ size }: TabletConsoleProps): ReactElement {
+  const { tw } = useTheme();
+  const tileCount = useShow(({ multiview }) => multiview.tiles.length);
+  const { monitorsWidth, grid } = getLandscapeTabletGeometry(size, tileCount);
+  const areTilesUnderMonitors = grid.width === monitorsWidth;
+  return (
+    <>
+      <View style={tw('flex-row justify-center gap-2')}>
+        <View style={tw('w-11 flex-row justify-end')}>
+          <MasterMeter />
+        </View>
+        <View style={[tw('gap-2'), { width: monitorsWidth }]}>
+          <View style={tw('flex-row gap-2')}>
+            <PreviewMonitor classes="flex-1" />
+            <ProgramMonitor classes="flex-1" />
+          </View>
+          {areTilesUnderMonitors && <Multiview grid={grid} />}
+        </View>
+        <MonitorTools />
+      </View>
+      {!areTilesUnderMonitors && <Multiview grid={grid} />}
+    </>
+  );
+}
+
+/** Program takes two of three columns; Preview shares the third with the meter and the tools. */
+function PortraitPictures({ size }: TabletConsoleProps): ReactElement {
+  const { tw } = useTheme();
+  const tileCount = useShow(({ multiview }) => multiview.tiles.length);
+  return (
+    <>
+      <View style={tw('flex-row gap-2')}>
+        <View style={[tw('gap-2'), { width: getColumnWidth(size.width, 3, TABLET_GAP) }]}>
+          <PreviewMonitor />
+          <View style={tw('flex-1 flex-row gap-1')}>
+            <MonitorTools hasLabels />
+            <MasterMeter />
+          </View>
+        </View>
+        <ProgramMonitor classes="flex-1" />
+      </View>
+      <Multiview grid={getPortraitTabletGrid(size, tileCount)} />
+    </>
+  );
+}
+
 export function TabletConsole({ size }: TabletConsoleProps): ReactElement {
   const { tw } = useTheme();
   const isLandscape = size.width > size.height;
-  const multiviewHeight = isLandscape ? LANDSCAPE_TILE_HEIGHT : size.height * 0.27;
-  const maxMonitorHeight = size.height - multiviewHeight - MIN_CONTROLS_HEIGHT - 2 * GAP;
-  const monitorsWidth = Math.min(
-    size.width,
-    2 * (maxMonitorHeight * FRAME_ASPECT_RATIO + MONITOR_SIDE_WIDTH) + GAP,
-  );
+  const wheelWidth = size.width * WHEEL_FRACTIONS[isLandscape ? 'landscape' : 'portrait'];
 
   return (
     <View style={tw('flex-1 gap-2')}>
-      <View style={[tw('flex-row gap-2 self-center'), { width: monitorsWidth }]}>
-        <MasterMeter />
-        <BusMonitor bus="preview" classes="flex-1" />
-        <BusMonitor bus="program" classes="flex-1" />
-        <View style={tw('w-10')} />
-      </View>
-      <Multiview area={{ width: size.width, height: multiviewHeight }} gap={GAP} />
+      {isLandscape ? <LandscapePictures size={size} /> : <PortraitPictures size={size} />}
       <View style={tw('flex-1 flex-row gap-2')}>
         <View style={tw('flex-1')}>
           <Panels tabPosition="left" />
         </View>
-        <TransitionCard classes="w-103" />
+        <Card classes="p-3.5" style={{ width: wheelWidth }}>
+          <ControlWheel />
+        </Card>
+        {isLandscape && <TransitionCard width={size.width * TRANSITION_FRACTION} />}
       </View>
+      {!isLandscape && <WideTransitionCard />}
     </View>
   );
 }

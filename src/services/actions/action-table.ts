@@ -7,10 +7,7 @@ import {
 } from '../../domain/switcher/action-ids';
 import { findAdjacentTile } from '../../domain/switcher/multiview';
 import type { Bus } from '../../domain/switcher/selection';
-import {
-  getNextTransitionType,
-  setTransitionType,
-} from '../../domain/switcher/transition-settings';
+import { getNextTransitionType } from '../../domain/switcher/transition-settings';
 import { i18n } from '../../i18n';
 import type { Stores } from '../../stores/create-stores';
 import type { ServiceContext } from '../service-context';
@@ -21,6 +18,7 @@ import {
   toggleSelectedClipLoop,
 } from '../source/clip-control';
 import type { Action } from './action';
+import { selectTransitionType } from './select-transition';
 
 function createLabels(
   id: WheelActionId | 'toggleLock',
@@ -102,10 +100,12 @@ export const ACTIONS: Record<ActionId, Action> = {
   },
   nextTransition: {
     ...createLabels('nextTransition'),
-    run: ({ stores }) =>
-      stores.document
-        .getState()
-        .editDocument((draft) => setTransitionType(draft, getNextTransitionType(draft))),
+    run({ stores }) {
+      const { document } = stores.document.getState();
+      if (document) {
+        selectTransitionType(stores, getNextTransitionType(document));
+      }
+    },
   },
   previousTile: {
     ...createLabels('previousTile'),

@@ -14,7 +14,7 @@ export function FreeTile(): ReactElement {
     <Touchable
       aria-label={t('sources.add')}
       onPress={() => openOverlay(<AddSourceSheet />)}
-      classes="aspect-video items-center justify-center gap-1 rounded-video border border-dashed border-muted border-opacity-40"
+      classes="flex-1 items-center justify-center gap-0.5 rounded-video border border-dashed border-muted border-opacity-40"
     >
       <Icon icon={Plus} color="muted" />
       <Text

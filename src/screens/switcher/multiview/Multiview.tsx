@@ -1,29 +1,28 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BLACK_SOURCE_ID } from '../../../domain/document/fields';
-import type { Size } from '../../../hooks/use-measured-size';
 import { useShow } from '../../../hooks/use-runtime';
 import { useTheme } from '../../../theme/theme';
-import { fitTileWidth } from './fit-tiles';
+import { getColumnWidth, getTileHeight, type TileGrid } from '../console-geometry';
 import { FreeTile } from './FreeTile';
+import { MultiviewButton } from './MultiviewButton';
 import { SourceTile } from './SourceTile';
 
 const MIN_DETAILED_TILE_WIDTH = 150;
 
-interface MultiviewProps {
-  /** The most space that the tiles may take. */
-  area: Size;
-  gap: number;
-}
-
-export function Multiview({ area, gap }: MultiviewProps): ReactElement {
+/** The tiles in full rows. A cell that they leave over opens the multiview's settings. */
+export function Multiview({ grid }: { grid: TileGrid }): ReactElement {
   const { tw } = useTheme();
   const tiles = useShow(({ multiview }) => multiview.tiles);
-  const tileWidth = fitTileWidth(tiles.length, area, gap);
+  const { width, columnCount, gap } = grid;
+  // Rounding down keeps a full row from wrapping.
+  const tileWidth = Math.floor(getColumnWidth(width, columnCount, gap) * 2) / 2;
+  const cellStyle = [tw('justify-center'), { width: tileWidth, height: getTileHeight(grid) }];
+
   return (
-    <View style={[tw('flex-row flex-wrap justify-center'), { gap }]}>
+    <View style={[tw('flex-row flex-wrap justify-between'), { width, rowGap: gap }]}>
       {tiles.map((sourceId, index) => (
-        <View key={index} style={{ width: tileWidth }}>
+        <View key={index} style={cellStyle}>
           {sourceId === BLACK_SOURCE_ID ? (
             <FreeTile />
           ) : (
@@ -35,6 +34,11 @@ export function Multiview({ area, gap }: MultiviewProps): ReactElement {
           )}
         </View>
       ))}
+      {tiles.length % columnCount > 0 && (
+        <View style={cellStyle}>
+          <MultiviewButton classes="w-full flex-1 rounded-video" />
+        </View>
+      )}
     </View>
   );
 }

@@ -12,6 +12,7 @@ import { useCompositionName, useTally } from '../../../hooks/use-composition';
 import { useShow } from '../../../hooks/use-runtime';
 import type { LevelState } from '../../../stores/level-store';
 import { useSwitchOnTap } from '../use-switch-on-tap';
+import { TallyMark } from './TallyMark';
 
 interface SourceTileProps {
   sourceId: string;
@@ -36,14 +37,14 @@ export function SourceTile({ sourceId, number, isCompact }: SourceTileProps): Re
 
   return (
     <LiveButton
+      isMonitor
       label={t(`switcher.tile.${tally}`, { name })}
       aria-selected={tally !== 'idle'}
       onTouchDown={handleTap}
+      classes="flex-1 justify-center"
     >
       <SourcePicture sourceId={sourceId} isCompact={isCompact}>
-        {tally !== 'idle' && (
-          <VideoLabel isCompact edge="top" tone={tally} label={t(`switcher.tallyMark.${tally}`)} />
-        )}
+        <TallyMark tally={tally} />
         <VideoLabel label={name} isCompact={isCompact}>
           {!isCompact && kind && (
             <>

@@ -4,49 +4,62 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/Button';
-import { Text } from '../../../components/Text';
-import {
-  MAX_TRANSITION_DURATION_MS,
-  MIN_TRANSITION_DURATION_MS,
-} from '../../../domain/switcher/switcher-schema';
+import { useOpenOverlay } from '../../../components/overlay/overlay-context';
+import { CONSOLE_FONT_SCALE, Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { stepTransitionDuration } from '../../../domain/switcher/transition-settings';
 import { useRuntime, useShow } from '../../../hooks/use-runtime';
 import { useTheme } from '../../../theme/theme';
-import { clamp } from '../../../utils/clamp';
+import { DurationSheet } from './DurationSheet';
+import { WipeClipButton } from './WipeClipButton';
 
-const STEP_MS = 100;
-
+/** The duration, which a tap lets the operator type. A video wipe has its clip beside it. */
 export function DurationStepper(): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const openOverlay = useOpenOverlay();
   const { editDocument } = useRuntime().stores.document.getState();
-  const durationMs = useShow(({ transition }) => transition.durationMs);
+  const { type, durationMs } = useShow(({ transition }) => transition);
+  const durationText = t('switcher.durationValue', { durationMs });
 
-  function changeDuration(deltaMs: number): void {
-    editDocument(({ transition }) => {
-      transition.durationMs = clamp(
-        transition.durationMs + deltaMs,
-        MIN_TRANSITION_DURATION_MS,
-        MAX_TRANSITION_DURATION_MS,
-      );
-    });
+  const durationButton = (
+    <Touchable
+      aria-label={t('switcher.duration')}
+      aria-valuetext={durationText}
+      onPress={() => openOverlay(<DurationSheet />)}
+      classes={[
+        'h-11 items-center justify-center rounded-control bg-inset',
+        type === 'videoWipe' ? 'w-28' : 'flex-1',
+      ]}
+    >
+      <Text font="mono" maxFontSizeMultiplier={CONSOLE_FONT_SCALE}>
+        {durationText}
+      </Text>
+    </Touchable>
+  );
+
+  if (type === 'videoWipe') {
+    return (
+      <View style={tw('flex-row gap-1.5')}>
+        <WipeClipButton />
+        {durationButton}
+      </View>
+    );
   }
-
   return (
     <View style={tw('flex-row gap-1.5')}>
       <IconButton
         variant="secondary"
         icon={Minus}
         label={t('switcher.shorten')}
-        onPress={() => changeDuration(-STEP_MS)}
+        onPress={() => editDocument((draft) => stepTransitionDuration(draft, -1))}
       />
-      <View style={tw('flex-1 items-center justify-center rounded-control bg-inset')}>
-        <Text font="mono">{t('switcher.durationValue', { durationMs })}</Text>
-      </View>
+      {durationButton}
       <IconButton
         variant="secondary"
         icon={Plus}
         label={t('switcher.lengthen')}
-        onPress={() => changeDuration(STEP_MS)}
+        onPress={() => editDocument((draft) => stepTransitionDuration(draft, 1))}
       />
     </View>
   );

@@ -1,8 +1,10 @@
+import type { ClassValue } from 'clsx';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Gradient } from '../../../components/Gradient';
+import { useControlLock } from '../../../components/lock/lock-context';
 import { useMeasuredSize } from '../../../hooks/use-measured-size';
 import { useAppStore, useRuntime } from '../../../hooks/use-runtime';
 import { useTheme } from '../../../theme/theme';
@@ -17,6 +19,8 @@ const TICK_INDICES = Array.from({ length: 13 }, (_, index) => index);
 
 interface TBarProps {
   isVertical: boolean;
+  /** Sets the thickness and the background. */
+  classes?: ClassValue;
 }
 
 function Track({ isVertical }: TBarProps): ReactElement {
@@ -30,8 +34,8 @@ function Track({ isVertical }: TBarProps): ReactElement {
         <View
           key={index}
           style={tw(
-            'h-px border-muted border-opacity-30',
-            index % 6 === 0 ? 'w-15 border-l-[16px] border-r-[16px]' : 'w-15 border-l-8 border-r-8',
+            'h-px w-3/4 border-muted border-opacity-30',
+            index % 6 === 0 ? 'border-x-[12px]' : 'border-x-[6px]',
           )}
         />
       ))}
@@ -41,9 +45,10 @@ function Track({ isVertical }: TBarProps): ReactElement {
 }
 
 /** Moves by dragging, never by jumping to a touch. Each completed move reverses its direction. */
-export function TBar({ isVertical }: TBarProps): ReactElement {
+export function TBar({ isVertical, classes }: TBarProps): ReactElement {
   const { t } = useTranslation();
   const { tw, colors } = useTheme();
+  const { dimClass } = useControlLock();
   const { switcher } = useRuntime().stores;
   const position = useAppStore('switcher', (state) => state.tBarPosition);
   const isReversed = useAppStore('switcher', (state) => state.isTBarReversed);
@@ -102,7 +107,7 @@ export function TBar({ isVertical }: TBarProps): ReactElement {
         onAccessibilityAction={adjustPosition}
         onLayout={onLayout}
         style={[
-          tw('rounded-[14px]', isVertical ? 'w-21 bg-inset' : 'h-13 flex-row bg-surface'),
+          tw('rounded-[14px]', !isVertical && 'flex-row', dimClass, classes),
           { padding: TRACK_PADDING },
         ]}
       >
@@ -114,7 +119,7 @@ export function TBar({ isVertical }: TBarProps): ReactElement {
           <View
             style={tw(
               'rounded-full',
-              isVertical ? 'h-1 w-12' : 'h-6 w-1',
+              isVertical ? 'h-1 w-3/5' : 'h-6 w-1',
               position > 0 ? 'bg-program' : 'bg-accent-fill',
             )}
           />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LiveButton } from '../../../components/LiveButton';
 import { Text } from '../../../components/Text';
-import { useAppStore, useRuntime } from '../../../hooks/use-runtime';
+import { useAction } from '../../../hooks/use-action';
 import { useTheme } from '../../../theme/theme';
 
 const BUTTON_CLASSES = 'flex-1 items-center justify-center rounded-[14px]';
@@ -17,23 +17,25 @@ interface TakeButtonsProps {
 export function TakeButtons({ classes }: TakeButtonsProps): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
-  const { cut, startAuto } = useRuntime().stores.switcher.getState();
-  const isAutoRunning = useAppStore('switcher', ({ transition }) =>
-    Boolean(transition?.durationMs),
-  );
+  const cut = useAction('cut');
+  const auto = useAction('auto');
 
   return (
     <View style={tw('flex-row gap-2', classes)}>
-      <LiveButton label={t('switcher.cut')} onTouchDown={cut} classes={[BUTTON_CLASSES, 'bg-key']}>
+      <LiveButton
+        label={t('switcher.cut')}
+        onTouchDown={cut.run}
+        classes={[BUTTON_CLASSES, 'bg-key']}
+      >
         <Text font="bold" allowFontScaling={false} classes={[LABEL_CLASSES, 'text-on-key']}>
           {t('switcher.cut')}
         </Text>
       </LiveButton>
       <LiveButton
         label={t('switcher.auto')}
-        aria-busy={isAutoRunning}
-        onTouchDown={startAuto}
-        classes={[BUTTON_CLASSES, isAutoRunning ? 'bg-program-fill' : 'bg-accent-fill']}
+        aria-busy={auto.isActive}
+        onTouchDown={auto.run}
+        classes={[BUTTON_CLASSES, auto.isActive ? 'bg-program-fill' : 'bg-accent-fill']}
       >
         <Text font="bold" allowFontScaling={false} classes={[LABEL_CLASSES, 'text-on-fill']}>
           {t('switcher.auto')}

@@ -9,11 +9,11 @@ import { View } from 'react-native';
 import { Icon, type IconComponent } from '../../../components/Icon';
 import { CONSOLE_FONT_SCALE, Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import type { TransitionType } from '../../../domain/switcher/switcher-schema';
+import { TRANSITION_TYPES, type TransitionType } from '../../../domain/switcher/switcher-schema';
+import { isTransitionTypeAvailable } from '../../../domain/switcher/transition-settings';
 import { useRuntime, useShow } from '../../../hooks/use-runtime';
+import { selectTransitionType } from '../../../services/actions/select-transition';
 import { useTheme } from '../../../theme/theme';
-
-const OFFERED_TYPES: TransitionType[] = ['cut', 'mix'];
 
 export const TRANSITION_ICONS: Record<TransitionType, IconComponent> = {
   cut: Scissors,
@@ -26,23 +26,28 @@ export const TRANSITION_ICONS: Record<TransitionType, IconComponent> = {
 export function TransitionTypePicker(): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
-  const { editDocument } = useRuntime().stores.document.getState();
+  const { stores } = useRuntime();
+  const hasWipeClip = useShow((document) => isTransitionTypeAvailable(document, 'videoWipe'));
   const selectedType = useShow(({ transition }) => transition.type);
 
   return (
     <View role="radiogroup" aria-label={t('switcher.transition')} style={tw('flex-row gap-1.5')}>
-      {OFFERED_TYPES.map((type) => {
+      {TRANSITION_TYPES.map((type) => {
         const isSelected = type === selectedType;
+        // It stays pressable, so that a press can say why it is unavailable.
+        const isUnavailable = type === 'videoWipe' && !hasWipeClip;
         return (
           <Touchable
             key={type}
             role="radio"
             aria-checked={isSelected}
             aria-label={t(`switcher.types.${type}`)}
-            onPress={() => editDocument((draft) => (draft.transition.type = type))}
+            accessibilityHint={isUnavailable ? t('switcher.videoWipe.unavailable') : undefined}
+            onPress={() => selectTransitionType(stores, type)}
             classes={[
               'h-15 flex-1 items-center justify-center gap-1 rounded-control border',
               isSelected ? 'border-accent bg-accent-soft' : 'border-control bg-control',
+              isUnavailable && 'opacity-40',
             ]}
           >
             <Icon icon={TRANSITION_ICONS[type]} color={isSelected ? 'accent' : 'text'} size={20} />

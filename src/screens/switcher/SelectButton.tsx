@@ -1,0 +1,51 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactElement } from 'react';
+import { Icon, type IconComponent } from '../../components/Icon';
+import { useOpenOverlay } from '../../components/overlay/overlay-context';
+import { CONSOLE_FONT_SCALE, Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+
+interface SelectButtonProps {
+  /** For screen readers, which get `value` as the control's value. */
+  label: string;
+  icon: IconComponent;
+  value: string;
+  /** Follows `value` in the font for figures. */
+  detail?: string;
+  sheet: ReactElement;
+}
+
+/** Shows a setting's value, and opens the sheet that changes it. */
+export function SelectButton({
+  label,
+  icon,
+  value,
+  detail,
+  sheet,
+}: SelectButtonProps): ReactElement {
+  const openOverlay = useOpenOverlay();
+  return (
+    <Touchable
+      aria-label={label}
+      aria-valuetext={value}
+      onPress={() => openOverlay(sheet)}
+      classes="h-11 shrink grow flex-row items-center gap-1.5 rounded-control bg-control px-2.5"
+    >
+      <Icon icon={icon} />
+      <Text
+        font="semibold"
+        numberOfLines={1}
+        maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
+        classes="shrink grow"
+      >
+        {value}
+        {detail && (
+          <Text font="mono" maxFontSizeMultiplier={CONSOLE_FONT_SCALE} classes="text-xs text-muted">
+            {` ${detail}`}
+          </Text>
+        )}
+      </Text>
+      <Icon icon={ChevronDown} color="muted" size={16} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,21 @@
+import Grid2x2 from 'lucide-react-native/icons/grid-2x2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOpenOverlay } from '../../../components/overlay/overlay-context';
+import { Touchable } from '../../../components/Touchable';
+import { ButtonFace, getFaceClasses, type FaceProps } from '../ButtonFace';
+import { AllSourcesSheet } from './AllSourcesSheet';
+
+export function AllSourcesButton({ isStacked }: FaceProps): ReactElement {
+  const { t } = useTranslation();
+  const openOverlay = useOpenOverlay();
+  return (
+    <Touchable
+      aria-label={t('switcher.allSources')}
+      onPress={() => openOverlay(<AllSourcesSheet />)}
+      classes={getFaceClasses({ isStacked })}
+    >
+      <ButtonFace icon={Grid2x2} label={t('switcher.allSources')} isStacked={isStacked} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,56 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { AccessibilityInfo, Animated, View } from 'react-native';
+import { ACTION_ICONS } from '../../../components/action-icons';
+import { LiveButton } from '../../../components/LiveButton';
+import { useAction } from '../../../hooks/use-action';
+import { useTheme } from '../../../theme/theme';
+import { ButtonFace, getFaceClasses, type FaceProps } from '../ButtonFace';
+
+const FLASH_HALF_PERIOD_MS = 500;
+
+/** Fills its parent with red that flashes once a second, or is steady with reduced motion. */
+function FlashingFill(): ReactElement {
+  const { tw } = useTheme();
+  const [opacity] = useState(() => new Animated.Value(1));
+  useEffect(() => {
+    const flash = Animated.loop(
+      Animated.sequence(
+        [0.3, 1].map((toValue) =>
+          Animated.timing(opacity, {
+            toValue,
+            duration: FLASH_HALF_PERIOD_MS,
+            useNativeDriver: false,
+            isInteraction: false,
+          }),
+        ),
+      ),
+    );
+    let isMounted = true;
+    void AccessibilityInfo.isReduceMotionEnabled().then(
+      (isReduced) => isMounted && !isReduced && flash.start(),
+    );
+    return () => {
+      isMounted = false;
+      flash.stop();
+    };
+  }, [opacity]);
+  return <Animated.View style={[tw('absolute inset-0 bg-program-fill'), { opacity }]} />;
+}
+
+export function FadeToBlackButton({ isStacked }: FaceProps): ReactElement {
+  const { tw } = useTheme();
+  const { label, isActive, run } = useAction('toggleFadeToBlack');
+  return (
+    <LiveButton
+      label={label}
+      aria-selected={isActive}
+      onTouchDown={run}
+      classes={getFaceClasses({ isStacked })}
+    >
+      {isActive && <FlashingFill />}
+      <View style={tw(getFaceClasses({ isStacked }), 'bg-transparent px-0')}>
+        <ButtonFace icon={ACTION_ICONS.toggleFadeToBlack} label={label} isStacked={isStacked} />
+      </View>
+    </LiveButton>
+  );
+}
