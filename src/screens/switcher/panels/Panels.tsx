@@ -1,5 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
+import Disc3 from 'lucide-react-native/icons/disc-3';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,17 +9,29 @@ import { Card } from '../../../components/Card';
 import { TabBar } from '../../../components/TabBar';
 import { useScreenClass } from '../../../hooks/use-screen-class';
 import { useTheme } from '../../../theme/theme';
+import { MediaPanel } from '../media/MediaPanel';
+import { ControlWheel } from '../wheel/ControlWheel';
 import { SwitchPanel } from './SwitchPanel';
 
 const Tabs = createBottomTabNavigator();
 
-/** Each panel fills the same card, which is 190 to 340 points high. */
+/**
+ * In the tabs' order: Switch, Wheel, Audio, PTZ, Media, Outputs. Each panel fills the same card,
+ * which is from 180 points high and 300 wide.
+ */
 const PANELS = [
   {
     name: 'SwitchPanel',
     labelKey: 'switcher.panels.switch',
     icon: ArrowLeftRight,
     component: SwitchPanel,
+  },
+  { name: 'WheelPanel', labelKey: 'switcher.panels.wheel', icon: Disc3, component: ControlWheel },
+  {
+    name: 'MediaPanel',
+    labelKey: 'switcher.panels.media',
+    icon: CirclePlay,
+    component: MediaPanel,
   },
 ] as const;
 
@@ -31,7 +45,11 @@ export function Panels({ tabPosition, children }: PanelsProps): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { isPhone } = useScreenClass();
-  const tabs = PANELS.map((panel) => ({ ...panel, label: t(panel.labelKey) }));
+  // A tablet shows the control wheel beside the panels.
+  const tabs = PANELS.filter(({ name }) => isPhone || name !== 'WheelPanel').map((panel) => ({
+    ...panel,
+    label: t(panel.labelKey),
+  }));
   const isVertical = tabPosition === 'left';
 
   return (
@@ -57,7 +75,7 @@ export function Panels({ tabPosition, children }: PanelsProps): ReactElement {
         </View>
       )}
     >
-      {PANELS.map(({ name, component }) => (
+      {tabs.map(({ name, component }) => (
         <Tabs.Screen key={name} name={name} component={component} />
       ))}
     </Tabs.Navigator>
