@@ -1,4 +1,5 @@
 import type { AppRuntime } from '../../src/services/create-app-runtime';
+import { addWipeClip } from '../sample-show/add-wipe-clip';
 import { loadSampleShow } from '../sample-show/load-sample-show';
 import { OUTPUT_MENU_SECTIONS } from './output-actions';
 import { PERMISSION_ACTIONS } from './permission-actions';
@@ -11,7 +12,10 @@ export interface MenuAction {
 
 /** What a desk cannot do, by section. Browser tests use the same buttons. */
 export const MENU_SECTIONS: Record<string, MenuAction[]> = {
-  Show: [{ label: 'Load sample show', run: loadSampleShow }],
+  Show: [
+    { label: 'Load sample show', run: loadSampleShow },
+    { label: 'Add wipe clip', run: addWipeClip },
+  ],
   Permissions: PERMISSION_ACTIONS,
   'App store': STORE_ACTIONS,
   Tier: [

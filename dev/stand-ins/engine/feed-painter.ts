@@ -1,34 +1,46 @@
-import type { DrawItem, FeedId } from '../../../src/domain/engine/scene-protocol';
+import type { DrawItem, FeedId, SceneTransition } from '../../../src/domain/engine/scene-protocol';
+import { createFullFrameItem } from '../../../src/domain/scene/draw-items';
 import { drawItem } from './draw-item';
+import { drawTransition } from './draw-transition';
+import { drawWatermark } from './draw-watermark';
 import type { SceneState } from './scene-timeline';
 import type { FindSource } from './source-registry';
 import { createCanvasContext } from './stand-in-context';
+import type { Picture } from './stand-in-source';
+
+const OUTPUT_PREFIX = 'output:';
 
 interface FeedPlan {
   base: DrawItem[];
   incoming: DrawItem[];
-  transitionPosition: number;
+  transition: (SceneTransition & { position: number }) | null;
   overlays: DrawItem[];
   fadeAmount: number;
+  hasWatermark: boolean;
 }
 
-function planFeed({ scene, transitionPosition, fadeAmount }: SceneState, feed: FeedId): FeedPlan {
+function planFeed({ scene, transitionPosition, fadeAmount }: SceneState, viewId: FeedId): FeedPlan {
+  const isOutput = viewId.startsWith(OUTPUT_PREFIX);
+  const feed = isOutput ? viewId.slice(OUTPUT_PREFIX.length) : viewId;
+  const hasWatermark = Boolean(scene?.hasWatermark) && (isOutput || feed === 'program');
   const getItems = (compositionId = ''): DrawItem[] => scene?.compositions[compositionId] ?? [];
   if (!scene || (feed !== 'program' && feed !== 'cleanProgram')) {
     return {
       base: getItems(feed === 'preview' ? scene?.previewId : feed),
       incoming: [],
-      transitionPosition: 0,
+      transition: null,
       overlays: [],
       fadeAmount: 0,
+      hasWatermark,
     };
   }
   return {
     base: getItems(scene.transition?.fromId ?? scene.programId),
     incoming: getItems(scene.transition?.toId),
-    transitionPosition: scene.transition?.type === 'cut' ? 0 : transitionPosition,
+    transition: scene.transition && { ...scene.transition, position: transitionPosition },
     overlays: feed === 'program' && scene.downstreamKey ? [scene.downstreamKey] : [],
     fadeAmount,
+    hasWatermark,
   };
 }
 
@@ -57,20 +69,19 @@ export function createFeedPainter(
     }
   }
 
-  function drawIncoming(plan: FeedPlan): void {
-    fillBlack(incomingContext, 1);
-    drawItems(incomingContext, plan.incoming);
-    context.save();
-    context.globalAlpha = plan.transitionPosition;
-    context.drawImage(incomingContext.canvas, 0, 0, 1, 1);
-    context.restore();
+  function findWipePicture({ transition }: FeedPlan): Picture | null | undefined {
+    return transition?.type === 'videoWipe' && transition.position < 1
+      ? findSource(transition.wipeSourceId ?? '')?.getWipePicture?.(transition.position)
+      : null;
   }
 
   return () => {
     const plan = planFeed(state, feed);
+    const wipePicture = findWipePicture(plan);
     const items = [...plan.base, ...plan.incoming, ...plan.overlays];
     const revision = JSON.stringify([
       plan,
+      wipePicture?.revision,
       items.map(({ sourceId }) => findSource(sourceId)?.getPicture()?.revision),
     ]);
     if (revision === paintedRevision) {
@@ -79,10 +90,23 @@ export function createFeedPainter(
     paintedRevision = revision;
     fillBlack(context, 1);
     drawItems(context, plan.base);
-    if (plan.transitionPosition > 0) {
-      drawIncoming(plan);
+    if (plan.transition) {
+      fillBlack(incomingContext, 1);
+      drawItems(incomingContext, plan.incoming);
+      drawTransition(
+        context,
+        incomingContext.canvas,
+        plan.transition.type,
+        plan.transition.position,
+      );
+    }
+    if (wipePicture) {
+      drawItem(context, { ...createFullFrameItem(''), fit: 'cover' }, wipePicture);
     }
     drawItems(context, plan.overlays);
     fillBlack(context, plan.fadeAmount);
+    if (plan.hasWatermark) {
+      drawWatermark(context);
+    }
   };
 }

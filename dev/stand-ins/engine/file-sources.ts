@@ -6,6 +6,10 @@ import type {
 import { ASSUMED_FRAME_RATE, loadMedia, type MediaElement } from './load-media';
 import type { StandInContext } from './stand-in-context';
 import type { StandInSource } from './stand-in-source';
+import { createWipePlayer } from './wipe-player';
+
+/** A share of a frame that keeps a rounded time inside its frame. */
+const FRAME_MARGIN = 0.02;
 
 type FileDescriptor = Extract<SourceDescriptor, { path: string }>;
 
@@ -49,7 +53,8 @@ function controlVideo(video: HTMLVideoElement, control: MediaControl): void {
   } else {
     video.pause();
     if (control.action === 'step') {
-      video.currentTime += control.frameCount / ASSUMED_FRAME_RATE;
+      const frameIndex = Math.floor(video.currentTime * ASSUMED_FRAME_RATE + FRAME_MARGIN);
+      video.currentTime = (frameIndex + control.frameCount + FRAME_MARGIN) / ASSUMED_FRAME_RATE;
     }
   }
 }
@@ -73,6 +78,7 @@ export function openMediaSource(
 
   return {
     ...openElement(context, descriptor, video),
+    getWipePicture: createWipePlayer(descriptor.path),
     audioNode: context.audioContext.createMediaElementSource(video),
     controlMedia: (control) => controlVideo(video, control),
     updateDescriptor(next) {

@@ -11,6 +11,8 @@ export interface Picture {
 
 export interface StandInSource {
   getPicture(): Picture | null;
+  /** Returns a clip's frame at a share of its length, without moving its playhead. */
+  getWipePicture?(position: number): Picture | null;
   audioNode?: AudioNode;
   /** Applies a changed descriptor, or returns false if the source must be opened again. */
   updateDescriptor?(descriptor: EngineSourceDescriptor): boolean;

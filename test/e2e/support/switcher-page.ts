@@ -1,0 +1,22 @@
+import type { Page } from '@playwright/test';
+import { getButton, isPhone } from './app-page';
+
+export async function openPanel(page: Page, name: string) {
+  await page.getByRole('tab', { name }).click();
+}
+
+export async function selectTransition(page: Page, name: string) {
+  if (isPhone(page)) {
+    await getButton(page, 'Transition').click();
+  }
+  await page.getByRole('radio', { name, exact: true }).click();
+  if (isPhone(page)) {
+    await getButton(page, 'Close').click();
+  }
+}
+
+export async function setTileCount(page: Page, tileCount: number) {
+  await getButton(page, 'Multiview').click();
+  await page.getByRole('radio', { name: `${tileCount} tiles` }).click();
+  await getButton(page, 'Close').click();
+}
