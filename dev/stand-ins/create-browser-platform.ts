@@ -10,6 +10,7 @@ import { browserNetwork } from './browser-network';
 import { createBrowserStorage } from './browser-storage';
 import { connectRealEngine } from './connect-real-engine';
 import { createStandInEngine } from './engine/create-stand-in-engine';
+import { simulatedAudioDevices } from './simulated-audio-devices';
 import { standInPermissions } from './stand-in-permissions';
 
 export async function createBrowserPlatform(): Promise<PlatformServices> {
@@ -18,6 +19,7 @@ export async function createBrowserPlatform(): Promise<PlatformServices> {
     externalDisplay: browserExternalDisplay,
     fileSharing: browserFileSharing,
     apiUrl,
+    audioDevices: simulatedAudioDevices,
     billing: browserBilling,
     deviceClass: Math.min(screen.width, screen.height) < 600 ? 'phone' : 'tablet',
     fileSystem: browserFileSystem,

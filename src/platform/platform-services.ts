@@ -1,5 +1,6 @@
 import type { DeviceClass } from '../domain/entitlement/gates';
 import type { AppLifecycle } from './app-lifecycle';
+import type { AudioDevices } from './audio-devices';
 import type { Billing } from './billing';
 import type { ExternalDisplay } from './external-display';
 import type { FileSharing } from './file-sharing';
@@ -16,6 +17,7 @@ import type { VideoViewComponent } from './video-view';
 export interface PlatformServices {
   /** The Takedeck server's address, without a trailing slash. It is a build setting. */
   apiUrl: string;
+  audioDevices: AudioDevices;
   billing: Billing;
   deviceClass: DeviceClass;
   engine: MediaEngine;

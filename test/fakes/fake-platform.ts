@@ -1,6 +1,7 @@
 import { createFakeBilling } from '../../dev/stand-ins/fake-billing';
 import type { PlatformServices } from '../../src/platform/platform-services';
 import { createEmitter } from '../../src/utils/emitter';
+import { createFakeAudioDevices } from './fake-audio-devices';
 import { createFakeEngine } from './fake-engine';
 import { createFakeExternalDisplay } from './fake-external-display';
 import { createFakeFileSharing } from './fake-file-sharing';
@@ -15,6 +16,7 @@ export function createFakePlatform() {
   const platform = {
     // No server can listen on port 0.
     apiUrl: 'http://127.0.0.1:0',
+    audioDevices: createFakeAudioDevices(),
     billing: createFakeBilling(createMemoryStorage()),
     deviceClass: 'tablet' as PlatformServices['deviceClass'],
     engine: createFakeEngine(),

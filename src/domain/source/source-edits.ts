@@ -27,7 +27,7 @@ export function addSource(
   const isFirstSource = document.sources.length === 0;
   document.sources.push(source);
   document.multiview.tiles = fillFreeTile(document.multiview.tiles, source.id);
-  assignChannel(document.audio, source);
+  assignChannel(document, source, { isOutputRunning });
   if (isOutputRunning) {
     return;
   }

@@ -3,6 +3,7 @@ import { getLocales } from 'react-native-localize';
 import { apiUrl, proProductId } from '../../../app.json';
 import NativeBilling from '../../../specs/NativeBilling';
 import type { PlatformServices } from '../platform-services';
+import { deviceAudioDevices } from './device-audio-devices';
 import { createDeviceBilling } from './device-billing';
 import { getDeviceClass } from './device-class';
 import { createDeviceEngine } from './device-engine';
@@ -20,6 +21,7 @@ import { DeviceVideoView } from './DeviceVideoView';
 export function createDevicePlatform(): PlatformServices {
   return {
     apiUrl,
+    audioDevices: deviceAudioDevices,
     billing: createDeviceBilling(NativeBilling, proProductId),
     deviceClass: getDeviceClass(),
     engine: createDeviceEngine(),

@@ -97,7 +97,8 @@ export function createSourceService({ platform, stores }: ServiceContext): Sourc
       editDocument((draft) => {
         const source = findSource(draft, id);
         if (source) {
-          assignChannel(draft.audio, Object.assign(source, fields));
+          const isOutputRunning = hasActiveOutput(stores.outputs.getState());
+          assignChannel(draft, Object.assign(source, fields), { isOutputRunning });
         }
       });
     },
