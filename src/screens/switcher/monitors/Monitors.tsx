@@ -7,6 +7,7 @@ import { BusMonitor } from '../../../components/video/BusMonitor';
 import { useAppStore } from '../../../hooks/use-runtime';
 import { useTheme } from '../../../theme/theme';
 import { ButtonFace } from '../ButtonFace';
+import { PreviewLayers } from '../layouts/PreviewLayers';
 import { SafeAreaGuides } from './SafeAreaGuides';
 
 interface MonitorProps {
@@ -21,6 +22,7 @@ export function PreviewMonitor({ isCompact, classes }: MonitorProps): ReactEleme
       <BusMonitor bus="preview" isCompact={isCompact}>
         <SafeAreaGuides />
       </BusMonitor>
+      <PreviewLayers />
     </View>
   );
 }

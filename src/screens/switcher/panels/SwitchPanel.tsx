@@ -4,6 +4,7 @@ import { useAppStore, useShow } from '../../../hooks/use-runtime';
 import { useScreenClass } from '../../../hooks/use-screen-class';
 import { useTheme } from '../../../theme/theme';
 import { KeySourceButton } from '../key/KeySourceButton';
+import { LayoutButtons } from '../layouts/LayoutButtons';
 import { AllSourcesButton } from '../multiview/AllSourcesButton';
 import { MultiviewButton } from '../multiview/MultiviewButton';
 import { FadeToBlackButton } from '../transition/FadeToBlackButton';
@@ -15,10 +16,13 @@ export function SwitchPanel(): ReactElement {
   const { isPhone } = useScreenClass();
   const isGuideDismissed = useAppStore('preferences', (state) => state.isGuideDismissed);
   const canSwitch = useShow(({ sources }) => sources.length > 1);
+  const hasLayouts = useShow(({ layouts }) => layouts.length > 0);
   const hasFourTiles = useShow(({ multiview }) => multiview.tiles.length === 4);
   return (
     <View style={tw('flex-1', isPhone ? 'gap-1.5' : 'gap-2')}>
-      <View style={tw('flex-1')}>{!isGuideDismissed && !canSwitch && <FirstRunGuide />}</View>
+      <View style={tw('flex-1')}>
+        {!isGuideDismissed && !canSwitch && !hasLayouts ? <FirstRunGuide /> : <LayoutButtons />}
+      </View>
       {isPhone && (
         <View style={tw('flex-row gap-1.5')}>
           <TransitionButton />
