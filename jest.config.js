@@ -4,6 +4,7 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     { ...nodeProject, displayName: 'logic', testMatch: ['<rootDir>/src/**/*.test.ts'] },
+    { ...nodeProject, displayName: 'api', testMatch: ['<rootDir>/test/api/**/*.test.ts'] },
     { ...nodeProject, displayName: 'system', testMatch: ['<rootDir>/test/system/**/*.test.ts'] },
     {
       displayName: 'screens',
