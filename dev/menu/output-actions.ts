@@ -1,12 +1,19 @@
 import { simulatedDisplayAttachment } from '../stand-ins/browser-external-display';
 import { simulatedOnline } from '../stand-ins/browser-network';
 import { simulatedFreeByteCount } from '../stand-ins/simulated-disk';
+import { simulatedCongestion, simulatedOverload } from '../stand-ins/simulated-health';
 import type { MenuAction } from './menu-actions';
 
 export const OUTPUT_MENU_SECTIONS: Record<string, MenuAction[]> = {
   Network: [
     { label: 'Cut network', run: () => simulatedOnline.setValue(false) },
     { label: 'Restore network', run: () => simulatedOnline.setValue(true) },
+    { label: 'Slow link', run: () => simulatedCongestion.setValue(0.8) },
+    { label: 'Fast link', run: () => simulatedCongestion.setValue(0) },
+  ],
+  Load: [
+    { label: 'Overload engine', run: () => simulatedOverload.setValue(true) },
+    { label: 'Normal load', run: () => simulatedOverload.setValue(false) },
   ],
   Disk: [
     { label: '800 MB free', run: () => simulatedFreeByteCount.setValue(800e6) },

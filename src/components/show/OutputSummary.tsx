@@ -1,59 +1,89 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useNow } from '../../hooks/use-now';
-import { useAppStore, useRuntime, useShow } from '../../hooks/use-runtime';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { useMeasuredSize } from '../../hooks/use-measured-size';
+import { useAppStore, useShow } from '../../hooks/use-runtime';
 import { useScreenClass } from '../../hooks/use-screen-class';
+import { summarizeOutputs } from '../../services/output/output-summary';
+import type { OutputState } from '../../stores/output-store';
 import { useTheme } from '../../theme/theme';
-import { formatDuration } from '../../utils/format-duration';
-import { Button } from '../Button';
-import { Text } from '../Text';
+import { fitSummaryItems } from '../outputs/fit-summary-items';
+import { GoLiveButton, StopAllButton } from '../outputs/OutputButtons';
+import { OutputStatusSheet } from '../outputs/OutputStatusSheet';
+import { AlertPill, BitratePill, PhasePill, RecordingPill } from '../outputs/SummaryPills';
+import { useOpenOverlay } from '../overlay/overlay-context';
+import { CONSOLE_FONT_SCALE } from '../Text';
 
-function OnAirPill({ label, startedAtMs }: { label: string; startedAtMs: number }): ReactElement {
-  const { tw } = useTheme();
-  const { isPhone } = useScreenClass();
-  const nowMs = useNow(1000);
-  return (
-    <View
-      role="timer"
-      style={tw('h-7 flex-row items-center gap-1.5 rounded-full bg-program-fill px-3')}
-    >
-      <View style={tw('h-[7px] w-[7px] rounded-full bg-on-fill')} />
-      <Text font="semibold" classes="text-xs text-on-fill">
-        {label}
-      </Text>
-      <Text font="mono" classes="text-xs text-on-fill">
-        {formatDuration(nowMs - startedAtMs, isPhone ? 'short' : 'long')}
-      </Text>
-    </View>
-  );
-}
-
-/** The top bar's "Go live" button, or how long the show has been on air. */
+/**
+ * The top bar's "Go live" button, or the outputs' status. It takes the width that the rest of the
+ * bar leaves and shows the pills that fit; the status sheet has the rest.
+ */
 export function OutputSummary(): ReactElement {
   const { t } = useTranslation();
-  const { services } = useRuntime();
+  const { tw } = useTheme();
+  const { isPhone, isLandscape } = useScreenClass();
+  const textScale = Math.min(useWindowDimensions().fontScale, CONSOLE_FONT_SCALE);
+  const [{ width }, onLayout] = useMeasuredSize();
+  const openOverlay = useOpenOverlay();
   const outputs = useShow((document) => document.outputs);
-  const statuses = useAppStore('outputs', (state) => state.statuses);
+  const isLocked = useShow(({ locked }) => locked);
+  const summary = useAppStore(
+    'outputs',
+    useShallow((state: OutputState) => summarizeOutputs(outputs, state)),
+  );
+  const { phase, alert } = summary;
+  const isCompact = isPhone && !isLandscape;
+  const items = fitSummaryItems(
+    {
+      action: true,
+      alertLabel: alert !== null,
+      recording: summary.isRecording,
+      bitrate: summary.bitrateKbps > 0,
+    },
+    isCompact ? 0 : width / textScale,
+  );
+  const statusText = [
+    phase !== 'idle' && t(`outputs.summary.${phase}`),
+    alert && t(`outputs.summary.alerts.${alert}`),
+  ]
+    .filter(Boolean)
+    .join(', ');
 
-  const liveOutputs = outputs.flatMap(({ id, kind }) => {
-    const status = statuses[id];
-    return status?.state === 'live' ? { kind, startedAtMs: status.startedAtMs } : [];
-  });
-  if (liveOutputs.length > 0) {
-    const isOnlyRecording = liveOutputs.every(({ kind }) => kind === 'record');
-    return (
-      <OnAirPill
-        label={t(isOnlyRecording ? 'outputs.recordBadge' : 'outputs.liveBadge')}
-        startedAtMs={Math.min(...liveOutputs.map(({ startedAtMs }) => startedAtMs))}
-      />
-    );
-  }
-
-  function startEnabledOutputs(): void {
-    outputs
-      .filter(({ isEnabled }) => isEnabled)
-      .forEach(({ id }) => services.outputs.startOutput(id));
-  }
-  return <Button variant="primary" label={t('outputs.goLive')} onPress={startEnabledOutputs} />;
+  return (
+    <View
+      onLayout={onLayout}
+      style={tw(
+        'flex-row items-center gap-1.5',
+        !isCompact && 'min-w-40 flex-1',
+        !isPhone && 'ml-2',
+      )}
+    >
+      {phase === 'idle' && <GoLiveButton classes={isCompact && 'px-3'} />}
+      {statusText !== '' && (
+        // A `Touchable` would dim while the show is locked, and the status must stay readable.
+        <Pressable
+          role="button"
+          aria-label={t('outputs.summary.label', { status: statusText })}
+          disabled={isLocked}
+          onPress={() => openOverlay(<OutputStatusSheet />)}
+          style={({ pressed }) =>
+            tw(
+              'h-11 min-w-11 flex-row items-center justify-center gap-1.5',
+              pressed && 'opacity-70',
+            )
+          }
+        >
+          {phase !== 'idle' && <PhasePill {...summary} phase={phase} isCompact={isCompact} />}
+          {alert && <AlertPill alert={alert} hasLabel={items.includes('alertLabel')} />}
+          {items.includes('bitrate') && <BitratePill {...summary} />}
+          {items.includes('recording') && <RecordingPill hasLabel={phase !== 'recording'} />}
+        </Pressable>
+      )}
+      {items.includes('action') && phase === 'error' && <GoLiveButton classes="px-3" />}
+      {items.includes('action') && phase !== 'error' && phase !== 'idle' && (
+        <StopAllButton isIconOnly />
+      )}
+    </View>
+  );
 }

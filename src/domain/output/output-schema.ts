@@ -4,6 +4,9 @@ import { idSchema, nameSchema } from '../document/fields';
 
 export const MAX_OUTPUT_COUNT = 16;
 export const MATRIX_FEEDS = ['program', 'cleanProgram', 'preview'] as const;
+export const VIDEO_BITRATE_RANGE_KBPS = { min: 100, max: 100_000 };
+export const SRT_LATENCY_RANGE_MS = { min: 20, max: 8000 };
+export const DEFAULT_SRT_LATENCY_MS = 200;
 
 const baseSchema = z.object({
   id: idSchema,
@@ -12,26 +15,36 @@ const baseSchema = z.object({
   /** Whether "Go live" starts it. */
   isEnabled: z.boolean(),
   /** Null follows the show's format. */
-  videoBitrateKbps: z.int().min(100).max(100_000).nullable(),
+  videoBitrateKbps: z
+    .int()
+    .min(VIDEO_BITRATE_RANGE_KBPS.min)
+    .max(VIDEO_BITRATE_RANGE_KBPS.max)
+    .nullable(),
 });
 
-/** The key is in secure storage, under a name derived from the show, the output and the host. */
-const streamOutputSchema = baseSchema.extend({ kind: z.enum(['rtmp', 'srt']), url: z.string() });
-const recordOutputSchema = baseSchema.extend({
-  kind: z.literal('record'),
-  fileNamePattern: z.string(),
-});
+/** `url` is the result of `getPublicUrl`. Everything that may be a secret is in secure storage. */
+const streamSchema = baseSchema.extend({ url: z.string() });
 
 export const outputSchema = z.discriminatedUnion('kind', [
-  streamOutputSchema,
-  recordOutputSchema,
+  streamSchema.extend({ kind: z.literal('rtmp') }),
+  streamSchema.extend({
+    kind: z.literal('srt'),
+    latencyMs: z.int().min(SRT_LATENCY_RANGE_MS.min).max(SRT_LATENCY_RANGE_MS.max),
+  }),
+  baseSchema.extend({ kind: z.literal('record'), fileNamePattern: z.string() }),
   baseSchema.extend({ kind: z.literal('ndi') }),
   baseSchema.extend({ kind: z.literal('hdmi') }),
 ]);
 
 export type Output = z.infer<typeof outputSchema>;
-export type StreamOutput = z.infer<typeof streamOutputSchema>;
-export type RecordOutput = z.infer<typeof recordOutputSchema>;
+export type OutputKind = Output['kind'];
+export type OutputOfKind<Kind extends OutputKind> = Extract<Output, { kind: Kind }>;
+export type StreamOutput = OutputOfKind<'rtmp' | 'srt'>;
+export type RecordOutput = OutputOfKind<'record'>;
+
+export function isStreamOutput(output: Output): output is StreamOutput {
+  return output.kind === 'rtmp' || output.kind === 'srt';
+}
 
 function createOutputBase(name: string): z.infer<typeof baseSchema> {
   return { id: createId(), name, matrixSource: 'program', isEnabled: true, videoBitrateKbps: null };
@@ -41,6 +54,14 @@ export function createRecordOutput(name: string): RecordOutput {
   return { ...createOutputBase(name), kind: 'record', fileNamePattern: '{show} {date} {time}' };
 }
 
-export function createRtmpOutput(name: string): StreamOutput {
+export function createRtmpOutput(name: string): OutputOfKind<'rtmp'> {
   return { ...createOutputBase(name), kind: 'rtmp', url: '' };
+}
+
+export function createSrtOutput(name: string): OutputOfKind<'srt'> {
+  return { ...createOutputBase(name), kind: 'srt', url: '', latencyMs: DEFAULT_SRT_LATENCY_MS };
+}
+
+export function createHdmiOutput(name: string): OutputOfKind<'hdmi'> {
+  return { ...createOutputBase(name), kind: 'hdmi', isEnabled: false };
 }

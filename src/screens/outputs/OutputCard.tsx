@@ -1,133 +1,117 @@
-import Disc from 'lucide-react-native/icons/disc';
-import Pencil from 'lucide-react-native/icons/pencil';
-import RadioTower from 'lucide-react-native/icons/radio-tower';
-import Trash from 'lucide-react-native/icons/trash';
+import Check from 'lucide-react-native/icons/check';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
+import { Icon, IconBox } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
-import { Confirmation } from '../../components/overlay/Confirmation';
+import { OUTPUT_ICONS } from '../../components/outputs/output-icons';
+import { StartStopButton } from '../../components/outputs/OutputButtons';
+import { useOutputCondition } from '../../components/outputs/use-output-condition';
+import { useRetryCountdown } from '../../components/outputs/use-retry-countdown';
 import { useOpenOverlay } from '../../components/overlay/overlay-context';
-import { StatusPill, type PillTone } from '../../components/StatusPill';
-import type { Output } from '../../domain/output/output-schema';
-import { getStreamHost } from '../../domain/output/stream-address';
-import { useAppStore, useRuntime, useShow } from '../../hooks/use-runtime';
-import { useToastOnError } from '../../hooks/use-task';
-import { readStreamKey } from '../../services/output/stream-keys';
-import { getOutputStatus, isOutputActive, type OutputStatus } from '../../stores/output-store';
+import { StatusPill } from '../../components/StatusPill';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { isStreamOutput, type Output } from '../../domain/output/output-schema';
+import { useRuntime } from '../../hooks/use-runtime';
 import { useTheme } from '../../theme/theme';
-import { RecorderSheet } from './RecorderSheet';
-import { StreamSheet } from './StreamSheet';
-
-const STATE_TONES: Record<OutputStatus['state'], PillTone> = {
-  idle: 'neutral',
-  starting: 'accent',
-  live: 'onAir',
-  error: 'danger',
-};
+import { MatrixButton } from './MatrixButton';
+import { describeDestination, useOpenEditor } from './output-editors';
+import { OutputHealthView } from './OutputHealthView';
+import { OutputMenu } from './OutputMenu';
 
 interface OutputCardProps {
   output: Output;
 }
 
+/** The cause of a refusal, drop or error, with the next step. */
+function OutputMessage({ output }: OutputCardProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { outputs } = useRuntime().services;
+  const openEditor = useOpenEditor();
+  const { status, message, unavailableReason } = useOutputCondition(output);
+  const seconds = useRetryCountdown(status.state === 'reconnecting' ? status.retryAtMs : null);
+
+  if (!message) {
+    return unavailableReason && !isStreamOutput(output) ? (
+      <Text classes="px-1 text-muted">{unavailableReason}</Text>
+    ) : null;
+  }
+  const isReconnecting = status.state === 'reconnecting';
+  const action = isReconnecting
+    ? { label: t('outputs.retryNow'), onPress: () => outputs.retryOutput(output.id) }
+    : { label: t('common.edit'), onPress: () => openEditor(output) };
+  const hasAction = isStreamOutput(output) && !unavailableReason;
+  return (
+    <Notice
+      tone={isReconnecting ? 'warning' : 'danger'}
+      message={seconds === null ? message : t('outputs.retryMessage', { message, seconds })}
+      classes={hasAction && 'pr-0'}
+      action={hasAction && <Button {...action} classes="shrink-0 bg-transparent px-3" />}
+    />
+  );
+}
+
+function GoLiveCheckbox({ output: { id, isEnabled } }: OutputCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const { outputs } = useRuntime().services;
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={t('outputs.joinsGoLive')}
+      aria-checked={isEnabled}
+      onPress={() => outputs.setOutputEnabled(id, !isEnabled)}
+      classes="min-h-11 flex-1 flex-row items-center gap-2 pl-1"
+    >
+      <View
+        style={tw(
+          'h-5 w-5 items-center justify-center rounded-sm',
+          isEnabled ? 'bg-accent-fill' : 'border border-muted',
+        )}
+      >
+        {isEnabled && <Icon icon={Check} color="on-fill" size={15} />}
+      </View>
+      <Text classes="shrink text-muted">{t('outputs.joinsGoLive')}</Text>
+    </Touchable>
+  );
+}
+
 export function OutputCard({ output }: OutputCardProps): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
-  const { platform, services } = useRuntime();
   const openOverlay = useOpenOverlay();
-  const runTask = useToastOnError();
-  const documentId = useShow(({ id }) => id);
-  const status = useAppStore('outputs', (state) => getOutputStatus(state, output.id));
-  const isActive = isOutputActive(status);
-  const { id, name } = output;
-
-  async function openEditor(): Promise<void> {
-    if (output.kind === 'record') {
-      openOverlay(<RecorderSheet output={output} />);
-    } else if ('url' in output) {
-      openOverlay(
-        <StreamSheet
-          output={output}
-          savedKey={await readStreamKey(platform.secureStorage, documentId, output)}
-        />,
-      );
-    }
-  }
-
-  const stopConfirmation = (
-    <Confirmation
-      title={t('outputs.stopTitle', { name })}
-      message={t('outputs.stopMessage')}
-      confirmLabel={t('outputs.stop')}
-      onConfirm={() => services.outputs.stopOutput(id)}
-    />
-  );
-  const removeConfirmation = (
-    <Confirmation
-      title={t('outputs.removeTitle', { name })}
-      message={t('outputs.removeMessage')}
-      confirmLabel={t('common.delete')}
-      onConfirm={() => services.outputs.removeOutput(id)}
-    />
-  );
+  const { label, tone } = useOutputCondition(output);
 
   return (
-    <Card role="group" aria-label={name} classes="gap-2 p-3">
-      <ListRow
-        icon={output.kind === 'record' ? Disc : RadioTower}
-        title={name}
-        subtitle={
-          'url' in output
-            ? getStreamHost(output.url) || t('outputs.noAddress')
-            : t('common.program')
-        }
-        accessory={
-          <StatusPill
-            tone={STATE_TONES[status.state]}
-            label={t(`outputs.states.${status.state}`)}
-          />
-        }
-      />
-      {status.state === 'error' && <Notice tone="danger" message={status.message} />}
-      {status.state === 'idle' && status.validationMessage && (
-        <Notice tone="danger" message={status.validationMessage} />
-      )}
-      <View style={tw('flex-row gap-2')}>
-        {isActive ? (
-          <Button
-            label={t('outputs.stop')}
-            aria-label={t('outputs.stopNamed', { name })}
-            onPress={() => openOverlay(stopConfirmation)}
-            classes="flex-1"
-          />
-        ) : (
-          <>
-            <Button
-              variant="primary"
-              label={t('outputs.start')}
-              aria-label={t('outputs.startNamed', { name })}
-              onPress={() => services.outputs.startOutput(id)}
-              classes="flex-1"
-            />
-            <IconButton
-              variant="secondary"
-              icon={Pencil}
-              label={t('common.edit')}
-              onPress={() => runTask(openEditor)}
-            />
-            {output.kind !== 'record' && (
-              <IconButton
-                variant="secondary"
-                icon={Trash}
-                label={t('common.delete')}
-                onPress={() => openOverlay(removeConfirmation)}
-              />
-            )}
-          </>
-        )}
+    <Card role="group" aria-label={output.name} classes="grow gap-2.5 p-3">
+      <View style={tw('flex-row items-center gap-3')}>
+        <IconBox icon={OUTPUT_ICONS[output.kind]} />
+        <View style={tw('flex-1')}>
+          <Text font="semibold" numberOfLines={1} classes="text-base">
+            {output.name}
+          </Text>
+          <Text numberOfLines={1} classes="text-muted">
+            {describeDestination(output)}
+          </Text>
+        </View>
+        <StatusPill tone={tone} label={label} />
+        <IconButton
+          icon={Ellipsis}
+          label={t('common.moreFor', { name: output.name })}
+          onPress={() => openOverlay(<OutputMenu output={output} />)}
+          classes="-mx-2"
+        />
+      </View>
+      <MatrixButton output={output} />
+      <OutputHealthView output={output} />
+      <OutputMessage output={output} />
+      <View style={tw('mt-auto flex-row items-center gap-2')}>
+        <GoLiveCheckbox output={output} />
+        <StartStopButton output={output} classes="min-w-30" />
       </View>
     </Card>
   );

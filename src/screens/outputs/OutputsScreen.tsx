@@ -1,44 +1,92 @@
 import Plus from 'lucide-react-native/icons/plus';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { CardGrid } from '../../components/CardGrid';
+import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
+import { HealthNotices } from '../../components/outputs/HealthNotices';
 import { useOpenOverlay } from '../../components/overlay/overlay-context';
 import { ShowPage } from '../../components/show/ShowPage';
-import { createUniqueName } from '../../domain/document/fields';
-import { createRtmpOutput } from '../../domain/output/output-schema';
-import { useShow } from '../../hooks/use-runtime';
+import { Text } from '../../components/Text';
+import { getShowEntitlement } from '../../domain/entitlement/gates';
+import { useAppStore, useRuntime, useShow } from '../../hooks/use-runtime';
+import { offerSubscription } from '../../services/account/gate-checks';
+import { getActiveOutputIds } from '../../stores/output-store';
 import { useTheme } from '../../theme/theme';
+import { AddOutputSheet } from './AddOutputSheet';
 import { OutputCard } from './OutputCard';
-import { StreamSheet } from './StreamSheet';
+import { RecordingList } from './RecordingList';
+
+function OutputNotices(): ReactElement {
+  const { t } = useTranslation();
+  const { stores } = useRuntime();
+  const isOffline = useAppStore('outputs', (state) => Boolean(state.unavailableReasons.rtmp));
+  const isFree = useAppStore('account', getShowEntitlement) === 'free';
+  return (
+    <>
+      {isOffline && <Notice tone="warning" message={t('outputs.offlineNotice')} />}
+      <HealthNotices />
+      {isFree && (
+        <Notice
+          tone="accent"
+          message={t('outputs.watermarkNotice')}
+          classes="pr-0"
+          action={
+            <Button
+              variant="selected"
+              label={t('outputs.watermarkAction')}
+              onPress={() => offerSubscription(stores, 'watermark')}
+              classes="border-0"
+            />
+          }
+        />
+      )}
+    </>
+  );
+}
 
 export function OutputsScreen(): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const openOverlay = useOpenOverlay();
   const outputs = useShow((document) => document.outputs);
-
-  function addStream(): void {
-    openOverlay(
-      <StreamSheet
-        output={createRtmpOutput(createUniqueName(t('outputs.kinds.rtmp'), outputs))}
-        savedKey=""
-      />,
-    );
-  }
+  const activeCount = useAppStore('outputs', (state) => getActiveOutputIds(state).length);
 
   return (
     <ShowPage title={t('outputs.title')}>
-      <View style={tw('flex-row justify-end px-3 py-1.5')}>
-        <Button variant="primary" icon={Plus} label={t('outputs.addStream')} onPress={addStream} />
-      </View>
       <CardGrid
         items={outputs}
-        minCardWidth={360}
+        minCardWidth={350}
         gap={12}
         contentContainerStyle={tw('px-1.5 pb-1.5')}
         renderCard={(output) => <OutputCard output={output} />}
+        ListHeaderComponent={
+          <View style={tw('gap-2 p-1.5')}>
+            <View style={tw('flex-row items-center gap-2')}>
+              <Text classes="flex-1 pl-1 text-muted">
+                {t('outputs.runningCount', { activeCount, outputCount: outputs.length })}
+              </Text>
+              <Button
+                variant="outline"
+                icon={Plus}
+                label={t('outputs.add.title')}
+                onPress={() => openOverlay(<AddOutputSheet />)}
+              />
+            </View>
+            <OutputNotices />
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon={RadioTower}
+            title={t('outputs.emptyTitle')}
+            message={t('outputs.emptyMessage')}
+          />
+        }
+        ListFooterComponent={<RecordingList />}
       />
     </ShowPage>
   );

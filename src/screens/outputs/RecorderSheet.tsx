@@ -6,7 +6,15 @@ import { validateName } from '../../components/overlay/NameSheet';
 import { useForm } from '../../components/overlay/use-form';
 import { normalizeName } from '../../domain/document/fields';
 import type { RecordOutput } from '../../domain/output/output-schema';
-import { useRuntime } from '../../hooks/use-runtime';
+import { buildRecordingName } from '../../domain/output/recording-name';
+import { useRuntime, useShow } from '../../hooks/use-runtime';
+import { getMatrixSourceName } from '../../services/output/matrix-source-name';
+import {
+  BitrateField,
+  formatBitrateInput,
+  parseBitrateInput,
+  validateBitrateInput,
+} from './BitrateField';
 
 interface RecorderSheetProps {
   output: RecordOutput;
@@ -15,12 +23,28 @@ interface RecorderSheetProps {
 export function RecorderSheet({ output }: RecorderSheetProps): ReactElement {
   const { t } = useTranslation();
   const { outputs } = useRuntime().services;
+  const show = useShow(({ name }) => name);
+  const source = useShow((document) => getMatrixSourceName(document, output.matrixSource));
   const { values, errors, setValues, ...form } = useForm({
-    initialValues: { name: output.name, fileNamePattern: output.fileNamePattern },
-    validate: ({ name }) => ({ name: validateName(name) }),
-    onSubmit: ({ name, fileNamePattern }) =>
-      outputs.saveOutput({ ...output, name: normalizeName(name), fileNamePattern }),
+    initialValues: {
+      name: output.name,
+      fileNamePattern: output.fileNamePattern,
+      bitrate: formatBitrateInput(output),
+    },
+    validate: ({ name, bitrate }) => ({
+      name: validateName(name),
+      bitrate: validateBitrateInput(bitrate),
+    }),
+    onSubmit: ({ name, fileNamePattern, bitrate }) =>
+      outputs.saveOutput({
+        ...output,
+        name: normalizeName(name),
+        fileNamePattern,
+        videoBitrateKbps: parseBitrateInput(bitrate),
+      }),
   });
+  const nameValues = { show, source, startedAt: new Date() };
+  const example = buildRecordingName(values.fileNamePattern, nameValues, []);
 
   return (
     <FormSheet title={t('outputs.kinds.record')} form={form} submitLabel={t('common.save')}>
@@ -32,10 +56,16 @@ export function RecorderSheet({ output }: RecorderSheetProps): ReactElement {
       />
       <Field
         {...VERBATIM_INPUT}
-        label={t('outputs.fileNamePattern')}
-        hint={t('outputs.fileNameHint')}
+        label={t('outputs.form.fileNamePattern')}
+        hint={t('outputs.form.fileNameHint', { example })}
         value={values.fileNamePattern}
         onChangeText={(fileNamePattern) => setValues({ fileNamePattern })}
+      />
+      <BitrateField
+        output={output}
+        value={values.bitrate}
+        errorMessage={errors.bitrate}
+        onChangeText={(bitrate) => setValues({ bitrate })}
       />
     </FormSheet>
   );

@@ -1,60 +1,120 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Field, VERBATIM_INPUT } from '../../components/Field';
 import { FormSheet } from '../../components/overlay/FormSheet';
-import { validateName } from '../../components/overlay/NameSheet';
 import { useForm } from '../../components/overlay/use-form';
-import { normalizeName } from '../../domain/document/fields';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import type { StreamOutput } from '../../domain/output/output-schema';
-import { getStreamHost } from '../../domain/output/stream-address';
+import { normalizeStreamAddress, type StreamAddress } from '../../domain/output/stream-address';
+import { findStreamPreset } from '../../domain/output/stream-presets';
 import { useRuntime } from '../../hooks/use-runtime';
+import { useTheme } from '../../theme/theme';
+import { BitrateField } from './BitrateField';
+import {
+  applyUrlChange,
+  buildStreamOutput,
+  createStreamFormValues,
+  validateStreamForm,
+} from './stream-form';
+
+const PROTOCOLS = ['rtmp', 'srt'] as const;
 
 interface StreamSheetProps {
   output: StreamOutput;
-  savedKey: string;
+  savedAddress: StreamAddress;
 }
 
-/** An incomplete destination can be saved; Start validates it. */
-export function StreamSheet({ output, savedKey }: StreamSheetProps): ReactElement {
+export function StreamSheet({ output, savedAddress }: StreamSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { tw } = useTheme();
   const { outputs } = useRuntime().services;
   const { values, errors, setValues, ...form } = useForm({
-    initialValues: { name: output.name, url: output.url, streamKey: savedKey },
-    validate: ({ name }) => ({ name: validateName(name) }),
-    onSubmit: ({ name, url, streamKey }) =>
-      outputs.saveStreamOutput({ ...output, name: normalizeName(name), url }, streamKey),
+    initialValues: createStreamFormValues(output, savedAddress),
+    validate: validateStreamForm,
+    onSubmit: (submitted) =>
+      outputs.saveStreamOutput(
+        buildStreamOutput(output, submitted),
+        submitted.streamKey,
+        submitted.passphrase,
+      ),
   });
-
-  function changeUrl(url: string): void {
-    const isKeyForOtherHost =
-      values.streamKey === savedKey && getStreamHost(url) !== getStreamHost(output.url);
-    setValues({ url, streamKey: isKeyForOtherHost ? '' : values.streamKey });
-  }
+  const { kind } = values;
+  const preset = findStreamPreset(output.url);
+  const hasPastedKey = normalizeStreamAddress(values).streamKey !== values.streamKey.trim();
 
   return (
-    <FormSheet title={t(`outputs.kinds.${output.kind}`)} form={form} submitLabel={t('common.save')}>
+    <FormSheet
+      title={preset?.name ?? t(`outputs.kinds.${kind}`)}
+      form={form}
+      submitLabel={t('common.save')}
+    >
+      {!preset && (
+        <SegmentedControl
+          label={t('outputs.form.protocol')}
+          options={PROTOCOLS.map((value) => ({
+            value,
+            label: t(`outputs.form.protocols.${value}`),
+          }))}
+          value={kind}
+          onChange={(protocol) => setValues({ kind: protocol })}
+        />
+      )}
+      <Field
+        {...VERBATIM_INPUT}
+        inputMode="url"
+        // What the document may not hold, such as a password or token, is masked too.
+        isSecret={savedAddress.url !== output.url}
+        label={t('outputs.form.url')}
+        placeholder={t(`outputs.form.urlPlaceholders.${kind}`)}
+        hint={hasPastedKey ? t('outputs.form.pastedKeyHint') : undefined}
+        value={values.url}
+        errorMessage={errors.url}
+        onChangeText={(url) => setValues(applyUrlChange(url, values, savedAddress))}
+      />
+      <Field
+        {...VERBATIM_INPUT}
+        isSecret
+        label={t(`outputs.form.keys.${kind}`)}
+        hint={t(preset ? `outputs.form.presetKeyHints.${preset.id}` : 'outputs.form.keyHint')}
+        value={values.streamKey}
+        onChangeText={(streamKey) => setValues({ streamKey })}
+      />
+      {kind === 'srt' && (
+        <Field
+          {...VERBATIM_INPUT}
+          isSecret
+          label={t('outputs.form.passphrase')}
+          value={values.passphrase}
+          errorMessage={errors.passphrase}
+          onChangeText={(passphrase) => setValues({ passphrase })}
+        />
+      )}
       <Field
         label={t('common.name')}
         value={values.name}
         errorMessage={errors.name}
         onChangeText={(name) => setValues({ name })}
       />
-      <Field
-        {...VERBATIM_INPUT}
-        inputMode="url"
-        label={t('outputs.url')}
-        placeholder={t('outputs.urlPlaceholder')}
-        value={values.url}
-        onChangeText={changeUrl}
-      />
-      <Field
-        {...VERBATIM_INPUT}
-        isSecret
-        label={t('outputs.streamKey')}
-        hint={t('outputs.streamKeyHint')}
-        value={values.streamKey}
-        onChangeText={(streamKey) => setValues({ streamKey })}
-      />
+      <View style={tw('flex-row gap-3')}>
+        <BitrateField
+          output={output}
+          value={values.bitrate}
+          errorMessage={errors.bitrate}
+          onChangeText={(bitrate) => setValues({ bitrate })}
+          classes="flex-1"
+        />
+        {kind === 'srt' && (
+          <Field
+            inputMode="numeric"
+            label={t('outputs.form.latency')}
+            value={values.latency}
+            errorMessage={errors.latency}
+            onChangeText={(latency) => setValues({ latency })}
+            classes="flex-1"
+          />
+        )}
+      </View>
     </FormSheet>
   );
 }

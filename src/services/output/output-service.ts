@@ -1,136 +1,198 @@
-import type { EngineEvent } from '../../domain/engine/protocol';
-import { getEffectiveVideoSettings } from '../../domain/entitlement/gates';
-import { getVideoBitrateKbps } from '../../domain/output/bitrate';
+import type { ShowDocument } from '../../domain/document/document-schema';
 import {
   MAX_OUTPUT_COUNT,
   type Output,
   type StreamOutput,
 } from '../../domain/output/output-schema';
-import { normalizeStreamAddress } from '../../domain/output/stream-address';
+import { findSrtLatencyMs } from '../../domain/output/srt-latency';
+import { getPublicUrl, normalizeStreamAddress } from '../../domain/output/stream-address';
 import { i18n } from '../../i18n';
-import { getOutputStatus, isOutputActive, type OutputStatus } from '../../stores/output-store';
-import { createId } from '../../utils/create-id';
+import { getActiveOutputIds } from '../../stores/output-store';
+import { deleteDocumentSecrets } from '../document-secrets';
 import type { ServiceContext } from '../service-context';
-import { getUserMessage, UserError } from '../user-error';
-import { buildDestination } from './build-destination';
-import { deleteStreamKeys, writeStreamKey } from './stream-keys';
+import { UserError } from '../user-error';
+import { createDrivers } from './drivers/create-drivers';
+import { trackRunningOutputs } from './interrupted-show';
+import { startOutputAlerts } from './output-alerts';
+import { createOutputSupervisor } from './output-supervisor';
+import { createRecordingService, type RecordingService } from './recording-service';
+import { writeStreamAddress } from './stream-secrets';
 
-export interface OutputService {
+/** The lock refuses every method except `resumeOutputs` and `resetOutputs`. */
+export interface OutputService extends RecordingService {
   /** Adds the output, or replaces the one with its id. */
-  saveOutput(output: Output): void;
-  saveStreamOutput(output: StreamOutput, streamKey: string): Promise<void>;
+  saveOutput(output: Exclude<Output, StreamOutput>): void;
+  /** `output.url` is as it was typed or pasted. The document gets only its public part. */
+  saveStreamOutput(output: StreamOutput, streamKey: string, passphrase?: string): Promise<void>;
+  /** A running output follows at once. Throws a `UserError` at the device's encoder limit. */
+  setMatrixSource(outputId: string, matrixSource: string): void;
+  setOutputEnabled(outputId: string, isEnabled: boolean): void;
   removeOutput(outputId: string): Promise<void>;
-  /** An incomplete output stays idle, with a validation message in its status. */
+  /** An output that cannot start stays idle, with a validation message in its status. */
   startOutput(outputId: string): Promise<void>;
+  /** "Go live": starts the enabled outputs, and reports those that could not start in a toast. */
+  startEnabledOutputs(): Promise<void>;
+  /** Restarts the outputs that a crash interrupted, also in a show that was saved locked. */
+  resumeOutputs(outputIds: string[]): Promise<void>;
+  /** Skips the countdown of a reconnecting output. */
+  retryOutput(outputId: string): void;
+  /** Also clears an error or a validation message. */
   stopOutput(outputId: string): void;
+  stopAllOutputs(): void;
   /** Stops every output, in spite of the lock, and forgets their errors. */
   resetOutputs(): void;
 }
 
-export function createOutputService({ platform, stores }: ServiceContext): OutputService {
+function assertOutputFits({ outputs }: ShowDocument, output: Output): void {
+  const otherOutputs = outputs.filter(({ id }) => id !== output.id);
+  if (otherOutputs.length >= MAX_OUTPUT_COUNT) {
+    throw new UserError(i18n.t('outputs.errors.outputLimit', { limit: MAX_OUTPUT_COUNT }));
+  }
+  if (output.kind === 'hdmi' && otherOutputs.some(({ kind }) => kind === 'hdmi')) {
+    throw new UserError(i18n.t('outputs.errors.hdmiLimit'));
+  }
+}
+
+export function createOutputService(context: ServiceContext): OutputService {
+  const { platform, stores } = context;
   const { editDocument, getEditableDocument } = stores.document.getState();
+  const { showToast } = stores.toasts.getState();
+  const recordings = createRecordingService(context);
+  const supervisor = createOutputSupervisor(context, createDrivers(context, recordings));
+  /** Incremented by "Stop all", which also cancels the starts that "Go live" has yet to make. */
+  let resetCount = 0;
+  startOutputAlerts(context);
+  trackRunningOutputs(context);
 
-  function getStatus(outputId: string): OutputStatus {
-    return getOutputStatus(stores.outputs.getState(), outputId);
+  function isActive(outputId: string): boolean {
+    return getActiveOutputIds(stores.outputs.getState()).includes(outputId);
   }
 
-  function setStatus(outputId: string, status: OutputStatus): void {
-    stores.outputs.setState(({ statuses }) => ({ statuses: { ...statuses, [outputId]: status } }));
+  function findEditableOutput(outputId: string): Output | undefined {
+    return getEditableDocument()?.outputs.find(({ id }) => id === outputId);
   }
 
-  function findOutputId(runId: string): string | undefined {
-    return Object.entries(stores.outputs.getState().statuses).find(
-      ([, status]) => 'runId' in status && status.runId === runId,
-    )?.[0];
-  }
-
-  function stopRun(outputId: string): void {
-    const status = getStatus(outputId);
-    setStatus(outputId, { state: 'idle' });
-    if ('runId' in status) {
-      platform.engine.sendCommand({ type: 'stopOutput', runId: status.runId });
-    }
-  }
-
-  function applyEngineEvent(event: EngineEvent): void {
-    const outputId = event.type === 'outputStatus' && findOutputId(event.runId);
-    if (!outputId) {
+  function saveOutput(output: Output): void {
+    const document = getEditableDocument();
+    if (!document) {
       return;
     }
-    if (event.status === 'live') {
-      setStatus(outputId, { state: 'live', runId: event.runId, startedAtMs: Date.now() });
-    } else if (event.status === 'failed') {
-      setStatus(outputId, { state: 'error', message: i18n.t(`outputs.errors.${event.errorCode}`) });
+    assertOutputFits(document, output);
+    if (isActive(output.id)) {
+      supervisor.assertEncoderAvailable(document, output);
+    } else {
+      supervisor.stop(output.id);
+    }
+    editDocument(({ outputs }) => {
+      const index = outputs.findIndex(({ id }) => id === output.id);
+      outputs[index === -1 ? outputs.length : index] = output;
+    });
+  }
+
+  function changeOutput(
+    outputId: string,
+    changes: Partial<Pick<Output, 'matrixSource' | 'isEnabled'>>,
+  ): void {
+    const output = findEditableOutput(outputId);
+    if (output) {
+      saveOutput({ ...output, ...changes });
     }
   }
-  platform.engine.subscribeToEvents(applyEngineEvent);
 
-  const service: OutputService = {
-    saveOutput(output) {
-      editDocument(({ outputs }) => {
-        const index = outputs.findIndex(({ id }) => id === output.id);
-        if (index === -1 && outputs.length >= MAX_OUTPUT_COUNT) {
-          throw new UserError(i18n.t('outputs.errors.outputLimit', { limit: MAX_OUTPUT_COUNT }));
-        }
-        outputs[index === -1 ? outputs.length : index] = output;
-      });
-      if (!isOutputActive(getStatus(output.id))) {
-        setStatus(output.id, { state: 'idle' });
+  /** One at a time, so that an output that is refused takes no encoder from the next. */
+  async function startOutputs(document: ShowDocument, outputs: Output[]): Promise<void> {
+    const initialResetCount = resetCount;
+    const refusals: string[] = [];
+    for (const output of outputs) {
+      const message = await supervisor.start(document, output);
+      if (resetCount !== initialResetCount) {
+        return;
       }
-    },
-    async saveStreamOutput(output, typedKey) {
+      if (message) {
+        refusals.push(i18n.t('outputs.alerts.notStarted', { name: output.name, message }));
+      }
+    }
+    if (refusals.length > 0) {
+      showToast({ tone: 'danger', message: refusals.join('\n') });
+    }
+  }
+
+  function resetOutputs(): void {
+    resetCount += 1;
+    Object.keys(stores.outputs.getState().statuses).forEach(supervisor.stop);
+  }
+
+  return {
+    ...recordings,
+    saveOutput,
+    resetOutputs,
+    setMatrixSource: (outputId, matrixSource) => changeOutput(outputId, { matrixSource }),
+    setOutputEnabled: (outputId, isEnabled) => changeOutput(outputId, { isEnabled }),
+    async saveStreamOutput(typedOutput, streamKey, passphrase = '') {
       const document = getEditableDocument();
-      if (document) {
-        const { url, streamKey } = normalizeStreamAddress({ url: output.url, streamKey: typedKey });
-        service.saveOutput({ ...output, url });
-        await writeStreamKey(platform.secureStorage, document.id, { ...output, url }, streamKey);
+      if (!document) {
+        return;
       }
+      assertOutputFits(document, typedOutput);
+      const address = normalizeStreamAddress({ url: typedOutput.url, streamKey, passphrase });
+      const output = { ...typedOutput, url: getPublicUrl(address.url) };
+      if (output.kind === 'srt') {
+        output.latencyMs = findSrtLatencyMs(typedOutput.url) ?? output.latencyMs;
+      }
+      await writeStreamAddress(platform.secureStorage, document.id, output, address);
+      saveOutput(output);
     },
     async removeOutput(outputId) {
       const document = getEditableDocument();
       if (document) {
-        stopRun(outputId);
+        supervisor.stop(outputId);
         editDocument((draft) => {
           draft.outputs = draft.outputs.filter(({ id }) => id !== outputId);
         });
-        await deleteStreamKeys(platform.secureStorage, document.id, outputId);
+        await deleteDocumentSecrets(platform.secureStorage, document.id, 'output', outputId);
       }
     },
     async startOutput(outputId) {
       const document = getEditableDocument();
-      const output = document?.outputs.find(({ id }) => id === outputId);
-      if (!document || !output || isOutputActive(getStatus(outputId))) {
+      const output = findEditableOutput(outputId);
+      if (document && output) {
+        await supervisor.start(document, output);
+      }
+    },
+    async startEnabledOutputs() {
+      const document = getEditableDocument();
+      if (!document) {
         return;
       }
-      const runId = createId();
-      setStatus(outputId, { state: 'starting', runId });
-      try {
-        const destination = await buildDestination(platform, document, output);
-        const videoSettings = getEffectiveVideoSettings(
+      const enabledOutputs = document.outputs.filter(({ isEnabled }) => isEnabled);
+      if (enabledOutputs.length === 0) {
+        showToast({ tone: 'warning', message: i18n.t('outputs.alerts.nothingEnabled') });
+      }
+      await startOutputs(document, enabledOutputs);
+    },
+    async resumeOutputs(outputIds) {
+      const { document } = stores.document.getState();
+      if (document) {
+        await startOutputs(
           document,
-          stores.account.getState().entitlement,
+          document.outputs.filter(({ id }) => outputIds.includes(id)),
         );
-        if (findOutputId(runId)) {
-          platform.engine.sendCommand({
-            type: 'startOutput',
-            runId,
-            feed: output.matrixSource,
-            destination,
-            videoBitrateKbps: getVideoBitrateKbps(output, videoSettings),
-          });
-        }
-      } catch (error) {
-        setStatus(outputId, { state: 'idle', validationMessage: getUserMessage(error) });
+      }
+    },
+    retryOutput(outputId) {
+      if (getEditableDocument()) {
+        supervisor.retry(outputId);
       }
     },
     stopOutput(outputId) {
       if (getEditableDocument()) {
-        stopRun(outputId);
+        supervisor.stop(outputId);
       }
     },
-    resetOutputs() {
-      Object.keys(stores.outputs.getState().statuses).forEach(stopRun);
+    stopAllOutputs() {
+      if (getEditableDocument()) {
+        resetOutputs();
+      }
     },
   };
-  return service;
 }

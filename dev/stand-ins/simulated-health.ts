@@ -1,0 +1,5 @@
+import { createObservableValue } from '../../src/utils/observable-value';
+
+/** The dev menu sets these, and the stand-in engine reports them. */
+export const simulatedCongestion = createObservableValue(0);
+export const simulatedOverload = createObservableValue(false);

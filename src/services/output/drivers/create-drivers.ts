@@ -1,0 +1,23 @@
+import type { OutputKind } from '../../../domain/output/output-schema';
+import type { ServiceContext } from '../../service-context';
+import type { RecordingService } from '../recording-service';
+import { createHdmiDriver } from './hdmi-driver';
+import type { OutputDriver } from './output-driver';
+import { createRecordDriver } from './record-driver';
+import { createStreamDriver } from './stream-driver';
+
+/** An output whose kind has no driver is refused with "Not available". */
+export type OutputDrivers = Partial<Record<OutputKind, OutputDriver>>;
+
+export function createDrivers(
+  context: ServiceContext,
+  recordings: RecordingService,
+): OutputDrivers {
+  const streamDriver = createStreamDriver(context);
+  return {
+    rtmp: streamDriver,
+    srt: streamDriver,
+    record: createRecordDriver(context, recordings),
+    hdmi: createHdmiDriver(context),
+  };
+}

@@ -1,0 +1,64 @@
+import { getFreeSpaceLevel } from '../../../domain/output/free-space';
+import type { RecordOutput } from '../../../domain/output/output-schema';
+import { buildRecordingName } from '../../../domain/output/recording-name';
+import { i18n } from '../../../i18n';
+import type { ServiceContext } from '../../service-context';
+import { UserError } from '../../user-error';
+import { getMatrixSourceName } from '../matrix-source-name';
+import { getRecordingPath, type RecordingService } from '../recording-service';
+import { startEngineRun } from './engine-run';
+import type { OutputDriver, OutputRun, RunListener, RunSettings } from './output-driver';
+
+export function createRecordDriver(
+  { platform, stores }: ServiceContext,
+  recordings: RecordingService,
+): OutputDriver<RecordOutput> {
+  async function checkFreeSpace(listener: RunListener): Promise<void> {
+    if (getFreeSpaceLevel(await recordings.loadFreeByteCount()) === 'critical') {
+      listener.onFailure(i18n.t('outputs.errors.spaceRanOut'));
+    }
+  }
+
+  function startRecording(
+    fileName: string,
+    settings: RunSettings,
+    listener: RunListener,
+  ): OutputRun {
+    stores.outputs.setState(({ openRecordingNames }) => ({
+      openRecordingNames: [...openRecordingNames, fileName],
+    }));
+    const path = platform.fileSystem.resolvePath(getRecordingPath(fileName));
+    return startEngineRun(platform.engine, { kind: 'file', path }, settings, {
+      ...listener,
+      // The engine's reports pace the check, because Android stops timers in the background.
+      onStats(stats) {
+        listener.onStats(stats);
+        checkFreeSpace(listener).catch(console.warn);
+      },
+      onClosed: () =>
+        stores.outputs.setState(({ openRecordingNames }) => ({
+          openRecordingNames: openRecordingNames.filter((name) => name !== fileName),
+        })),
+    });
+  }
+
+  return {
+    recovery: 'fail',
+    usesEncoder: true,
+    async prepareRun(output, document) {
+      const existingNames = (await recordings.loadRecordings()).map(({ name }) => name);
+      if (getFreeSpaceLevel(await recordings.loadFreeByteCount()) === 'critical') {
+        throw new UserError(i18n.t('outputs.errors.noSpace'));
+      }
+      return (settings, listener) => {
+        const source = getMatrixSourceName(document, settings.feed);
+        const fileName = buildRecordingName(
+          output.fileNamePattern,
+          { show: document.name, source, startedAt: new Date() },
+          [...existingNames, ...stores.outputs.getState().openRecordingNames],
+        );
+        return startRecording(fileName, settings, listener);
+      };
+    },
+  };
+}

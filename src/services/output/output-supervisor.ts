@@ -1,0 +1,94 @@
+import type { ShowDocument } from '../../domain/document/document-schema';
+import { getShowVideoSettings } from '../../domain/entitlement/gates';
+import { countEncoders } from '../../domain/output/bitrate';
+import type { Output } from '../../domain/output/output-schema';
+import { i18n } from '../../i18n';
+import { getActiveOutputIds } from '../../stores/output-store';
+import { assertEncoderCount } from '../account/gate-checks';
+import type { ServiceContext } from '../service-context';
+import { getUserMessage, UserError } from '../user-error';
+import type { OutputDrivers } from './drivers/create-drivers';
+import { trackForeground } from './foreground-tracker';
+import { OutputRunner, setOutputStatus } from './output-runner';
+
+/** Owns the runners of the open show. It does not check the lock. */
+export interface OutputSupervisor {
+  /** Resolves to the reason of a refusal, which is also in the output's status, or to null. */
+  start(document: ShowDocument, output: Output): Promise<string | null>;
+  /** Also clears an error or a validation message. */
+  stop(outputId: string): void;
+  retry(outputId: string): void;
+  /** Throws a `UserError` if the device cannot encode `output` beside the other active outputs. */
+  assertEncoderAvailable(document: ShowDocument, output: Output): void;
+}
+
+export function createOutputSupervisor(
+  { platform, stores }: ServiceContext,
+  drivers: OutputDrivers,
+): OutputSupervisor {
+  const runners = new Map<string, OutputRunner>();
+  const foreground = trackForeground(platform.lifecycle, () =>
+    runners.forEach((runner) => runner.restartReconnection()),
+  );
+
+  function getOutputs(): Output[] {
+    return stores.document.getState().document?.outputs ?? [];
+  }
+
+  stores.document.subscribe(() =>
+    getOutputs().forEach((output) => runners.get(output.id)?.updateOutput(output)),
+  );
+
+  for (const [kind, { availability }] of Object.entries(drivers)) {
+    const applyAvailability = (): void => {
+      stores.outputs.setState(({ unavailableReasons }) => ({
+        unavailableReasons: { ...unavailableReasons, [kind]: availability?.getUnavailableReason() },
+      }));
+      getOutputs()
+        .filter((output) => output.kind === kind)
+        .forEach(({ id }) => runners.get(id)?.handleAvailabilityChange());
+    };
+    applyAvailability();
+    availability?.subscribe(applyAvailability);
+  }
+
+  function assertEncoderAvailable(document: ShowDocument, output: Output): void {
+    const activeIds = getActiveOutputIds(stores.outputs.getState());
+    const encodedOutputs = document.outputs
+      .filter(({ id }) => id !== output.id && activeIds.includes(id))
+      .concat(output)
+      .filter(({ kind }) => drivers[kind]?.usesEncoder);
+    const videoSettings = getShowVideoSettings(document, stores.account.getState());
+    assertEncoderCount(stores, countEncoders(encodedOutputs, videoSettings));
+  }
+
+  return {
+    assertEncoderAvailable,
+    async start(document, output) {
+      if (getActiveOutputIds(stores.outputs.getState()).includes(output.id)) {
+        return null;
+      }
+      try {
+        const driver = drivers[output.kind];
+        if (!driver) {
+          throw new UserError(i18n.t('outputs.notAvailable'));
+        }
+        assertEncoderAvailable(document, output);
+        const runner = new OutputRunner(stores, foreground, driver, document, output);
+        runners.set(output.id, runner);
+        await runner.start();
+        return null;
+      } catch (error) {
+        const validationMessage = getUserMessage(error);
+        setOutputStatus(stores, output.id, { state: 'idle', validationMessage });
+        return validationMessage;
+      }
+    },
+    stop(outputId) {
+      runners.get(outputId)?.stop();
+      runners.delete(outputId);
+      setOutputStatus(stores, outputId, { state: 'idle' });
+    },
+    retry: (outputId) => runners.get(outputId)?.retry(),
+  };
+}
