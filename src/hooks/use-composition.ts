@@ -12,9 +12,9 @@ export function useCompositionName(compositionId: string): string {
 
 export function useTally(compositionId: string): Tally {
   const transition = useAppStore('switcher', (state) => state.transition);
-  const outputState = useAppStore('outputs', (state) => state);
+  const statuses = useAppStore('outputs', (state) => state.statuses);
   return useShow((document) =>
-    isRoutedToStream(document, outputState, compositionId)
+    isRoutedToStream(document, { statuses }, compositionId)
       ? 'program'
       : getTally(document, transition, compositionId),
   );

@@ -33,7 +33,10 @@ export interface OutputState {
 
 const IDLE_STATUS: OutputStatus = { state: 'idle' };
 
-export function getOutputStatus(state: OutputState, outputId: string): OutputStatus {
+export function getOutputStatus(
+  state: Pick<OutputState, 'statuses'>,
+  outputId: string,
+): OutputStatus {
   return state.statuses[outputId] ?? IDLE_STATUS;
 }
 

@@ -49,9 +49,7 @@ export function ShowPage({ title, children }: ShowPageProps): ReactElement {
             onPress={title ? () => navigation.popTo('Switcher') : leaveShow}
           />
           <ShowTitle title={title} />
-          <View style={tw('flex-row items-center gap-2', !isPhone && 'grow pl-3')}>
-            <OutputSummary />
-          </View>
+          <OutputSummary />
           <ShowNavigation />
           <LockButton />
         </View>

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { CardGrid } from '../../components/CardGrid';
 import { Field, VERBATIM_INPUT } from '../../components/Field';
 import { HomePage, useHomeContentStyle } from '../../components/HomePage';
+import { ResumeShowNotice } from '../../components/outputs/ResumeShowNotice';
 import { searchDocuments } from '../../domain/document/search-documents';
 import { useBackupSummary } from '../../hooks/use-backup-summary';
 import { useNow } from '../../hooks/use-now';
@@ -71,6 +72,7 @@ export function DocumentsScreen(): ReactElement {
         ListHeaderComponent={
           <View style={tw('gap-2 px-2.5 pb-1')}>
             {hasShows && !isLandscape && searchField}
+            <ResumeShowNotice />
             <UnreadableFilesNotice />
             <RestoreNotice hasShows={hasShows} />
           </View>

@@ -6,7 +6,7 @@ import { getOutputStatus, isOutputActive, type OutputState } from '../../stores/
 /** Returns whether a running stream has the source itself, not a bus, as its matrix source. */
 export function isRoutedToStream(
   document: ShowDocument,
-  outputState: OutputState,
+  outputState: Pick<OutputState, 'statuses'>,
   sourceId: string,
 ): boolean {
   return document.outputs.some(

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import Disc3 from 'lucide-react-native/icons/disc-3';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,6 +12,7 @@ import { useScreenClass } from '../../../hooks/use-screen-class';
 import { useTheme } from '../../../theme/theme';
 import { MediaPanel } from '../media/MediaPanel';
 import { ControlWheel } from '../wheel/ControlWheel';
+import { OutputsPanel } from './OutputsPanel';
 import { SwitchPanel } from './SwitchPanel';
 
 const Tabs = createBottomTabNavigator();
@@ -33,6 +35,7 @@ const PANELS = [
     icon: CirclePlay,
     component: MediaPanel,
   },
+  { name: 'OutputsPanel', labelKey: 'outputs.title', icon: RadioTower, component: OutputsPanel },
 ] as const;
 
 interface PanelsProps {
