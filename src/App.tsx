@@ -4,6 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { GraphicsHost } from './components/graphics/GraphicsHost';
 import { OverlayHost } from './components/overlay/OverlayHost';
 import { RuntimeContext } from './hooks/use-runtime';
 import { i18n } from './i18n';
@@ -23,6 +24,7 @@ export function App({ runtime }: AppProps): ReactElement {
           <I18nextProvider i18n={i18n}>
             <StatusBar barStyle="dark-content" />
             <OverlayHost>
+              <GraphicsHost />
               <NavigationContainer documentTitle={{ enabled: false }}>
                 <RootNavigator />
               </NavigationContainer>

@@ -1,6 +1,8 @@
 import type { HttpServer } from 'vite';
 import { WebSocketServer, type WebSocket } from 'ws';
 import { startHostEngine } from '../engine/host-engine';
+import { PUSH_HEADER_BYTE_COUNT, type PushHeader } from '../push-message';
+import { relayWebPage } from './web-page-relay';
 
 const PICTURE_HEADER_BYTE_COUNT = 12;
 const MAX_BUFFERED_BYTE_COUNT = 8_000_000;
@@ -15,7 +17,22 @@ function getPictureByteCount(bytes: Buffer): number {
 function relayEngine(socket: WebSocket): void {
   const engine = startHostEngine();
   engine.subscribeToEvents((event) => socket.send(JSON.stringify(event)));
-  socket.on('message', (data) => engine.sendLine(data.toString()));
+  socket.on('message', (data: Buffer, isBinary) => {
+    if (!isBinary) {
+      engine.sendLine(data.toString());
+      return;
+    }
+    const { sourceId, ...size }: PushHeader = JSON.parse(
+      data.toString('utf8', 0, PUSH_HEADER_BYTE_COUNT),
+    );
+    const pixels = data.subarray(PUSH_HEADER_BYTE_COUNT);
+    engine.pushPicture(sourceId, {
+      format: 'rgba',
+      ...size,
+      pixels,
+      timestampUs: Date.now() * 1000,
+    });
+  });
   socket.on('close', engine.stop);
 
   let pendingBytes = Buffer.alloc(0);
@@ -32,17 +49,25 @@ function relayEngine(socket: WebSocket): void {
   });
 }
 
-/** Runs one real engine for each preview tab: text messages are JSON, binary ones are pictures. */
+/**
+ * Runs one real engine for each preview tab, and one page for each web source. Text messages are
+ * JSON, and binary ones are pictures.
+ */
 export function addEngineRelay(httpServer: HttpServer, origin: string): void {
   const webSockets = new WebSocketServer({ noServer: true });
   httpServer.on('upgrade', (request, socket, head) => {
-    if (request.url !== '/dev/engine') {
+    const [route, query = ''] = (request.url ?? '').split('?');
+    if (route !== '/dev/engine' && route !== '/dev/web-page') {
       return;
     }
-    if (request.headers.origin === origin) {
+    if (request.headers.origin !== origin) {
+      socket.destroy();
+    } else if (route === '/dev/engine') {
       webSockets.handleUpgrade(request, socket, head, relayEngine);
     } else {
-      socket.destroy();
+      webSockets.handleUpgrade(request, socket, head, (webSocket) =>
+        relayWebPage(webSocket, query),
+      );
     }
   });
 }

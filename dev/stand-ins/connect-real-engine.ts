@@ -2,6 +2,8 @@ import type { EngineEvent } from '../../src/domain/engine/protocol';
 import type { PlatformServices } from '../../src/platform/platform-services';
 import { createEmitter } from '../../src/utils/emitter';
 import { createCanvasView } from './create-canvas-view';
+import { encodePushedPicture } from './encode-pushed-picture';
+import { pushedPictures } from './pushed-pictures';
 
 const PICTURE_HEADER_BYTE_COUNT = 12;
 
@@ -15,6 +17,8 @@ export async function connectRealEngine(): Promise<Pick<PlatformServices, 'engin
   const monitors = new Map<number, CanvasRenderingContext2D>();
   let nextMonitorId = 0;
   const sendCommand = (command: object): void => socket.send(JSON.stringify(command));
+
+  pushedPictures.subscribe((picture) => socket.send(encodePushedPicture(picture)));
 
   socket.onmessage = ({ data }: MessageEvent<string | ArrayBuffer>) => {
     if (typeof data === 'string') {

@@ -5,9 +5,12 @@ import { browserExternalDisplay } from './browser-external-display';
 import { browserFileSharing } from './browser-file-sharing';
 import { browserFileSystem } from './browser-file-system';
 import { browserKeepAwake } from './browser-keep-awake';
+import { browserKeyboard } from './browser-keyboard';
 import { browserMediaPicker } from './browser-media-picker';
 import { browserNetwork } from './browser-network';
+import { browserRasterizer } from './browser-rasterizer';
 import { createBrowserStorage } from './browser-storage';
+import { BrowserWebPageView } from './BrowserWebPageView';
 import { connectRealEngine } from './connect-real-engine';
 import { createStandInEngine } from './engine/create-stand-in-engine';
 import { simulatedAudioDevices } from './simulated-audio-devices';
@@ -24,6 +27,7 @@ export async function createBrowserPlatform(): Promise<PlatformServices> {
     deviceClass: Math.min(screen.width, screen.height) < 600 ? 'phone' : 'tablet',
     fileSystem: browserFileSystem,
     keepAwake: browserKeepAwake,
+    keyboard: browserKeyboard,
     keyValueStorage: createBrowserStorage('values'),
     languageTag: navigator.language,
     lifecycle: {
@@ -36,6 +40,8 @@ export async function createBrowserPlatform(): Promise<PlatformServices> {
     mediaPicker: browserMediaPicker,
     permissions: standInPermissions,
     network: browserNetwork,
+    rasterizer: browserRasterizer,
     secureStorage: createBrowserStorage('secrets'),
+    WebPageView: BrowserWebPageView,
   };
 }

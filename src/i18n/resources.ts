@@ -3,6 +3,7 @@ import backup from './locales/en/backup.json';
 import common from './locales/en/common.json';
 import documents from './locales/en/documents.json';
 import errors from './locales/en/errors.json';
+import graphics from './locales/en/graphics.json';
 import layouts from './locales/en/layouts.json';
 import lock from './locales/en/lock.json';
 import outputs from './locales/en/outputs.json';
@@ -21,6 +22,7 @@ export const resources = {
       common,
       documents,
       errors,
+      graphics,
       layouts,
       lock,
       outputs,

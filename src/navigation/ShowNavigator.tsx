@@ -10,6 +10,7 @@ import { OutputsScreen } from '../screens/outputs/OutputsScreen';
 import { ShowSettingsScreen } from '../screens/settings/SettingsScreen';
 import { SourcesScreen } from '../screens/sources/SourcesScreen';
 import { SwitcherScreen } from '../screens/switcher/SwitcherScreen';
+import { WebPageScreen } from '../screens/web-page/WebPageScreen';
 import type { ShowRoutes } from './routes';
 import { STACK_OPTIONS } from './stack-options';
 
@@ -31,6 +32,7 @@ export function ShowNavigator(): ReactElement | null {
         <Stack.Screen name="Layouts" component={LayoutsScreen} />
         <Stack.Screen name="Outputs" component={OutputsScreen} />
         <Stack.Screen name="Settings" component={ShowSettingsScreen} />
+        <Stack.Screen name="WebPage" component={WebPageScreen} />
       </Stack.Navigator>
     </>
   );

@@ -12,6 +12,7 @@ export type ShowRoutes = {
   Layouts: undefined;
   Outputs: undefined;
   Settings: undefined;
+  WebPage: { sourceId: string };
 };
 
 export type ShowRouteName = keyof ShowRoutes;

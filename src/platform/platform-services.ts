@@ -5,13 +5,16 @@ import type { Billing } from './billing';
 import type { ExternalDisplay } from './external-display';
 import type { FileSharing } from './file-sharing';
 import type { FileSystem } from './file-system';
+import type { HardwareKeyboard } from './hardware-keyboard';
 import type { KeepAwake } from './keep-awake';
 import type { MediaEngine } from './media-engine';
 import type { MediaPicker } from './media-picker';
 import type { Network } from './network';
 import type { Permissions } from './permissions';
+import type { Rasterizer } from './rasterizer';
 import type { KeyValueStorage, SecureStorage } from './storage';
 import type { VideoViewComponent } from './video-view';
+import type { WebPageViewComponent } from './web-page-view';
 
 /** Everything that the app needs from a device. The entry point hands it in. */
 export interface PlatformServices {
@@ -25,6 +28,7 @@ export interface PlatformServices {
   fileSharing: FileSharing;
   fileSystem: FileSystem;
   keepAwake: KeepAwake;
+  keyboard: HardwareKeyboard;
   keyValueStorage: KeyValueStorage;
   /** The user's preferred language, as a BCP 47 tag. */
   languageTag: string;
@@ -32,6 +36,8 @@ export interface PlatformServices {
   mediaPicker: MediaPicker;
   permissions: Permissions;
   network: Network;
+  rasterizer: Rasterizer;
   secureStorage: SecureStorage;
   VideoView: VideoViewComponent;
+  WebPageView: WebPageViewComponent;
 }

@@ -7,12 +7,14 @@ import {
   type SubscriptionService,
 } from './account/subscription-service';
 import { startAllowanceTracking } from './account/track-allowance';
+import { startKeyboardShortcuts } from './actions/keyboard-shortcuts';
 import { createBackupLedger } from './backup/backup-ledger';
 import { createBackupService, type BackupService } from './backup/backup-service';
 import { startAudioSync } from './engine/audio-sync';
 import { startEngineEventHandling } from './engine/engine-events';
 import { startSceneSync } from './engine/scene-sync';
 import { startSourceSync } from './engine/source-sync';
+import { startTitleSync } from './graphics/title-sync';
 import { startBlackSource } from './layout/black-source';
 import { createLayoutService, type LayoutService } from './layout/layout-service';
 import { createLibraryService, type LibraryService } from './library/library-service';
@@ -56,6 +58,8 @@ export function createAppRuntime(platform: PlatformServices): AppRuntime {
   startAudioSync(context);
   startPlayWhenTaken(context);
   startEngineEventHandling(context);
+  startTitleSync(context);
+  startKeyboardShortcuts(context);
 
   const layouts = createLayoutService(context);
   const ledger = createBackupLedger(context);

@@ -11,9 +11,11 @@ import { createLocalNetworkStore } from './local-network-store';
 import { createOutputStore } from './output-store';
 import { createPreferencesStore } from './preferences-store';
 import { createSelectionStore } from './selection-store';
+import { createShortcutStore } from './shortcut-store';
 import { createSourceStore } from './source-store';
 import { createSwitcherStore } from './switcher-store';
 import { createToastStore } from './toast-store';
+import { createWebPageStore } from './web-page-store';
 
 export interface Stores {
   account: ReturnType<typeof createAccountStore>;
@@ -28,9 +30,11 @@ export interface Stores {
   outputs: ReturnType<typeof createOutputStore>;
   preferences: ReturnType<typeof createPreferencesStore>;
   selection: ReturnType<typeof createSelectionStore>;
+  shortcuts: ReturnType<typeof createShortcutStore>;
   sources: ReturnType<typeof createSourceStore>;
   switcher: ReturnType<typeof createSwitcherStore>;
   toasts: ReturnType<typeof createToastStore>;
+  webPages: ReturnType<typeof createWebPageStore>;
 }
 
 export function createStores(keyValueStorage: StateStorage): Stores {
@@ -48,8 +52,10 @@ export function createStores(keyValueStorage: StateStorage): Stores {
     outputs: createOutputStore(),
     preferences: createPreferencesStore(keyValueStorage),
     selection: createSelectionStore(document),
+    shortcuts: createShortcutStore(),
     sources: createSourceStore(),
     switcher: createSwitcherStore(document),
     toasts: createToastStore(),
+    webPages: createWebPageStore(),
   };
 }

@@ -75,6 +75,9 @@ export const SWATCHES = {
   navy: '#101B33',
 };
 
+/** Behind a title in its editor, where the video will be. */
+export const TITLE_PREVIEW_GRADIENT = ['#5C6C84', '#323E52', '#232C3B'];
+
 /** Top and bottom colours of the scenes in the empty Documents picture. */
 export const ILLUSTRATION_GRADIENTS = {
   studio: ['#073652', '#11819C'],

@@ -6,13 +6,17 @@ import { createFakeEngine } from './fake-engine';
 import { createFakeExternalDisplay } from './fake-external-display';
 import { createFakeFileSharing } from './fake-file-sharing';
 import { createFakeKeepAwake } from './fake-keep-awake';
+import { createFakeKeyboard } from './fake-keyboard';
 import { createFakeNetwork } from './fake-network';
 import { createFakePermissions } from './fake-permissions';
+import { createFakeRasterizer } from './fake-rasterizer';
+import { createFakeWebPages } from './fake-web-pages';
 import { createMemoryFileSystem } from './memory-file-system';
 import { createMemoryStorage } from './memory-storage';
 
 export function createFakePlatform() {
   const foreground = createEmitter<boolean>();
+  const fileSystem = createMemoryFileSystem();
   const platform = {
     // No server can listen on port 0.
     apiUrl: 'http://127.0.0.1:0',
@@ -22,16 +26,19 @@ export function createFakePlatform() {
     engine: createFakeEngine(),
     externalDisplay: createFakeExternalDisplay(),
     fileSharing: createFakeFileSharing(),
-    fileSystem: createMemoryFileSystem(),
+    fileSystem,
     keepAwake: createFakeKeepAwake(),
+    keyboard: createFakeKeyboard(),
     keyValueStorage: createMemoryStorage(),
     languageTag: 'en',
     lifecycle: { subscribeToForeground: foreground.subscribe, setForeground: foreground.emit },
     mediaPicker: { pickFile: async () => ({ name: 'Intro.mp4', uri: 'file:///picked/Intro.mp4' }) },
     permissions: createFakePermissions(),
     network: createFakeNetwork(),
+    rasterizer: createFakeRasterizer(fileSystem),
     secureStorage: createMemoryStorage(),
     VideoView: () => null,
+    ...createFakeWebPages(),
   };
   return platform satisfies PlatformServices;
 }

@@ -5,7 +5,7 @@ import type {
 } from '../../../src/domain/engine/source-protocol';
 import { ASSUMED_FRAME_RATE, loadMedia, type MediaElement } from './load-media';
 import type { StandInContext } from './stand-in-context';
-import type { StandInSource } from './stand-in-source';
+import type { Picture, StandInSource } from './stand-in-source';
 import { createWipePlayer } from './wipe-player';
 
 /** A share of a frame that keeps a rounded time inside its frame. */
@@ -41,7 +41,18 @@ export function openImageSource(
   context: StandInContext,
   descriptor: FileDescriptor,
 ): StandInSource {
-  return openElement(context, descriptor, new Image());
+  let image = openElement(context, descriptor, new Image());
+  let shownPicture: Picture | null = null;
+  return {
+    // As in the real engine, the previous picture stays until the next file has opened.
+    getPicture: () => (shownPicture = image.getPicture() ?? shownPicture),
+    updateDescriptor(next) {
+      if (next.kind === 'image') {
+        image = openElement(context, next, new Image());
+      }
+      return next.kind === 'image';
+    },
+  };
 }
 
 function controlVideo(video: HTMLVideoElement, control: MediaControl): void {

@@ -3,6 +3,7 @@ import type { EngineSourceDescriptor } from '../../../src/domain/engine/protocol
 import { openColorSource } from './color-source';
 import { openImageSource, openMediaSource } from './file-sources';
 import { loadMedia } from './load-media';
+import { openPushedSource } from './pushed-source';
 import type { StandInContext } from './stand-in-context';
 import type { StandInSource } from './stand-in-source';
 
@@ -16,6 +17,8 @@ function openSource(context: StandInContext, descriptor: EngineSourceDescriptor)
       return openImageSource(context, descriptor);
     case 'media':
       return openMediaSource(context, descriptor);
+    case 'pushed':
+      return openPushedSource(context, descriptor.id);
     default:
       throw new Error(`The stand-in engine has no source of kind ${descriptor.kind}`);
   }

@@ -5,6 +5,7 @@ import { Animated, KeyboardAvoidingView, Pressable, ScrollView, View } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntrance } from '../../hooks/use-entrance';
 import { useScreenClass } from '../../hooks/use-screen-class';
+import { useSuspendedShortcuts } from '../../hooks/use-suspended-shortcuts';
 import { useTheme } from '../../theme/theme';
 import { IconButton } from '../Button';
 import { Text } from '../Text';
@@ -39,6 +40,7 @@ export function Sheet({
   const { closeOverlay, setDismissHandler } = useOverlayControls();
   const dismiss = onDismiss ?? closeOverlay;
   useEffect(() => setDismissHandler(dismiss), [setDismissHandler, dismiss]);
+  useSuspendedShortcuts();
 
   return (
     <KeyboardAvoidingView behavior="padding" style={tw('flex-1 bg-backdrop')}>

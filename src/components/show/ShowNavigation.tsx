@@ -26,7 +26,7 @@ export function ShowNavigation(): ReactElement {
   const openOverlay = useOpenOverlay();
 
   /** The stack stays two deep, so that Back always leads to the Switcher. */
-  function openScreen(name: ShowRouteName): void {
+  function openScreen(name: Exclude<ShowRouteName, 'WebPage'>): void {
     if (currentName === 'Switcher') {
       navigation.navigate(name);
     } else if (name !== currentName) {

@@ -4,6 +4,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import Image from 'lucide-react-native/icons/image';
 import Palette from 'lucide-react-native/icons/palette';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import Type from 'lucide-react-native/icons/type';
 import type { SourceKind } from '../../domain/source/source-schema';
 import type { IconComponent } from '../Icon';
 
@@ -11,6 +12,7 @@ export const SOURCE_ICONS: Record<SourceKind, IconComponent> = {
   color: Palette,
   image: Image,
   media: Film,
+  title: Type,
   web: Globe,
   ndi: Cctv,
   camera: Smartphone,

@@ -8,6 +8,7 @@ import { isProOnlyInput } from '../../domain/entitlement/gates';
 import { useAppStore, useShow } from '../../hooks/use-runtime';
 import { i18n } from '../../i18n';
 import type { SourceStatus } from '../../stores/source-store';
+import type { WebPageStatus } from '../../stores/web-page-store';
 import type { IconComponent } from '../Icon';
 import type { PillTone } from '../StatusPill';
 
@@ -17,6 +18,13 @@ export interface SourceCondition {
   /** Present if the source has no picture. */
   faultIcon?: IconComponent;
 }
+
+/** A loading page has no fault icon, because its last picture stays on air during a reload. */
+const WEB_PAGE_CONDITIONS: Record<WebPageStatus, Omit<SourceCondition, 'label'>> = {
+  loading: { tone: 'neutral' },
+  loaded: { tone: 'success' },
+  failed: { tone: 'warning', faultIcon: TriangleAlert },
+};
 
 function describeStatus(status: SourceStatus | undefined): SourceCondition {
   switch (status?.status) {
@@ -47,6 +55,10 @@ export function useSourceCondition(sourceId: string): SourceCondition {
   const status = useAppStore('sources', ({ statuses }) => statuses[sourceId]);
   const sources = useShow((document) => document.sources);
   const needsPro = useAppStore('account', (account) => isProOnlyInput(sources, sourceId, account));
+  const pageStatus = useAppStore('webPages', ({ statuses }) => statuses[sourceId]);
+  if (pageStatus) {
+    return { label: t(`graphics.web.status.${pageStatus}`), ...WEB_PAGE_CONDITIONS[pageStatus] };
+  }
   return needsPro
     ? { label: t('phones.status.pro'), tone: 'accent', faultIcon: Lock }
     : describeStatus(status);

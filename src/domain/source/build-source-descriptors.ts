@@ -1,12 +1,12 @@
-import type { SourceDescriptor } from '../engine/source-protocol';
+import type { EngineSourceDescriptor } from '../engine/protocol';
 import type { Source } from './source-schema';
 
 /** `resolvePath` turns a stored relative path into the absolute one that the engine opens. */
 export function buildSourceDescriptors(
   sources: readonly Source[],
   resolvePath: (path: string) => string,
-): SourceDescriptor[] {
-  return sources.flatMap((source): SourceDescriptor | [] => {
+): EngineSourceDescriptor[] {
+  return sources.flatMap((source): EngineSourceDescriptor | [] => {
     const { id } = source;
     switch (source.kind) {
       case 'color':
@@ -21,6 +21,8 @@ export function buildSourceDescriptors(
         return { id, kind: 'image', path: resolvePath(source.fileUri) };
       case 'media':
         return { id, kind: 'media', path: resolvePath(source.fileUri), loop: source.loop };
+      case 'web':
+        return { id, kind: 'pushed', signalLoss: null, audio: null };
       default:
         return [];
     }

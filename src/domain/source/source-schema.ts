@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { hexColorSchema, idSchema, nameSchema } from '../document/fields';
+import { titleContentSchema } from '../title/title-schema';
+import { isHttpUrl, parseWebAddress } from './web-address';
 
 export const MAX_SOURCE_COUNT = 64;
 export const MEDIA_DIRECTORY = 'media';
@@ -29,7 +31,12 @@ const mediaSourceSchema = baseSchema.extend({
 
 const webSourceSchema = baseSchema.extend({
   kind: z.literal('web'),
-  url: z.string().regex(/^https?:\/\//),
+  url: z.string().refine((url) => isHttpUrl(url) && 'url' in parseWebAddress(url)),
+});
+
+const titleSourceSchema = baseSchema.extend({
+  kind: z.literal('title'),
+  content: titleContentSchema,
 });
 
 const ndiSourceSchema = baseSchema.extend({
@@ -49,6 +56,7 @@ export const sourceSchema = z.discriminatedUnion('kind', [
   imageSourceSchema,
   mediaSourceSchema,
   webSourceSchema,
+  titleSourceSchema,
   ndiSourceSchema,
   cameraSourceSchema,
 ]);

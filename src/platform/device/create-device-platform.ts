@@ -11,12 +11,15 @@ import { deviceExternalDisplay } from './device-external-display';
 import { deviceFileSharing } from './device-file-sharing';
 import { deviceFileSystem } from './device-file-system';
 import { deviceKeepAwake } from './device-keep-awake';
+import { deviceKeyboard } from './device-keyboard';
 import { deviceLifecycle } from './device-lifecycle';
 import { deviceMediaPicker } from './device-media-picker';
 import { createDeviceNetwork } from './device-network';
 import { devicePermissions } from './device-permissions';
+import { deviceRasterizer } from './device-rasterizer';
 import { deviceSecureStorage } from './device-secure-storage';
 import { DeviceVideoView } from './DeviceVideoView';
+import { DeviceWebPageView } from './DeviceWebPageView';
 
 export function createDevicePlatform(): PlatformServices {
   return {
@@ -29,13 +32,16 @@ export function createDevicePlatform(): PlatformServices {
     fileSharing: deviceFileSharing,
     fileSystem: deviceFileSystem,
     keepAwake: deviceKeepAwake,
+    keyboard: deviceKeyboard,
     keyValueStorage: AsyncStorage,
     languageTag: getLocales()[0]?.languageTag ?? 'en',
     lifecycle: deviceLifecycle,
     mediaPicker: deviceMediaPicker,
     permissions: devicePermissions,
     network: createDeviceNetwork(),
+    rasterizer: deviceRasterizer,
     secureStorage: deviceSecureStorage,
     VideoView: DeviceVideoView,
+    WebPageView: DeviceWebPageView,
   };
 }

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import Info from 'lucide-react-native/icons/info';
+import Keyboard from 'lucide-react-native/icons/keyboard';
 import MonitorPlay from 'lucide-react-native/icons/monitor-play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,12 +10,19 @@ import { useScreenClass } from '../../hooks/use-screen-class';
 import { useTheme } from '../../theme/theme';
 import { AboutTab } from './AboutTab';
 import { SettingsSidebar } from './SettingsSidebar';
+import { ShortcutsTab } from './ShortcutsTab';
 import { VideoTab } from './VideoTab';
 
 const Tabs = createBottomTabNavigator();
 
 const SETTINGS_TABS = [
   { name: 'Video', labelKey: 'settings.tabs.video', icon: MonitorPlay, component: VideoTab },
+  {
+    name: 'Shortcuts',
+    labelKey: 'settings.tabs.shortcuts',
+    icon: Keyboard,
+    component: ShortcutsTab,
+  },
   { name: 'About', labelKey: 'settings.tabs.about', icon: Info, component: AboutTab },
 ] as const;
 

@@ -14,7 +14,9 @@ import { useRuntime } from '../../hooks/use-runtime';
 import { useScreenClass } from '../../hooks/use-screen-class';
 import { useTheme } from '../../theme/theme';
 import { ColorSourceSheet } from './ColorSourceSheet';
+import { TitleSheet } from './title/TitleSheet';
 import { useFileImport } from './use-file-import';
+import { WebSourceSheet } from './web/WebSourceSheet';
 
 interface SourceOption {
   title: string;
@@ -59,6 +61,18 @@ export function AddSourceSheet(): ReactElement {
       hint: t('sources.addOptions.photoHint'),
       icon: Images,
       onSelect: () => addFile('image', 'photos'),
+    },
+    {
+      title: t('sources.kinds.title'),
+      hint: t('graphics.title.addHint'),
+      icon: SOURCE_ICONS.title,
+      onSelect: () => continueIn(<TitleSheet />),
+    },
+    {
+      title: t('sources.kinds.web'),
+      hint: t('graphics.web.addHint'),
+      icon: SOURCE_ICONS.web,
+      onSelect: () => continueIn(<WebSourceSheet />),
     },
     {
       title: t('sources.kinds.color'),

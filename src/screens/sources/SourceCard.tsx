@@ -16,6 +16,7 @@ import type { MediaInfo } from '../../domain/engine/source-protocol';
 import type { Source } from '../../domain/source/source-schema';
 import { useTally } from '../../hooks/use-composition';
 import { useAppStore } from '../../hooks/use-runtime';
+import { useShowNavigation } from '../../navigation/routes';
 import { useTheme } from '../../theme/theme';
 import { formatDuration } from '../../utils/format-duration';
 import { SourceMenu } from './SourceMenu';
@@ -32,6 +33,8 @@ export function SourceCard({ source }: SourceCardProps): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const openOverlay = useOpenOverlay();
+  const navigation = useShowNavigation();
+  const controlPage = (): void => navigation.replace('WebPage', { sourceId: source.id });
   const tally = useTally(source.id);
   const condition = useSourceCondition(source.id);
   const status = useAppStore('sources', ({ statuses }) => statuses[source.id]);
@@ -42,7 +45,7 @@ export function SourceCard({ source }: SourceCardProps): ReactElement {
       <Touchable
         aria-label={t('common.moreFor', { name: source.name })}
         accessibilityHint={condition.label}
-        onPress={() => openOverlay(<SourceMenu sourceId={source.id} />)}
+        onPress={() => openOverlay(<SourceMenu sourceId={source.id} onControlPage={controlPage} />)}
         classes="p-2"
       >
         <SourcePicture sourceId={source.id}>

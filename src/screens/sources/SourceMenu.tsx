@@ -13,21 +13,29 @@ import { useTally } from '../../hooks/use-composition';
 import { useRuntime, useShow } from '../../hooks/use-runtime';
 import { ColorSourceSheet } from './ColorSourceSheet';
 import { FileSourceRows } from './FileSourceRows';
+import { TitleSheet } from './title/TitleSheet';
+import { WebSourceRows } from './web/WebSourceRows';
+import { WebSourceSheet } from './web/WebSourceSheet';
 
 interface SourceMenuProps {
   sourceId: string;
+  onControlPage(): void;
 }
 
 function getEditSheet(source: Source): ReactElement | null {
   switch (source.kind) {
     case 'color':
       return <ColorSourceSheet source={source} />;
+    case 'title':
+      return <TitleSheet source={source} />;
+    case 'web':
+      return <WebSourceSheet source={source} />;
     default:
       return null;
   }
 }
 
-export function SourceMenu({ sourceId }: SourceMenuProps): ReactElement | null {
+export function SourceMenu({ sourceId, onControlPage }: SourceMenuProps): ReactElement | null {
   const { t } = useTranslation();
   const { sources } = useRuntime().services;
   const openOverlay = useOpenOverlay();
@@ -77,6 +85,7 @@ export function SourceMenu({ sourceId }: SourceMenuProps): ReactElement | null {
   return (
     <MenuSheet title={source.name} items={items}>
       {isFileSource(source) && <FileSourceRows source={source} />}
+      {source.kind === 'web' && <WebSourceRows source={source} onControlPage={onControlPage} />}
     </MenuSheet>
   );
 }

@@ -1,16 +1,10 @@
+import type { KeyCombination } from '../../platform/hardware-keyboard';
 import type { Stores } from '../../stores/create-stores';
 import type { ServiceContext } from '../service-context';
 
-export interface Shortcut {
-  /** A digit, a capital letter, `Space`, `Enter`, `Left` or `Right`. */
-  key: string;
-  /** `command` is Ctrl or Cmd. */
-  modifier?: 'shift' | 'command';
-}
-
 /** Something the operator can do from a button, a key or the wheel. */
 export interface Action {
-  shortcut?: Shortcut;
+  shortcut?: KeyCombination;
   isAllowedWhileLocked?: boolean;
   /** The full name, for screen readers and Settings. */
   getLabel(): string;

@@ -1,4 +1,4 @@
-import which from 'which';
+import { CHROMIUM_LAUNCH_OPTIONS } from '../../../dev/chromium';
 
 export const TABLET = { width: 1194, height: 834 };
 export const PHONE = { width: 390, height: 844 };
@@ -6,15 +6,9 @@ export const PHONE = { width: 390, height: 844 };
 export const browserOptions = {
   actionTimeout: 30_000,
   launchOptions: {
-    executablePath:
-      process.env.CHROMIUM_PATH ??
-      which.sync('chromium', { nothrow: true }) ??
-      which.sync('chromium-browser'),
+    ...CHROMIUM_LAUNCH_OPTIONS,
     args: [
-      '--disable-background-networking',
-      '--disable-component-update',
-      '--disable-gpu',
-      '--autoplay-policy=no-user-gesture-required',
+      ...CHROMIUM_LAUNCH_OPTIONS.args,
       '--use-fake-device-for-media-stream',
       '--use-fake-ui-for-media-stream',
     ],
