@@ -5,12 +5,17 @@
 namespace takedeck {
 
 FileSource::FileSource(EngineContext& context, const Json& descriptor, MediaKind kind)
-    : Source(context, readString(descriptor, "id")), path_(readString(descriptor, "path")) {
+    : Source(context, readString(descriptor, "id")) {
+  openFile(readString(descriptor, "path"), kind);
+}
+
+void FileSource::openFile(std::string path, MediaKind kind) {
+  path_ = std::move(path);
   // Files open one at a time, so a show with many large pictures never decodes them all at once.
   auto task = std::make_shared<std::packaged_task<MediaInfo()>>(
       [path = path_, kind] { return probeMedia(path, kind); });
   pendingInfo_ = task->get_future();
-  context.backgroundTasks.post([task] { (*task)(); });
+  getContext().backgroundTasks.post([task] { (*task)(); });
 }
 
 std::optional<MediaInfo> FileSource::takeOpenedFile() {

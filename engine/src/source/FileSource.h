@@ -16,6 +16,9 @@ class FileSource : public Source {
  protected:
   FileSource(EngineContext& context, const Json& descriptor, MediaKind kind);
 
+  /** Starts opening `path`. A file that is still opening is abandoned and reports nothing. */
+  void openFile(std::string path, MediaKind kind);
+
   /** Returns the file's description once, when it has opened. Reports success or failure. */
   std::optional<MediaInfo> takeOpenedFile();
 
