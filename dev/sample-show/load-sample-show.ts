@@ -4,6 +4,7 @@ import { SWATCHES } from '../../src/theme/colors';
 import { createId } from '../../src/utils/create-id';
 import { createCanvasContext } from '../stand-ins/engine/stand-in-context';
 import { addSampleLayouts } from './add-sample-layouts';
+import { addSampleTitle } from './add-sample-title';
 import { drawStage, type StageName } from './draw-stage';
 import introUrl from './intro.mp4';
 
@@ -25,6 +26,7 @@ export async function loadSampleShow(runtime: AppRuntime): Promise<void> {
   const guestsId = await sources.addFileSource('image', createStageFile('Guests', 'guests'));
   await sources.addFileSource('image', createStageFile('Audience', 'audience'));
   await sources.addFileSource('media', { name: 'Intro.mp4', uri: introUrl });
+  addSampleTitle(runtime);
   sources.addSource({
     id: createId(),
     kind: 'color',

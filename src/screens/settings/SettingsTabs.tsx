@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Info from 'lucide-react-native/icons/info';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import MonitorPlay from 'lucide-react-native/icons/monitor-play';
@@ -9,6 +10,7 @@ import { TabBar } from '../../components/TabBar';
 import { useScreenClass } from '../../hooks/use-screen-class';
 import { useTheme } from '../../theme/theme';
 import { AboutTab } from './AboutTab';
+import { ControlsTab } from './ControlsTab';
 import { SettingsSidebar } from './SettingsSidebar';
 import { ShortcutsTab } from './ShortcutsTab';
 import { VideoTab } from './VideoTab';
@@ -17,6 +19,7 @@ const Tabs = createBottomTabNavigator();
 
 const SETTINGS_TABS = [
   { name: 'Video', labelKey: 'settings.tabs.video', icon: MonitorPlay, component: VideoTab },
+  { name: 'Controls', labelKey: 'settings.tabs.controls', icon: CircleDot, component: ControlsTab },
   {
     name: 'Shortcuts',
     labelKey: 'settings.tabs.shortcuts',
