@@ -15,6 +15,7 @@ import { LayoutButton } from './LayoutButton';
 import { usePreviewLayout } from './use-preview-layout';
 
 const MIN_GRID_CELL_WIDTH = 104;
+const MIN_PHONE_GRID_HEIGHT = 160;
 const STRIP_CELL_WIDTH = 98;
 
 function NewLayoutButton(): ReactElement {
@@ -34,15 +35,16 @@ function NewLayoutButton(): ReactElement {
   );
 }
 
-/** Fills the Switch panel's free space: a grid on a tablet, and one row on a phone. */
+/** Fills the Switch panel's free space: a grid, or one row on a phone that has no room for two. */
 export function LayoutButtons(): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { isPhone } = useScreenClass();
   const layouts = useShow((document) => document.layouts);
   const previewLayout = usePreviewLayout();
-  const [{ width }, onLayout] = useMeasuredSize();
-  const columnCount = isPhone ? 1 : Math.max(2, Math.floor(width / MIN_GRID_CELL_WIDTH));
+  const [{ width, height }, onLayout] = useMeasuredSize();
+  const isStrip = isPhone && height < MIN_PHONE_GRID_HEIGHT;
+  const columnCount = isStrip ? 1 : Math.max(2, Math.floor(width / MIN_GRID_CELL_WIDTH));
 
   return (
     <View style={tw('flex-1 gap-2')}>
@@ -51,19 +53,19 @@ export function LayoutButtons(): ReactElement {
         <FlatList
           // A FlatList cannot change its column count while mounted.
           key={columnCount}
-          horizontal={isPhone}
+          horizontal={isStrip}
           numColumns={columnCount}
           // Every mounted button is a live picture for the engine to draw.
           windowSize={3}
-          initialNumToRender={isPhone ? 5 : 3}
+          initialNumToRender={isStrip ? 5 : 3}
           showsHorizontalScrollIndicator={false}
           data={[...layouts, null]}
           keyExtractor={(layout) => layout?.id ?? 'new'}
           renderItem={({ item: layout }) => (
             <View
               style={[
-                tw('px-1', !isPhone && 'pb-2'),
-                { width: isPhone ? STRIP_CELL_WIDTH : `${100 / columnCount}%` },
+                tw('px-1', !isStrip && 'pb-1.5'),
+                { width: isStrip ? STRIP_CELL_WIDTH : `${100 / columnCount}%` },
               ]}
             >
               {layout ? <LayoutButton layout={layout} /> : <NewLayoutButton />}
@@ -73,7 +75,7 @@ export function LayoutButtons(): ReactElement {
             layouts.length === 0 ? (
               <Text
                 maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
-                classes={['p-1 text-muted', isPhone && 'w-48 pl-2 pt-2']}
+                classes={['p-1 text-muted', isStrip && 'w-48 pl-2 pt-2']}
               >
                 {t('layouts.emptyHint')}
               </Text>
