@@ -3,6 +3,7 @@ import { addWipeClip } from '../sample-show/add-wipe-clip';
 import { loadSampleShow } from '../sample-show/load-sample-show';
 import { OUTPUT_MENU_SECTIONS } from './output-actions';
 import { PERMISSION_ACTIONS } from './permission-actions';
+import { PHONE_ACTIONS } from './phone-actions';
 import { STORE_ACTIONS } from './store-actions';
 
 export interface MenuAction {
@@ -16,6 +17,7 @@ export const MENU_SECTIONS: Record<string, MenuAction[]> = {
     { label: 'Load sample show', run: loadSampleShow },
     { label: 'Add wipe clip', run: addWipeClip },
   ],
+  Phones: PHONE_ACTIONS,
   Permissions: PERMISSION_ACTIONS,
   'App store': STORE_ACTIONS,
   Tier: [

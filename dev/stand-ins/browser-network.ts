@@ -7,4 +7,6 @@ export const simulatedOnline = createObservableValue(true);
 export const browserNetwork: Network = {
   isOnline: simulatedOnline.getValue,
   subscribeToOnline: simulatedOnline.subscribe,
+  getLocalAddress: () => '127.0.0.1',
+  subscribeToLocalAddress: () => () => undefined,
 };

@@ -1,4 +1,5 @@
 import type { PlatformServices } from '../../src/platform/platform-services';
+import { openWebSocket } from '../../src/platform/socket';
 import { apiUrl, usesRealEngine } from '../preview-settings';
 import { browserBilling } from './browser-billing';
 import { browserExternalDisplay } from './browser-external-display';
@@ -14,6 +15,7 @@ import { BrowserWebPageView } from './BrowserWebPageView';
 import { connectRealEngine } from './connect-real-engine';
 import { createStandInEngine } from './engine/create-stand-in-engine';
 import { simulatedAudioDevices } from './simulated-audio-devices';
+import { simulatedBattery, simulatedCamera } from './simulated-camera';
 import { standInPermissions } from './stand-in-permissions';
 
 export async function createBrowserPlatform(): Promise<PlatformServices> {
@@ -23,7 +25,9 @@ export async function createBrowserPlatform(): Promise<PlatformServices> {
     fileSharing: browserFileSharing,
     apiUrl,
     audioDevices: simulatedAudioDevices,
+    battery: simulatedBattery,
     billing: browserBilling,
+    camera: simulatedCamera,
     deviceClass: Math.min(screen.width, screen.height) < 600 ? 'phone' : 'tablet',
     fileSystem: browserFileSystem,
     keepAwake: browserKeepAwake,
@@ -41,6 +45,7 @@ export async function createBrowserPlatform(): Promise<PlatformServices> {
     permissions: standInPermissions,
     network: browserNetwork,
     rasterizer: browserRasterizer,
+    openSocket: openWebSocket,
     secureStorage: createBrowserStorage('secrets'),
     WebPageView: BrowserWebPageView,
   };

@@ -1,5 +1,6 @@
 import account from './locales/en/account.json';
 import backup from './locales/en/backup.json';
+import camera from './locales/en/camera.json';
 import common from './locales/en/common.json';
 import documents from './locales/en/documents.json';
 import errors from './locales/en/errors.json';
@@ -19,6 +20,7 @@ export const resources = {
     translation: {
       account,
       backup,
+      camera,
       common,
       documents,
       errors,

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import Camera from 'lucide-react-native/icons/camera';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Settings from 'lucide-react-native/icons/settings';
 import User from 'lucide-react-native/icons/user';
@@ -8,6 +9,7 @@ import { View } from 'react-native';
 import { TabBar } from '../components/TabBar';
 import { useAppStore } from '../hooks/use-runtime';
 import { AccountScreen } from '../screens/account/AccountScreen';
+import { JoinScreen } from '../screens/camera/JoinScreen';
 import { DocumentsScreen } from '../screens/documents/DocumentsScreen';
 import { HomeSettingsScreen } from '../screens/settings/SettingsScreen';
 import { useTheme } from '../theme/theme';
@@ -17,6 +19,7 @@ const Tabs = createBottomTabNavigator();
 
 const HOME_TABS = [
   { name: 'Documents', labelKey: 'documents.title', icon: LayoutGrid, component: DocumentsScreen },
+  { name: 'Camera', labelKey: 'camera.tab', icon: Camera, component: JoinScreen },
   { name: 'Account', labelKey: 'account.title', icon: User, component: AccountScreen },
   { name: 'Settings', labelKey: 'settings.title', icon: Settings, component: HomeSettingsScreen },
 ] as const;
@@ -29,14 +32,19 @@ export function HomeTabs(): ReactElement {
   const { tw } = useTheme();
   const rootNavigation = useRootNavigation();
   const isShowOpen = useAppStore('document', ({ document }) => document !== null);
+  const isInCameraMode = useAppStore('cameraMode', ({ settings }) => settings !== null);
   const tabs = HOME_TABS.map((tab) => ({ ...tab, label: t(tab.labelKey) }));
 
   // Whatever opens a show, navigation follows the store. Closing it removes the route.
   useEffect(() => {
     if (isShowOpen) {
       rootNavigation.navigate('Show');
+    } else if (isInCameraMode) {
+      // Leaving then returns to the Camera tab, which says why, also after a restart.
+      rootNavigation.navigate('Home', { screen: 'Camera' });
+      rootNavigation.navigate('CameraMode');
     }
-  }, [isShowOpen, rootNavigation]);
+  }, [isShowOpen, isInCameraMode, rootNavigation]);
 
   return (
     <Tabs.Navigator

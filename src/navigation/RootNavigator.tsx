@@ -1,6 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import { useAppStore } from '../hooks/use-runtime';
+import { CameraScreen } from '../screens/camera/CameraScreen';
 import { ThemeProvider } from '../theme/theme';
 import { HomeTabs } from './HomeTabs';
 import type { RootRoutes } from './routes';
@@ -15,11 +16,15 @@ function renderInDarkTheme({ children }: { children: ReactElement }): ReactEleme
 
 export function RootNavigator(): ReactElement {
   const isShowOpen = useAppStore('document', ({ document }) => document !== null);
+  const isInCameraMode = useAppStore('cameraMode', ({ settings }) => settings !== null);
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Home" component={HomeTabs} />
       {isShowOpen && (
         <Stack.Screen name="Show" component={ShowNavigator} layout={renderInDarkTheme} />
+      )}
+      {isInCameraMode && (
+        <Stack.Screen name="CameraMode" component={CameraScreen} layout={renderInDarkTheme} />
       )}
     </Stack.Navigator>
   );

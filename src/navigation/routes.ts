@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
 
 export type RootRoutes = {
-  Home: undefined;
+  Home: { screen: 'Camera' } | undefined;
   Show: undefined;
+  CameraMode: undefined;
 };
 
 export type ShowRoutes = {

@@ -1,7 +1,9 @@
 import type { DeviceClass } from '../domain/entitlement/gates';
 import type { AppLifecycle } from './app-lifecycle';
 import type { AudioDevices } from './audio-devices';
+import type { Battery } from './battery';
 import type { Billing } from './billing';
+import type { CameraComponents } from './camera';
 import type { ExternalDisplay } from './external-display';
 import type { FileSharing } from './file-sharing';
 import type { FileSystem } from './file-system';
@@ -12,6 +14,7 @@ import type { MediaPicker } from './media-picker';
 import type { Network } from './network';
 import type { Permissions } from './permissions';
 import type { Rasterizer } from './rasterizer';
+import type { OpenSocket } from './socket';
 import type { KeyValueStorage, SecureStorage } from './storage';
 import type { VideoViewComponent } from './video-view';
 import type { WebPageViewComponent } from './web-page-view';
@@ -21,7 +24,9 @@ export interface PlatformServices {
   /** The Takedeck server's address, without a trailing slash. It is a build setting. */
   apiUrl: string;
   audioDevices: AudioDevices;
+  battery: Battery;
   billing: Billing;
+  camera: CameraComponents;
   deviceClass: DeviceClass;
   engine: MediaEngine;
   externalDisplay: ExternalDisplay;
@@ -37,6 +42,7 @@ export interface PlatformServices {
   permissions: Permissions;
   network: Network;
   rasterizer: Rasterizer;
+  openSocket: OpenSocket;
   secureStorage: SecureStorage;
   VideoView: VideoViewComponent;
   WebPageView: WebPageViewComponent;

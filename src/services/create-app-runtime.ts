@@ -10,6 +10,8 @@ import { startAllowanceTracking } from './account/track-allowance';
 import { startKeyboardShortcuts } from './actions/keyboard-shortcuts';
 import { createBackupLedger } from './backup/backup-ledger';
 import { createBackupService, type BackupService } from './backup/backup-service';
+import { createCameraModeService, type CameraModeService } from './camera-mode/camera-mode-service';
+import { createPhoneService, type PhoneService } from './camera/phone-service';
 import { startAudioSync } from './engine/audio-sync';
 import { startEngineEventHandling } from './engine/engine-events';
 import { startSceneSync } from './engine/scene-sync';
@@ -31,10 +33,12 @@ import { createSourceService, type SourceService } from './source/source-service
 export interface Services {
   account: AccountService;
   backup: BackupService;
+  cameraMode: CameraModeService;
   layouts: LayoutService;
   library: LibraryService;
   localNetwork: LocalNetworkService;
   outputs: OutputService;
+  phones: PhoneService;
   show: ShowService;
   sources: SourceService;
   subscription: SubscriptionService;
@@ -68,6 +72,8 @@ export function createAppRuntime(platform: PlatformServices): AppRuntime {
   const outputs = createOutputService(context);
   const show = createShowService(context, library, outputs);
   const sources = createSourceService(context);
+  const phones = createPhoneService(context, sources);
+  const cameraMode = createCameraModeService(context, localNetwork);
   const account = createAccountService(context);
   const subscription = createSubscriptionService(context, account);
   const backup = createBackupService(context, { account, ledger, library });
@@ -80,10 +86,12 @@ export function createAppRuntime(platform: PlatformServices): AppRuntime {
       account,
       backup,
       subscription,
+      cameraMode,
       layouts,
       library,
       localNetwork,
       outputs,
+      phones,
       show,
       sources,
     },

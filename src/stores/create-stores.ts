@@ -1,6 +1,8 @@
 import type { StateStorage } from 'zustand/middleware';
 import { createAccountStore } from './account-store';
 import { createBackupStore } from './backup-store';
+import { createCameraModeStore } from './camera-mode-store';
+import { createCameraSessionStore } from './camera-session-store';
 import { createDescriptorStore } from './descriptor-store';
 import { createDocumentStore } from './document-store';
 import { createDragModeStore } from './drag-mode-store';
@@ -20,6 +22,8 @@ import { createWebPageStore } from './web-page-store';
 export interface Stores {
   account: ReturnType<typeof createAccountStore>;
   backup: ReturnType<typeof createBackupStore>;
+  cameraMode: ReturnType<typeof createCameraModeStore>;
+  cameraSession: ReturnType<typeof createCameraSessionStore>;
   descriptors: ReturnType<typeof createDescriptorStore>;
   document: ReturnType<typeof createDocumentStore>;
   dragMode: ReturnType<typeof createDragModeStore>;
@@ -42,6 +46,8 @@ export function createStores(keyValueStorage: StateStorage): Stores {
   return {
     account: createAccountStore(),
     backup: createBackupStore(),
+    cameraMode: createCameraModeStore(),
+    cameraSession: createCameraSessionStore(),
     descriptors: createDescriptorStore(),
     document,
     dragMode: createDragModeStore(),

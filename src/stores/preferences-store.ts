@@ -5,10 +5,15 @@ import { DEFAULT_WHEEL_BUTTONS, type WheelActionId } from '../domain/switcher/ac
 
 /** Settings of this device, as opposed to those of a show. */
 export interface PreferencesState {
+  /** The name under which this device joins a show as a camera. Null means the default. */
+  cameraName: string | null;
   defaultVideoSettings: VideoSettings;
   isGuideDismissed: boolean;
   /** Receives NDI senders that are not in use at proxy bandwidth. */
   isNdiPreviewModeOn: boolean;
+  /** Other servers that the user has confirmed after scanning a pairing code. */
+  knownServerUrls: readonly string[];
+  phoneLatency: 'standard' | 'low';
   showsSafeAreas: boolean;
   /** Six actions, clockwise from the top right. */
   wheelButtons: readonly WheelActionId[];
@@ -18,9 +23,12 @@ export function createPreferencesStore(storage: StateStorage): StoreApi<Preferen
   return createStore<PreferencesState>()(
     persist(
       (): PreferencesState => ({
+        cameraName: null,
         defaultVideoSettings: DEFAULT_VIDEO_SETTINGS,
         isGuideDismissed: false,
         isNdiPreviewModeOn: false,
+        knownServerUrls: [],
+        phoneLatency: 'standard',
         showsSafeAreas: false,
         wheelButtons: DEFAULT_WHEEL_BUTTONS,
       }),

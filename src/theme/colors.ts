@@ -13,6 +13,9 @@ const sharedColors = {
   video: '#05070A',
   'video-muted': '#B4BFCE',
   scrim: 'rgba(5, 7, 10, 0.68)',
+  /** Outlines a `scrim` control, which would vanish over a black picture. */
+  'on-video-border': 'rgba(255, 255, 255, 0.16)',
+  viewfinder: '#1E3049',
   transparent: 'transparent',
 };
 

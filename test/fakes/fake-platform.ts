@@ -2,6 +2,7 @@ import { createFakeBilling } from '../../dev/stand-ins/fake-billing';
 import type { PlatformServices } from '../../src/platform/platform-services';
 import { createEmitter } from '../../src/utils/emitter';
 import { createFakeAudioDevices } from './fake-audio-devices';
+import { createFakeCamera } from './fake-camera';
 import { createFakeEngine } from './fake-engine';
 import { createFakeExternalDisplay } from './fake-external-display';
 import { createFakeFileSharing } from './fake-file-sharing';
@@ -10,6 +11,7 @@ import { createFakeKeyboard } from './fake-keyboard';
 import { createFakeNetwork } from './fake-network';
 import { createFakePermissions } from './fake-permissions';
 import { createFakeRasterizer } from './fake-rasterizer';
+import { createFakeSockets } from './fake-sockets';
 import { createFakeWebPages } from './fake-web-pages';
 import { createMemoryFileSystem } from './memory-file-system';
 import { createMemoryStorage } from './memory-storage';
@@ -21,7 +23,9 @@ export function createFakePlatform() {
     // No server can listen on port 0.
     apiUrl: 'http://127.0.0.1:0',
     audioDevices: createFakeAudioDevices(),
+    battery: { getPercent: async () => 64 },
     billing: createFakeBilling(createMemoryStorage()),
+    camera: createFakeCamera(),
     deviceClass: 'tablet' as PlatformServices['deviceClass'],
     engine: createFakeEngine(),
     externalDisplay: createFakeExternalDisplay(),
@@ -36,6 +40,7 @@ export function createFakePlatform() {
     permissions: createFakePermissions(),
     network: createFakeNetwork(),
     rasterizer: createFakeRasterizer(fileSystem),
+    ...createFakeSockets(),
     secureStorage: createMemoryStorage(),
     VideoView: () => null,
     ...createFakeWebPages(),

@@ -8,6 +8,7 @@ import { createFeedPainter } from './feed-painter';
 import { startOutputs } from './outputs';
 import { startSceneTimeline } from './scene-timeline';
 import { startSourceRegistry } from './source-registry';
+import { startSrtCallers } from './srt-link';
 import { createCanvasContext, type CommandOfType, type StandInContext } from './stand-in-context';
 
 const FRAME_INTERVAL_MS = 1000 / 30;
@@ -38,6 +39,9 @@ export function createStandInEngine(): Pick<PlatformServices, 'engine' | 'VideoV
     return context.onFrame(paintFeed);
   };
   startOutputs(context, attachCanvas, startAudioMixer(context, sceneState, findSource));
+  startSrtCallers(context, (feed, canvasContext) =>
+    createFeedPainter(sceneState, findSource, feed, canvasContext),
+  );
 
   context.onCommand('captureThumbnail', ({ requestId, feed, path }) => {
     const canvasContext = createCanvasContext(640, 360);

@@ -1,20 +1,43 @@
+import type { LiveStatus, PushedSourceDescriptor } from '../../../src/domain/engine/live-protocol';
 import { createId } from '../../../src/utils/create-id';
 import { pushedPictures } from '../pushed-pictures';
 import type { StandInContext } from './stand-in-context';
 import type { Picture, StandInSource } from './stand-in-source';
 
-/** Shows the last picture that was pushed, and is never lost. */
-export function openPushedSource({ emitEvent }: StandInContext, id: string): StandInSource {
+/** Shows the last picture that was pushed, even after it has reported the signal as lost. */
+export function openPushedSource(
+  { emitEvent, onFrame }: StandInContext,
+  { id, signalLoss }: PushedSourceDescriptor,
+): StandInSource {
   let picture: Picture | null = null;
-  emitEvent({ type: 'liveStatus', sourceId: id, status: 'connecting' });
-  const close = pushedPictures.subscribe(({ sourceId, image }) => {
-    if (sourceId !== id) {
-      return;
+  let status: LiveStatus | undefined;
+  let lastPushTimeMs = 0;
+
+  function setStatus(nextStatus: LiveStatus): void {
+    if (nextStatus !== status) {
+      status = nextStatus;
+      emitEvent({ type: 'liveStatus', sourceId: id, status });
     }
-    if (!picture) {
-      emitEvent({ type: 'liveStatus', sourceId, status: 'live' });
+  }
+
+  setStatus('connecting');
+  const stopReceiving = pushedPictures.subscribe(({ sourceId, image }) => {
+    if (sourceId === id) {
+      picture = { image, width: image.width, height: image.height, revision: createId() };
+      lastPushTimeMs = performance.now();
+      setStatus('live');
     }
-    picture = { image, width: image.width, height: image.height, revision: createId() };
   });
-  return { getPicture: () => picture, close };
+  const stopWatching = onFrame(() => {
+    if (picture && signalLoss && performance.now() - lastPushTimeMs > signalLoss.lostAfterMs) {
+      setStatus('lost');
+    }
+  });
+  return {
+    getPicture: () => picture,
+    close() {
+      stopReceiving();
+      stopWatching();
+    },
+  };
 }

@@ -4,6 +4,7 @@ import { openColorSource } from './color-source';
 import { openImageSource, openMediaSource } from './file-sources';
 import { loadMedia } from './load-media';
 import { openPushedSource } from './pushed-source';
+import { openSrtSource } from './srt-link';
 import type { StandInContext } from './stand-in-context';
 import type { StandInSource } from './stand-in-source';
 
@@ -18,7 +19,9 @@ function openSource(context: StandInContext, descriptor: EngineSourceDescriptor)
     case 'media':
       return openMediaSource(context, descriptor);
     case 'pushed':
-      return openPushedSource(context, descriptor.id);
+      return openPushedSource(context, descriptor);
+    case 'srt':
+      return openSrtSource(context, descriptor);
     default:
       throw new Error(`The stand-in engine has no source of kind ${descriptor.kind}`);
   }

@@ -44,7 +44,6 @@ function OverlayStack({ overlays }: { overlays: Overlay[] }): ReactElement {
     >
       <GestureHandlerRootView>
         <SheetLock>
-          {' '}
           {overlays.map(({ id, element, scheme, controls }) => (
             <View key={id} aria-hidden={id !== topOverlay.id} style={StyleSheet.absoluteFill}>
               <ThemeProvider scheme={scheme}>

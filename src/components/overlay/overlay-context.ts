@@ -13,10 +13,11 @@ export const OpenOverlayContext = createContext<
 >(null);
 export const OverlayControlsContext = createContext<OverlayControls | null>(null);
 
-/** Returns a function that shows a sheet above everything, in the caller's theme. */
-export function useOpenOverlay(): (element: ReactElement) => void {
+/** Returns a function that shows a sheet above everything, by default in the caller's theme. */
+export function useOpenOverlay(sheetScheme?: Scheme): (element: ReactElement) => void {
   const openOverlay = useContext(OpenOverlayContext);
-  const { scheme } = useTheme();
+  const theme = useTheme();
+  const scheme = sheetScheme ?? theme.scheme;
   if (!openOverlay) {
     throw new Error('useOpenOverlay must be called below OverlayHost');
   }

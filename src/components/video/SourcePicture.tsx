@@ -1,9 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { findSource } from '../../domain/source/source-edits';
 import { useTally } from '../../hooks/use-composition';
+import { useShow } from '../../hooks/use-runtime';
 import { useTheme } from '../../theme/theme';
 import { Icon } from '../Icon';
 import { CONSOLE_FONT_SCALE, Text } from '../Text';
+import { PhoneWarning } from './PhoneWarning';
 import { useSourceCondition } from './use-source-condition';
 import { VideoFrame } from './VideoFrame';
 
@@ -20,22 +23,25 @@ export function SourcePicture({
   children,
 }: SourcePictureProps): ReactElement {
   const { tw } = useTheme();
-  const { label, faultIcon } = useSourceCondition(sourceId);
+  const { label, tone, faultIcon } = useSourceCondition(sourceId);
+  const source = useShow((document) => findSource(document, sourceId));
+  const color = tone === 'warning' ? 'warning' : 'video-muted';
   return (
     <VideoFrame feed={sourceId} tally={useTally(sourceId)}>
       {faultIcon && (
         <View style={tw('absolute inset-0 items-center justify-center gap-1 bg-video px-2 pb-5')}>
-          {!isCompact && <Icon icon={faultIcon} color="warning" />}
+          {!isCompact && <Icon icon={faultIcon} color={color} />}
           <Text
             font="semibold"
             numberOfLines={1}
             maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
-            classes={['text-warning', isCompact && 'text-xs']}
+            classes={[`text-${color}`, isCompact && 'text-xs']}
           >
             {label}
           </Text>
         </View>
       )}
+      {source?.kind === 'camera' && <PhoneWarning source={source} isCompact={isCompact} />}
       {children}
     </VideoFrame>
   );

@@ -3,7 +3,9 @@ import { getLocales } from 'react-native-localize';
 import { apiUrl, proProductId } from '../../../app.json';
 import NativeBilling from '../../../specs/NativeBilling';
 import type { PlatformServices } from '../platform-services';
+import { openWebSocket } from '../socket';
 import { deviceAudioDevices } from './device-audio-devices';
+import { deviceBattery } from './device-battery';
 import { createDeviceBilling } from './device-billing';
 import { getDeviceClass } from './device-class';
 import { createDeviceEngine } from './device-engine';
@@ -18,6 +20,8 @@ import { createDeviceNetwork } from './device-network';
 import { devicePermissions } from './device-permissions';
 import { deviceRasterizer } from './device-rasterizer';
 import { deviceSecureStorage } from './device-secure-storage';
+import { DeviceCameraView } from './DeviceCameraView';
+import { DeviceQrScanner } from './DeviceQrScanner';
 import { DeviceVideoView } from './DeviceVideoView';
 import { DeviceWebPageView } from './DeviceWebPageView';
 
@@ -25,7 +29,9 @@ export function createDevicePlatform(): PlatformServices {
   return {
     apiUrl,
     audioDevices: deviceAudioDevices,
+    battery: deviceBattery,
     billing: createDeviceBilling(NativeBilling, proProductId),
+    camera: { CameraView: DeviceCameraView, QrScanner: DeviceQrScanner },
     deviceClass: getDeviceClass(),
     engine: createDeviceEngine(),
     externalDisplay: deviceExternalDisplay,
@@ -40,6 +46,7 @@ export function createDevicePlatform(): PlatformServices {
     permissions: devicePermissions,
     network: createDeviceNetwork(),
     rasterizer: deviceRasterizer,
+    openSocket: openWebSocket,
     secureStorage: deviceSecureStorage,
     VideoView: DeviceVideoView,
     WebPageView: DeviceWebPageView,

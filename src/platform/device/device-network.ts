@@ -1,6 +1,12 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { createObservableValue } from '../../utils/observable-value';
 import type { Network } from '../network';
+
+function getLocalAddress({ details }: NetInfoState): string | null {
+  const address = details && 'ipAddress' in details ? details.ipAddress : null;
+  // NetInfo reports 0.0.0.0 for an interface that has no address yet.
+  return typeof address === 'string' && address !== '0.0.0.0' ? address : null;
+}
 
 export function createDeviceNetwork(): Network {
   // Without this, NetInfo polls a third-party host.
@@ -8,5 +14,12 @@ export function createDeviceNetwork(): Network {
   const isOnline = createObservableValue(true);
   // `isConnected` is false for the type `unknown` too, which may be a working interface.
   NetInfo.addEventListener(({ type }) => isOnline.setValue(type !== 'none'));
-  return { isOnline: isOnline.getValue, subscribeToOnline: isOnline.subscribe };
+  const localAddress = createObservableValue<string | null>(null);
+  NetInfo.addEventListener((state) => localAddress.setValue(getLocalAddress(state)));
+  return {
+    isOnline: isOnline.getValue,
+    subscribeToOnline: isOnline.subscribe,
+    getLocalAddress: localAddress.getValue,
+    subscribeToLocalAddress: localAddress.subscribe,
+  };
 }

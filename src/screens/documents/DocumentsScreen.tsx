@@ -16,6 +16,7 @@ import { useTheme } from '../../theme/theme';
 import { DocumentCard } from './DocumentCard';
 import { LibraryEmptyState } from './LibraryEmptyState';
 import { NewShowButton } from './NewShowButton';
+import { QuickMulticamButton } from './QuickMulticamButton';
 import { RestoreNotice } from './RestoreNotice';
 import { UnreadableFilesNotice } from './UnreadableFilesNotice';
 
@@ -45,7 +46,7 @@ export function DocumentsScreen(): ReactElement {
       returnKeyType="search"
       value={query}
       onChangeText={setQuery}
-      classes={isLandscape && 'w-56'}
+      classes={isLandscape ? 'w-56' : 'flex-1'}
     />
   );
 
@@ -58,6 +59,7 @@ export function DocumentsScreen(): ReactElement {
         hasShows && (
           <>
             {isLandscape && searchField}
+            {(isLandscape || !isPhone) && <QuickMulticamButton />}
             <NewShowButton />
           </>
         )
@@ -71,7 +73,12 @@ export function DocumentsScreen(): ReactElement {
         renderCard={(document) => <DocumentCard document={document} nowMs={nowMs} />}
         ListHeaderComponent={
           <View style={tw('gap-2 px-2.5 pb-1')}>
-            {hasShows && !isLandscape && searchField}
+            {hasShows && !isLandscape && (
+              <View style={tw('flex-row items-center gap-2')}>
+                {searchField}
+                {isPhone && <QuickMulticamButton isCompact />}
+              </View>
+            )}
             <ResumeShowNotice />
             <UnreadableFilesNotice />
             <RestoreNotice hasShows={hasShows} />

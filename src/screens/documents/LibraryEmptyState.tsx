@@ -9,6 +9,7 @@ import { useAppStore, useRuntime } from '../../hooks/use-runtime';
 import { useTheme } from '../../theme/theme';
 import { MultiviewIllustration } from './MultiviewIllustration';
 import { NewShowButton } from './NewShowButton';
+import { QuickMulticamButton } from './QuickMulticamButton';
 
 interface LibraryEmptyStateProps {
   /** The search that matched nothing, or an empty string if there are no shows. */
@@ -72,6 +73,7 @@ export function LibraryEmptyState({ query, onClearQuery }: LibraryEmptyStateProp
       message={t('documents.empty.message')}
     >
       <NewShowButton size="large" />
+      <QuickMulticamButton size="large" />
     </EmptyState>
   );
 }

@@ -12,8 +12,10 @@ import { SOURCE_ICONS } from '../../components/video/source-icons';
 import type { FileSource } from '../../domain/source/source-schema';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useScreenClass } from '../../hooks/use-screen-class';
+import { checkInputGate } from '../../services/account/gate-checks';
 import { useTheme } from '../../theme/theme';
 import { ColorSourceSheet } from './ColorSourceSheet';
+import { PairingSheet } from './phones/PairingSheet';
 import { TitleSheet } from './title/TitleSheet';
 import { useFileImport } from './use-file-import';
 import { WebSourceSheet } from './web/WebSourceSheet';
@@ -30,6 +32,7 @@ export function AddSourceSheet(): ReactElement {
   const { tw } = useTheme();
   const { isPhone, isLandscape } = useScreenClass();
   const { sources } = useRuntime().services;
+  const { stores } = useRuntime();
   const openOverlay = useOpenOverlay();
   const { closeOverlay } = useOverlayControls();
   const { pickAndImport, isBusy, notice } = useFileImport();
@@ -44,6 +47,12 @@ export function AddSourceSheet(): ReactElement {
   }
 
   const options: SourceOption[] = [
+    {
+      title: t('sources.kinds.camera'),
+      hint: t('phones.addHint'),
+      icon: SOURCE_ICONS.camera,
+      onSelect: () => checkInputGate(stores, 'camera') && continueIn(<PairingSheet />),
+    },
     {
       title: t('sources.addOptions.media'),
       hint: t('sources.addOptions.mediaHint'),

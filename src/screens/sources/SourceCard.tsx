@@ -19,6 +19,7 @@ import { useAppStore } from '../../hooks/use-runtime';
 import { useShowNavigation } from '../../navigation/routes';
 import { useTheme } from '../../theme/theme';
 import { formatDuration } from '../../utils/format-duration';
+import { PhoneHealthLine } from './phones/PhoneHealthLine';
 import { SourceMenu } from './SourceMenu';
 
 interface SourceCardProps {
@@ -57,12 +58,16 @@ export function SourceCard({ source }: SourceCardProps): ReactElement {
             <Text font="semibold" numberOfLines={1} classes="text-base">
               {source.name}
             </Text>
-            <View style={tw('flex-row items-center gap-1.5')}>
-              <Icon icon={SOURCE_ICONS[source.kind]} color="muted" size={14} />
-              <Text numberOfLines={1} classes="shrink text-muted">
-                {t(`sources.kinds.${source.kind}`)}
-              </Text>
-            </View>
+            {source.kind === 'camera' ? (
+              <PhoneHealthLine source={source} />
+            ) : (
+              <View style={tw('flex-row items-center gap-1.5')}>
+                <Icon icon={SOURCE_ICONS[source.kind]} color="muted" size={14} />
+                <Text numberOfLines={1} classes="shrink text-muted">
+                  {t(`sources.kinds.${source.kind}`)}
+                </Text>
+              </View>
+            )}
           </View>
           <StatusPill tone={condition.tone} label={condition.label} />
           <Icon icon={Ellipsis} color="muted" size={20} />

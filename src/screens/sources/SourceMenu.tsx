@@ -13,6 +13,7 @@ import { useTally } from '../../hooks/use-composition';
 import { useRuntime, useShow } from '../../hooks/use-runtime';
 import { ColorSourceSheet } from './ColorSourceSheet';
 import { FileSourceRows } from './FileSourceRows';
+import { PhoneSourceRows } from './phones/PhoneSourceRows';
 import { TitleSheet } from './title/TitleSheet';
 import { WebSourceRows } from './web/WebSourceRows';
 import { WebSourceSheet } from './web/WebSourceSheet';
@@ -86,6 +87,7 @@ export function SourceMenu({ sourceId, onControlPage }: SourceMenuProps): ReactE
     <MenuSheet title={source.name} items={items}>
       {isFileSource(source) && <FileSourceRows source={source} />}
       {source.kind === 'web' && <WebSourceRows source={source} onControlPage={onControlPage} />}
+      {source.kind === 'camera' && <PhoneSourceRows source={source} />}
     </MenuSheet>
   );
 }

@@ -9,10 +9,11 @@ import { EmptyState } from '../../components/EmptyState';
 import { useOpenOverlay } from '../../components/overlay/overlay-context';
 import { ShowPage } from '../../components/show/ShowPage';
 import { Text } from '../../components/Text';
-import { MAX_SOURCE_COUNT } from '../../domain/source/source-schema';
 import { useShow } from '../../hooks/use-runtime';
 import { useTheme } from '../../theme/theme';
 import { AddSourceSheet } from './AddSourceSheet';
+import { formatSourceCounts } from './format-source-counts';
+import { WaitingPhonesNotice } from './phones/WaitingPhonesNotice';
 import { SourceCard } from './SourceCard';
 
 export function SourcesScreen(): ReactElement {
@@ -34,11 +35,12 @@ export function SourcesScreen(): ReactElement {
       {sources.length > 0 && (
         <View style={tw('flex-row items-center gap-3 py-1.5 pl-5 pr-3')}>
           <Text font="medium" classes="flex-1 text-muted">
-            {t('sources.count', { count: sources.length, limit: MAX_SOURCE_COUNT })}
+            {formatSourceCounts(sources)}
           </Text>
           {addButton}
         </View>
       )}
+      <WaitingPhonesNotice />
       <CardGrid
         items={sources}
         minCardWidth={264}

@@ -1,0 +1,81 @@
+import { useEffect, useEffectEvent, useRef, useSyncExternalStore, type ReactElement } from 'react';
+import type { Battery } from '../../src/platform/battery';
+import type { CameraComponents, CameraViewProps } from '../../src/platform/camera';
+import { createObservableValue } from '../../src/utils/observable-value';
+import { drawStage } from '../sample-show/draw-stage';
+import { createCanvasContext } from './engine/stand-in-context';
+import { pushedPictures } from './pushed-pictures';
+
+const WIDTH = 960;
+const HEIGHT = 540;
+const FRAME_INTERVAL_MS = 66;
+const CANVAS_STYLE = { position: 'absolute', width: '100%', height: '100%' } as const;
+
+/** The dev menu sets it. */
+export const simulatedCameraInterruption = createObservableValue(false);
+
+export const simulatedBattery: Battery = { getPercent: async () => 64 };
+
+/** A worker's timer keeps its rate while the tab is hidden. Returns a function that stops it. */
+function startFrameTimer(listener: () => void): () => void {
+  const script = `setInterval(() => postMessage(null), ${FRAME_INTERVAL_MS})`;
+  const worker = new Worker(`data:text/javascript,${script}`);
+  worker.onmessage = listener;
+  return () => worker.terminate();
+}
+
+/** Films a drawn stage. Zoom and torch change the picture; metering does not. */
+function CameraView(props: CameraViewProps): ReactElement {
+  const { sourceId, facing } = props;
+  const canvasRef = useRef<HTMLCanvasElement>(null);
+  const isInterrupted = useSyncExternalStore(
+    simulatedCameraInterruption.subscribe,
+    simulatedCameraInterruption.getValue,
+  );
+
+  const pushPicture = useEffectEvent((stage: CanvasRenderingContext2D) => {
+    const context = canvasRef.current?.getContext('2d');
+    if (!context) {
+      return;
+    }
+    const scale = Math.max(1, (props.zoom + 2) / 3);
+    const [width, height] = [WIDTH * scale, HEIGHT * scale];
+    drawStage(stage, facing === 'back' ? 'guests' : 'lectern', performance.now() / 1000);
+    context.filter = props.isTorchOn ? 'brightness(1.4)' : 'none';
+    context.drawImage(stage.canvas, (WIDTH - width) / 2, (HEIGHT - height) / 2, width, height);
+    void createImageBitmap(context.canvas).then((image) =>
+      pushedPictures.emit({ sourceId, image }),
+    );
+  });
+  const reportState = useEffectEvent(() =>
+    isInterrupted
+      ? props.onUnavailable()
+      : props.onReady({
+          minZoom: facing === 'back' ? 0.5 : 1,
+          maxZoom: 8,
+          hasTorch: facing === 'back',
+        }),
+  );
+
+  useEffect(() => {
+    reportState();
+    if (isInterrupted) {
+      canvasRef.current?.getContext('2d')?.reset();
+      return;
+    }
+    const stage = createCanvasContext(WIDTH, HEIGHT);
+    return startFrameTimer(() => pushPicture(stage));
+  }, [facing, isInterrupted]);
+
+  return (
+    <canvas
+      ref={canvasRef}
+      width={WIDTH}
+      height={HEIGHT}
+      style={{ ...CANVAS_STYLE, objectFit: 'contain' }}
+    />
+  );
+}
+
+/** The scanner sees nothing, so a phone tab joins with the digits. */
+export const simulatedCamera: CameraComponents = { CameraView, QrScanner: () => null };

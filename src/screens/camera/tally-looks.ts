@@ -1,0 +1,17 @@
+import type { Tally } from '../../domain/switcher/tally';
+import type { ColorName } from '../../theme/colors';
+
+export type DisplayedTally = Tally | 'offline';
+
+interface TallyLook {
+  border: string;
+  pill: string;
+  color: ColorName;
+}
+
+export const TALLY_LOOKS: Record<DisplayedTally, TallyLook> = {
+  program: { border: 'border-program', pill: 'bg-program-fill', color: 'on-fill' },
+  preview: { border: 'border-preview', pill: 'bg-preview', color: 'on-key' },
+  idle: { border: 'border-transparent', pill: 'bg-control', color: 'on-fill' },
+  offline: { border: 'border-caution', pill: 'bg-caution', color: 'on-key' },
+};

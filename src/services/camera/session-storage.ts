@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { cameraLinkSchema } from '../../domain/camera/camera-link';
+import { createSerialQueue } from '../../utils/create-serial-queue';
+import { parseJson } from '../../utils/parse-json';
+import { getSecretKey } from '../document-secrets';
+import type { ServiceContext } from '../service-context';
+
+const storedSessionSchema = z
+  .object({ operatorToken: z.string().nullable(), links: z.record(z.string(), cameraLinkSchema) })
+  .catch({ operatorToken: null, links: {} });
+
+function getSessionKey(documentId: string): string {
+  return getSecretKey(documentId, 'camera-session');
+}
+
+/** Loads the operator token and the phones' links when a show opens, and saves their changes. */
+export function startSessionStorage({ platform, stores }: ServiceContext): void {
+  const enqueue = createSerialQueue();
+  const getDocumentId = (): string | undefined => stores.document.getState().document?.id;
+
+  async function loadSession(documentId: string): Promise<void> {
+    const text = await platform.secureStorage.getItem(getSessionKey(documentId));
+    if (getDocumentId() === documentId) {
+      stores.cameraSession.setState({
+        ...storedSessionSchema.parse(parseJson(text)),
+        isLoaded: true,
+      });
+    }
+  }
+
+  stores.document.subscribe(({ document }, previous) => {
+    if (document?.id !== previous.document?.id) {
+      stores.cameraSession.setState(stores.cameraSession.getInitialState());
+      if (document) {
+        enqueue(() => loadSession(document.id)).catch(console.warn);
+      }
+    }
+  });
+
+  stores.cameraSession.subscribe(({ isLoaded, operatorToken, links }, previous) => {
+    const documentId = getDocumentId();
+    const hasChanged = operatorToken !== previous.operatorToken || links !== previous.links;
+    if (documentId && isLoaded && previous.isLoaded && hasChanged) {
+      const text = JSON.stringify({ operatorToken, links });
+      enqueue(() => platform.secureStorage.setItem(getSessionKey(documentId), text)).catch(
+        console.warn,
+      );
+    }
+  });
+}
