@@ -8,6 +8,8 @@ import { addSampleTitle } from './add-sample-title';
 import { drawStage, type StageName } from './draw-stage';
 import introUrl from './intro.mp4';
 
+const TILE_COUNT = 6;
+
 function createStageFile(name: string, stageName: StageName): PickedFile {
   const context = createCanvasContext(1280, 720);
   drawStage(context, stageName, 0);
@@ -36,6 +38,8 @@ export async function loadSampleShow(runtime: AppRuntime): Promise<void> {
     gradientAngle: 135,
   });
 
+  // The backdrop serves a layout and needs no tile.
+  stores.document.getState().editDocument((draft) => draft.multiview.tiles.splice(TILE_COUNT));
   addSampleLayouts(runtime);
 
   stores.switcher.getState().takeToProgram(lecternId);

@@ -38,7 +38,6 @@ export function SourceTile({ sourceId, number, isCompact }: SourceTileProps): Re
   return (
     <LiveButton
       isMonitor
-      isMonitor
       label={t(`switcher.tile.${tally}`, { name })}
       aria-selected={tally !== 'idle'}
       onTouchDown={handleTap}

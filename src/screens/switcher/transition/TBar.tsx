@@ -5,7 +5,6 @@ import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Gradient } from '../../../components/Gradient';
 import { useControlLock } from '../../../components/lock/lock-context';
-import { useControlLock } from '../../../components/lock/lock-context';
 import { useMeasuredSize } from '../../../hooks/use-measured-size';
 import { useAppStore, useRuntime } from '../../../hooks/use-runtime';
 import { useTheme } from '../../../theme/theme';
@@ -49,7 +48,6 @@ function Track({ isVertical }: TBarProps): ReactElement {
 export function TBar({ isVertical, classes }: TBarProps): ReactElement {
   const { t } = useTranslation();
   const { tw, colors } = useTheme();
-  const { dimClass } = useControlLock();
   const { dimClass } = useControlLock();
   const { switcher } = useRuntime().stores;
   const position = useAppStore('switcher', (state) => state.tBarPosition);
@@ -109,7 +107,7 @@ export function TBar({ isVertical, classes }: TBarProps): ReactElement {
         onAccessibilityAction={adjustPosition}
         onLayout={onLayout}
         style={[
-          tw('rounded-[14px]', dimClass, !isVertical && 'flex-row', dimClass, classes),
+          tw('rounded-[14px]', !isVertical && 'flex-row', dimClass, classes),
           { padding: TRACK_PADDING },
         ]}
       >
