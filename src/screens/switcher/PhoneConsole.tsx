@@ -5,9 +5,8 @@ import { useShow } from '../../hooks/use-runtime';
 import { useTheme } from '../../theme/theme';
 import {
   getColumnWidth,
-  getPhoneGrid,
+  getLandscapePhoneGrid,
   getPortraitPhoneGeometry,
-  MIN_TOUCH_SIZE,
   PHONE_GAP,
   type TileGrid,
 } from './console-geometry';
@@ -19,9 +18,6 @@ import { Panels } from './panels/Panels';
 import { FadeToBlackButton } from './transition/FadeToBlackButton';
 import { TakeButtons } from './transition/TakeButtons';
 import { TBar } from './transition/TBar';
-
-/** The pictures' share of the console's width in landscape. */
-const PICTURES_FRACTION = 0.42;
 
 interface PhoneConsoleProps {
   size: Size;
@@ -65,13 +61,10 @@ export function PhoneConsole({ size }: PhoneConsoleProps): ReactElement {
   const tileCount = useShow(({ multiview }) => multiview.tiles.length);
 
   if (size.width > size.height) {
-    const maxPicturesHeight = size.height - MIN_TOUCH_SIZE - PHONE_GAP;
     return (
       <View style={tw('flex-1 flex-row gap-2')}>
         <View style={{ gap: PHONE_GAP }}>
-          <Pictures
-            grid={getPhoneGrid(size.width * PICTURES_FRACTION, maxPicturesHeight, tileCount)}
-          />
+          <Pictures grid={getLandscapePhoneGrid(size, tileCount)} />
           <TakeButtons classes="flex-1" />
         </View>
         <TBar isVertical classes="w-14 bg-surface" />

@@ -4,6 +4,7 @@ import { Icon, type IconComponent } from '../../components/Icon';
 import { useOpenOverlay } from '../../components/overlay/overlay-context';
 import { CONSOLE_FONT_SCALE, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useScreenClass } from '../../hooks/use-screen-class';
 
 interface SelectButtonProps {
   /** For screen readers, which get `value` as the control's value. */
@@ -23,6 +24,7 @@ export function SelectButton({
   detail,
   sheet,
 }: SelectButtonProps): ReactElement {
+  const { isPhone, isLandscape } = useScreenClass();
   const openOverlay = useOpenOverlay();
   return (
     <Touchable
@@ -45,7 +47,7 @@ export function SelectButton({
           </Text>
         )}
       </Text>
-      <Icon icon={ChevronDown} color="muted" size={16} />
+      {!(isPhone && isLandscape) && <Icon icon={ChevronDown} color="muted" size={16} />}
     </Touchable>
   );
 }

@@ -81,7 +81,8 @@ export function TabletConsole({ size }: TabletConsoleProps): ReactElement {
   return (
     <View style={tw('flex-1 gap-2')}>
       {isLandscape ? <LandscapePictures size={size} /> : <PortraitPictures size={size} />}
-      <View style={tw('flex-1 flex-row gap-2')}>
+      {/* Upright, this row takes the free height up to its limit, and the transition card the rest. */}
+      <View style={tw('flex-row gap-2', isLandscape ? 'flex-1' : 'max-h-105 flex-100')}>
         <View style={tw('flex-1')}>
           <Panels tabPosition="left" />
         </View>

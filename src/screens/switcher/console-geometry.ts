@@ -3,8 +3,13 @@ import type { Size } from '../../hooks/use-measured-size';
 
 export const TABLET_GAP = 8;
 export const PHONE_GAP = 6;
-export const MIN_TOUCH_SIZE = 44;
 
+const MIN_TOUCH_SIZE = 44;
+/** A narrower tile has its name under the picture, which a label would hide. */
+const MIN_LABELLED_TILE_WIDTH = 80;
+const TILE_CAPTION_HEIGHT = 16;
+/** The pictures' share of a phone's width in landscape. */
+const LANDSCAPE_PHONE_PICTURES_FRACTION = 0.42;
 const MIN_LANDSCAPE_CONTROLS_HEIGHT = 300;
 const MIN_PORTRAIT_CONTROLS_HEIGHT = 450;
 const MIN_PHONE_PANEL_HEIGHT = 180;
@@ -22,9 +27,13 @@ export function getColumnWidth(width: number, columnCount: number, gap: number):
   return (width - gap * (columnCount - 1)) / columnCount;
 }
 
-/** A tile is 16:9, and its touch target is never lower than `MIN_TOUCH_SIZE`. */
-export function getTileHeight({ width, columnCount, gap }: TileGrid): number {
-  return Math.max(MIN_TOUCH_SIZE, getColumnWidth(width, columnCount, gap) / FRAME_ASPECT_RATIO);
+export function hasTileCaptions({ width, columnCount, gap }: TileGrid): boolean {
+  return getColumnWidth(width, columnCount, gap) < MIN_LABELLED_TILE_WIDTH;
+}
+
+export function getTileHeight(grid: TileGrid): number {
+  const pictureHeight = getColumnWidth(grid.width, grid.columnCount, grid.gap) / FRAME_ASPECT_RATIO;
+  return pictureHeight + (hasTileCaptions(grid) ? TILE_CAPTION_HEIGHT : 0);
 }
 
 function getGridHeight(grid: TileGrid, tileCount: number): number {
@@ -71,28 +80,36 @@ export function getPortraitTabletGrid({ width, height }: Size, tileCount: number
     : { columnCount: tileCount, width, gap };
 }
 
-/** Returns three columns, or five if nine tiles in three would exceed `maxPicturesHeight`. */
-export function getPhoneGrid(
-  width: number,
-  maxPicturesHeight: number,
-  tileCount: number,
-): TileGrid {
-  const grid = { columnCount: 3, width, gap: PHONE_GAP };
-  const doesFit = getPhonePicturesHeight(grid, tileCount) <= maxPicturesHeight;
-  return doesFit || tileCount < 9 ? grid : { ...grid, columnCount: 5 };
+/** Three columns, as wide as leaves a row for CUT and AUTO. The monitors take two rows of tiles. */
+export function getLandscapePhoneGrid({ width, height }: Size, tileCount: number): TileGrid {
+  const gap = PHONE_GAP;
+  const rowCount = 2 + Math.ceil(tileCount / 3);
+  const maxTileHeight = (height - MIN_TOUCH_SIZE - gap) / rowCount - gap;
+  const maxWidth = 3 * maxTileHeight * FRAME_ASPECT_RATIO + 2 * gap;
+  return {
+    columnCount: 3,
+    width: Math.min(width * LANDSCAPE_PHONE_PICTURES_FRACTION, maxWidth),
+    gap,
+  };
 }
 
 function getPhonePicturesHeight(grid: TileGrid, tileCount: number): number {
   return getLargeProgramHeight(grid.width, grid.gap) + grid.gap + getGridHeight(grid, tileCount);
 }
 
-/** The T-bar shares a row with CUT and AUTO when the panel would otherwise be too low. */
+/**
+ * Where the panel would be too low, the T-bar shares a row with CUT and AUTO. If that is not
+ * enough, nine tiles take five columns in place of three.
+ */
 export function getPortraitPhoneGeometry(
   { width, height }: Size,
   tileCount: number,
 ): { grid: TileGrid; takeLayout: keyof typeof PHONE_TAKE_HEIGHTS } {
   const sharedHeight = height - MIN_PHONE_PANEL_HEIGHT;
-  const grid = getPhoneGrid(width, sharedHeight - PHONE_TAKE_HEIGHTS.inline, tileCount);
+  const wideGrid = { columnCount: 3, width, gap: PHONE_GAP };
+  const doesFit =
+    getPhonePicturesHeight(wideGrid, tileCount) + PHONE_TAKE_HEIGHTS.inline <= sharedHeight;
+  const grid = doesFit || tileCount < 9 ? wideGrid : { ...wideGrid, columnCount: 5 };
   const takeHeight = sharedHeight - getPhonePicturesHeight(grid, tileCount);
   return { grid, takeLayout: takeHeight >= PHONE_TAKE_HEIGHTS.stacked ? 'stacked' : 'inline' };
 }

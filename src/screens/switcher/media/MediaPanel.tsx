@@ -84,19 +84,17 @@ export function MediaPanel(): ReactElement {
     );
   }
   return (
-    <View key={clip.id} style={tw('flex-1 justify-between gap-1.5')}>
+    <View key={clip.id} style={tw('flex-1 gap-1.5')}>
       {isPhone ? (
         <PhoneClipControls clipId={clip.id} name={clip.name} />
       ) : (
         <>
           <Header title={clip.name} />
-          <View>
-            <ClipReadout clipId={clip.id} />
-            <ScrubBar clipId={clip.id} />
-          </View>
+          <ClipReadout clipId={clip.id} />
+          <ScrubBar clipId={clip.id} />
         </>
       )}
-      <View style={tw('flex-row gap-1.5', !isPhone && 'max-h-15 grow')}>
+      <View style={tw('flex-row gap-1.5', !isPhone && 'h-13')}>
         {TRANSPORT_ACTION_IDS.map((actionId) => (
           <ActionButton key={actionId} actionId={actionId} classes="flex-1" />
         ))}

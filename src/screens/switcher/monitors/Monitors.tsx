@@ -36,12 +36,14 @@ export function ProgramMonitor({ classes }: Pick<MonitorProps, 'classes'>): Reac
     <BusMonitor bus="program" classes={classes}>
       <SafeAreaGuides />
       {isFadedToBlack && (
-        <View style={tw('absolute inset-0 flex-row items-center justify-center gap-2')}>
-          <ButtonFace
-            icon={ACTION_ICONS.toggleFadeToBlack}
-            label={t('switcher.fadedToBlack')}
-            color="danger"
-          />
+        <View style={tw('absolute inset-0 items-center justify-center')}>
+          <View style={tw('flex-row items-center gap-2 rounded-badge bg-scrim px-2.5 py-1.5')}>
+            <ButtonFace
+              icon={ACTION_ICONS.toggleFadeToBlack}
+              label={t('switcher.fadedToBlack')}
+              color="danger"
+            />
+          </View>
         </View>
       )}
     </BusMonitor>

@@ -7,7 +7,7 @@ import { CONSOLE_FONT_SCALE, Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { AddSourceSheet } from '../../sources/AddSourceSheet';
 
-export function FreeTile(): ReactElement {
+export function FreeTile({ hasShortLabel }: { hasShortLabel: boolean }): ReactElement {
   const { t } = useTranslation();
   const openOverlay = useOpenOverlay();
   return (
@@ -23,7 +23,7 @@ export function FreeTile(): ReactElement {
         maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
         classes="text-xs text-muted"
       >
-        {t('sources.add')}
+        {t(hasShortLabel ? 'common.add' : 'sources.add')}
       </Text>
     </Touchable>
   );

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { BLACK_SOURCE_ID } from '../../../domain/document/fields';
 import { useShow } from '../../../hooks/use-runtime';
 import { useTheme } from '../../../theme/theme';
-import { getColumnWidth, getTileHeight, type TileGrid } from '../console-geometry';
+import { getColumnWidth, getTileHeight, hasTileCaptions, type TileGrid } from '../console-geometry';
 import { FreeTile } from './FreeTile';
 import { MultiviewButton } from './MultiviewButton';
 import { SourceTile } from './SourceTile';
@@ -17,19 +17,20 @@ export function Multiview({ grid }: { grid: TileGrid }): ReactElement {
   const { width, columnCount, gap } = grid;
   // Rounding down keeps a full row from wrapping.
   const tileWidth = Math.floor(getColumnWidth(width, columnCount, gap) * 2) / 2;
-  const cellStyle = [tw('justify-center'), { width: tileWidth, height: getTileHeight(grid) }];
+  const cellStyle = { width: tileWidth, height: getTileHeight(grid) };
+  const labelledVariant = tileWidth < MIN_DETAILED_TILE_WIDTH ? 'compact' : 'detailed';
 
   return (
     <View style={[tw('flex-row flex-wrap justify-between'), { width, rowGap: gap }]}>
       {tiles.map((sourceId, index) => (
         <View key={index} style={cellStyle}>
           {sourceId === BLACK_SOURCE_ID ? (
-            <FreeTile />
+            <FreeTile hasShortLabel={hasTileCaptions(grid)} />
           ) : (
             <SourceTile
               sourceId={sourceId}
               number={index + 1}
-              isCompact={tileWidth < MIN_DETAILED_TILE_WIDTH}
+              variant={hasTileCaptions(grid) ? 'captioned' : labelledVariant}
             />
           )}
         </View>

@@ -18,10 +18,11 @@ interface SourceTileProps {
   sourceId: string;
   /** From 1, as on the keyboard. */
   number: number;
-  isCompact: boolean;
+  /** `detailed` adds the number, kind and meter. `captioned` has the name under the picture. */
+  variant: 'detailed' | 'compact' | 'captioned';
 }
 
-export function SourceTile({ sourceId, number, isCompact }: SourceTileProps): ReactElement {
+export function SourceTile({ sourceId, number, variant }: SourceTileProps): ReactElement {
   const { t } = useTranslation();
   const name = useCompositionName(sourceId);
   const tally = useTally(sourceId);
@@ -33,6 +34,7 @@ export function SourceTile({ sourceId, number, isCompact }: SourceTileProps): Re
     ({ channels }: LevelState) => channels.find(({ index }) => index === channelIndex)?.peak ?? 0,
     [channelIndex],
   );
+  const isCompact = variant !== 'detailed';
   const handleTap = useSwitchOnTap(sourceId);
 
   return (
@@ -41,28 +43,40 @@ export function SourceTile({ sourceId, number, isCompact }: SourceTileProps): Re
       label={t(`switcher.tile.${tally}`, { name })}
       aria-selected={tally !== 'idle'}
       onTouchDown={handleTap}
-      classes="flex-1 justify-center"
+      classes="flex-1"
     >
       <SourcePicture sourceId={sourceId} isCompact={isCompact}>
         <TallyMark tally={tally} />
-        <VideoLabel label={name} isCompact={isCompact}>
-          {!isCompact && kind && (
-            <>
-              <Text
-                font="medium"
-                maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
-                classes="text-xs text-video-muted"
-              >
-                {number}
-              </Text>
-              <Icon icon={SOURCE_ICONS[kind]} color="on-fill" size={12} />
-            </>
-          )}
-        </VideoLabel>
+        {variant !== 'captioned' && (
+          <VideoLabel label={name} isCompact={isCompact}>
+            {!isCompact && kind && (
+              <>
+                <Text
+                  font="medium"
+                  maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
+                  classes="text-xs text-video-muted"
+                >
+                  {number}
+                </Text>
+                <Icon icon={SOURCE_ICONS[kind]} color="on-fill" size={12} />
+              </>
+            )}
+          </VideoLabel>
+        )}
         {!isCompact && channelIndex !== undefined && (
           <LevelMeter selectPeak={selectPeak} classes="absolute inset-y-2.5 right-2" />
         )}
       </SourcePicture>
+      {variant === 'captioned' && (
+        <Text
+          font="medium"
+          numberOfLines={1}
+          allowFontScaling={false}
+          classes="pt-0.5 text-center text-xs"
+        >
+          {name}
+        </Text>
+      )}
     </LiveButton>
   );
 }

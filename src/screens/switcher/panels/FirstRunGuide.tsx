@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { IconButton } from '../../../components/Button';
 import { Text } from '../../../components/Text';
 import { useRuntime } from '../../../hooks/use-runtime';
+import { useScreenClass } from '../../../hooks/use-screen-class';
 import { useTheme } from '../../../theme/theme';
 
 const STEP_KEYS = ['add', 'preview', 'take'] as const;
@@ -12,10 +13,16 @@ const STEP_KEYS = ['add', 'preview', 'take'] as const;
 export function FirstRunGuide(): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const { isPhone } = useScreenClass();
   const { preferences } = useRuntime().stores;
   return (
     <View style={tw('flex-1 rounded-control bg-accent-soft')}>
-      <ScrollView contentContainerStyle={tw('grow justify-center gap-2 p-3')}>
+      <ScrollView
+        contentContainerStyle={tw(
+          'grow justify-center px-3',
+          isPhone ? 'gap-1 py-1.5' : 'gap-2.5 py-3',
+        )}
+      >
         <Text role="heading" font="semibold" classes="pr-8 text-base">
           {t('switcher.guide.title')}
         </Text>

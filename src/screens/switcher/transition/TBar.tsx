@@ -31,13 +31,10 @@ function Track({ isVertical }: TBarProps): ReactElement {
   return (
     <View style={tw('absolute inset-x-0 inset-y-7 items-center justify-between')}>
       {TICK_INDICES.map((index) => (
-        <View
-          key={index}
-          style={tw(
-            'h-px w-3/4 border-muted border-opacity-30',
-            index % 6 === 0 ? 'border-x-[12px]' : 'border-x-[6px]',
-          )}
-        />
+        <View key={index} style={tw('w-3/4 flex-row justify-between opacity-30')}>
+          <View style={tw('h-px bg-muted', index % 6 === 0 ? 'w-1/4' : 'w-1/8')} />
+          <View style={tw('h-px bg-muted', index % 6 === 0 ? 'w-1/4' : 'w-1/8')} />
+        </View>
       ))}
       <View style={tw('absolute -inset-y-1 w-2 rounded-full bg-border')} />
     </View>
@@ -57,7 +54,7 @@ export function TBar({ isVertical, classes }: TBarProps): ReactElement {
     1,
     (isVertical ? size.height : size.width) - HANDLE_LENGTH - 2 * TRACK_PADDING,
   );
-  const dragStart = useRef({ position, isReversed, coordinate: 0 });
+  const dragStart = useRef({ position, isReversed, coordinate: 0, wasAutoRunning: false });
 
   const gesture = Gesture.Pan()
     .runOnJS(true)
@@ -68,13 +65,15 @@ export function TBar({ isVertical, classes }: TBarProps): ReactElement {
         position: tBarPosition,
         isReversed: isTBarReversed,
         coordinate: isVertical ? absoluteY : absoluteX,
+        wasAutoRunning: false,
       };
     })
     .onUpdate(({ absoluteX, absoluteY }) => {
-      const { isTBarReversed, moveTBar } = switcher.getState();
+      const { transition, isTBarReversed, moveTBar } = switcher.getState();
       const start = dragStart.current;
-      // Once the move has completed, the rest of the drag is ignored.
-      if (isTBarReversed === start.isReversed) {
+      start.wasAutoRunning ||= Boolean(transition?.durationMs);
+      // Once the move has completed, or AUTO has taken over, the rest of the drag is ignored.
+      if (isTBarReversed === start.isReversed && !start.wasAutoRunning) {
         const distance = (isVertical ? absoluteY : absoluteX) - start.coordinate;
         moveTBar(start.position + (isTBarReversed ? -distance : distance) / travel);
       }

@@ -34,7 +34,7 @@ export function TransitionCard({ width }: { width: number }): ReactElement {
       <View style={tw('flex-1 gap-2')}>
         <SectionLabel>{t('switcher.transition')}</SectionLabel>
         <TransitionSettings />
-        <TakeButtons classes="mt-0.5 flex-1" />
+        <TakeButtons classes="mt-0.5 flex-5" />
       </View>
       <TBar isVertical classes="w-1/5 bg-inset" />
     </Card>
@@ -45,8 +45,8 @@ export function TransitionCard({ width }: { width: number }): ReactElement {
 export function WideTransitionCard(): ReactElement {
   const { tw } = useTheme();
   return (
-    <Card classes="flex-row gap-3.5 p-3.5">
-      <View style={tw('flex-2 gap-2')}>
+    <Card classes="grow flex-row gap-3.5 p-3.5">
+      <View style={tw('flex-2 justify-between gap-2')}>
         <TransitionSettings />
       </View>
       <View style={tw('flex-3 gap-2')}>

@@ -31,7 +31,11 @@ export function TransitionTypePicker(): ReactElement {
   const selectedType = useShow(({ transition }) => transition.type);
 
   return (
-    <View role="radiogroup" aria-label={t('switcher.transition')} style={tw('flex-row gap-1.5')}>
+    <View
+      role="radiogroup"
+      aria-label={t('switcher.transition')}
+      style={tw('max-h-20 grow flex-row gap-1.5')}
+    >
       {TRANSITION_TYPES.map((type) => {
         const isSelected = type === selectedType;
         // It stays pressable, so that a press can say why it is unavailable.
@@ -45,7 +49,7 @@ export function TransitionTypePicker(): ReactElement {
             accessibilityHint={isUnavailable ? t('switcher.videoWipe.unavailable') : undefined}
             onPress={() => selectTransitionType(stores, type)}
             classes={[
-              'h-15 flex-1 items-center justify-center gap-1 rounded-control border',
+              'min-h-14 flex-1 items-center justify-center gap-1 rounded-control border',
               isSelected ? 'border-accent bg-accent-soft' : 'border-control bg-control',
               isUnavailable && 'opacity-40',
             ]}

@@ -1,0 +1,86 @@
+import type { Page } from '@playwright/test';
+import {
+  addColorSource,
+  createShow,
+  dragTBar,
+  expect,
+  expectProgramColor,
+  getButton,
+  isPhone,
+  runDevAction,
+  test,
+} from './support/app-page';
+import { openPanel, selectTransition, setTileCount } from './support/switcher-page';
+
+const RED = [255, 0, 0];
+const BLUE = [0, 0, 255];
+
+test.describe('with two colours', () => {
+  test.beforeEach(async ({ page }) => {
+    await createShow(page);
+    await addColorSource(page, 'Red', 'f00');
+    await addColorSource(page, 'Blue', '00f');
+  });
+
+  test('a wipe at half travel splits the picture', async ({ page }) => {
+    await selectTransition(page, 'Wipe');
+    await dragTBar(page, 0.5);
+    await expectProgramColor(page, BLUE, 0.45);
+    await expectProgramColor(page, RED, 0.55);
+  });
+
+  test('a video wipe covers the picture from the left', async ({ page }) => {
+    await runDevAction(page, 'Add wipe clip');
+    await selectTransition(page, 'Video');
+    await dragTBar(page, 0.2);
+    await expectProgramColor(page, [23, 118, 210], 0.05);
+    await expectProgramColor(page, RED, 0.9);
+  });
+
+  test('fade to black ends on black', async ({ page }) => {
+    await getButton(page, 'Fade to black').click();
+    await expectProgramColor(page, [0, 0, 0]);
+  });
+});
+
+/** Circles clockwise around the jog wheel from its top, at less than 60 degrees a second. */
+async function turnJogWheelSlowly(page: Page, totalDegrees: number) {
+  const box = (await page.getByRole('slider', { name: 'Jog wheel' }).boundingBox())!;
+  for (let degrees = 0; degrees <= totalDegrees; degrees += 3) {
+    const radians = (degrees * Math.PI) / 180;
+    await page.mouse.move(
+      box.x + box.width * (0.5 + 0.4 * Math.sin(radians)),
+      box.y + box.height * (0.5 - 0.4 * Math.cos(radians)),
+    );
+    if (degrees === 0) {
+      await page.mouse.down();
+    }
+    await page.waitForTimeout(50);
+  }
+  await page.mouse.up();
+}
+
+test('a slow turn of the jog wheel moves one frame a tick', async ({ page }) => {
+  await runDevAction(page, 'Load sample show');
+  await getButton(page, /^Intro/).click();
+  await openPanel(page, 'Media');
+  await turnJogWheelSlowly(page, 33);
+  await expect(page.getByRole('slider', { name: 'Jog wheel' })).toContainText('00:00:00:05');
+});
+
+test('the live controls stay in view with nine tiles on a small screen', async ({ page }) => {
+  await page.setViewportSize(
+    isPhone(page) ? { width: 375, height: 667 } : { width: 1024, height: 768 },
+  );
+  await createShow(page);
+  await setTileCount(page, 9);
+  await openPanel(page, 'Media');
+  for (const control of [
+    ...['CUT', 'AUTO', 'DSK OFF'].map((name) => getButton(page, name)),
+    page.getByRole('slider', { name: 'T-bar' }),
+    page.getByRole('tablist'),
+    page.getByRole('img', { name: /^Program monitor/ }),
+  ]) {
+    await expect(control).toBeInViewport({ ratio: 0.99 });
+  }
+});
