@@ -107,7 +107,7 @@ it('gives the wheel to a clip on Preview', async () => {
 
 it('runs the action that is assigned to a wheel button', async () => {
   const { stores } = await renderSwitcher();
-  act(() => stores.preferences.setState({ wheelButtons: ['nextTile'] }));
+  await act(async () => stores.preferences.setState({ wheelButtons: ['nextTile'] }));
   activate('Next tile to Preview');
   expect(screen.getByRole('button', { name: 'Blue, on Preview' })).toBeOnTheScreen();
 });
