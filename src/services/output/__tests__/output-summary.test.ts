@@ -1,0 +1,62 @@
+import { openOutputShow, type OutputShow } from '../../../../test/open-output-show';
+import { summarizeOutputs } from '../output-summary';
+
+let show: OutputShow;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  show = await openOutputShow();
+});
+afterEach(() => jest.useRealTimers());
+
+function getSummary() {
+  return summarizeOutputs(show.getDocument().outputs, show.stores.outputs.getState());
+}
+
+function reportLoad(lateFrameRatios: number[]) {
+  for (const lateFrameRatio of lateFrameRatios) {
+    const counts = { frameCount: 0, lateFrameCount: 0 };
+    show.engine.emitEvent({ type: 'engineStats', ...counts, lateFrameRatio, renderLoad: 0.5 });
+  }
+}
+
+it('is not live while its only stream reconnects beside a recording', async () => {
+  await show.startUntilLive(show.recorderId);
+  await show.startUntilLive(await show.addStream());
+  show.reportFailure();
+  expect(getSummary()).toMatchObject({ phase: 'reconnecting', isRecording: true });
+});
+
+it('raises an alert when one of two streams drops', async () => {
+  await show.startUntilLive(await show.addStream());
+  await show.startUntilLive(await show.addStream());
+  show.reportFailure();
+  expect(getSummary()).toMatchObject({ phase: 'live', alert: 'dropped' });
+});
+
+it('raises an alert when Go live started only the recorder', async () => {
+  await show.addStream({}, '');
+  await show.outputs.startEnabledOutputs();
+  show.reportLive();
+  expect(getSummary()).toMatchObject({ phase: 'recording', alert: 'notStarted' });
+});
+
+it('raises an alert for a congested stream', async () => {
+  await show.startUntilLive(await show.addStream());
+  show.reportStats({ congestion: 0.6 });
+  expect(getSummary().alert).toBe('congested');
+});
+
+it('warns of load after three slow seconds in a row', () => {
+  reportLoad([0.2, 0, 0.2, 0.2]);
+  expect(getSummary().alert).toBeNull();
+  reportLoad([0.2]);
+  expect(getSummary().alert).toBe('overloaded');
+});
+
+it('ends the load warning after three good seconds in a row', () => {
+  reportLoad([0.2, 0.2, 0.2, 0, 0]);
+  expect(getSummary().alert).toBe('overloaded');
+  reportLoad([0]);
+  expect(getSummary().alert).toBeNull();
+});

@@ -1,0 +1,71 @@
+import type { Page } from '@playwright/test';
+import {
+  createShow,
+  expect,
+  getButton,
+  openShowScreen,
+  runDevAction,
+  test,
+} from '../e2e/support/app-page';
+import { addStream, getOutputSummary, startAddingOutput } from '../e2e/support/output-steps';
+import { captureScreen } from './capture-screen';
+
+const TOAST_DURATION_MS = 5000;
+
+async function captureWithoutToast(page: Page, name: string) {
+  await page.waitForTimeout(TOAST_DURATION_MS);
+  await captureScreen(page, name);
+}
+
+test('setting up outputs', async ({ page }) => {
+  await createShow(page);
+  await openShowScreen(page, 'Outputs');
+  await captureScreen(page, 'outputs-new');
+  await getButton(page, 'Add output').click();
+  await captureScreen(page, 'outputs-add');
+  await getButton(page, 'SRT stream').click();
+  await page.getByLabel('Server address').fill('srt://studio.example');
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'outputs-srt-form');
+  await getButton(page, 'Cancel').click();
+  await startAddingOutput(page, 'YouTube');
+  await captureScreen(page, 'outputs-preset-form');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'More for Recording').click();
+  await getButton(page, 'Edit').click();
+  await captureScreen(page, 'outputs-recorder-form');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Go live').click();
+  await captureScreen(page, 'outputs-not-started');
+  await runDevAction(page, '150 MB free');
+  await captureWithoutToast(page, 'outputs-error');
+});
+
+test('outputs on air', async ({ page }) => {
+  test.slow();
+  await runDevAction(page, 'Pro');
+  await runDevAction(page, 'Load sample show');
+  await openShowScreen(page, 'Outputs');
+  await addStream(page, 'YouTube', { 'Stream key': 'key' });
+  await startAddingOutput(page, 'HDMI');
+  await getButton(page, 'Go live').click();
+  await expect(getOutputSummary(page)).toHaveText(/LIVE/);
+  await captureWithoutToast(page, 'outputs-live');
+  await getButton(page, /^Source of YouTube/).click();
+  await captureScreen(page, 'outputs-matrix');
+  await getButton(page, 'Close').click();
+  await runDevAction(page, 'Cut network');
+  await captureWithoutToast(page, 'outputs-reconnecting');
+  await runDevAction(page, 'Restore network');
+  await getButton(page, 'Back to Switcher').click();
+  await page.getByRole('tab', { name: 'Outputs' }).click();
+  await captureWithoutToast(page, 'outputs-panel');
+  await runDevAction(page, 'Slow link');
+  await runDevAction(page, 'Overload engine');
+  await captureWithoutToast(page, 'outputs-alert');
+  await getOutputSummary(page).click();
+  await captureScreen(page, 'outputs-status');
+  await page.reload();
+  await getButton(page, 'Resume show').waitFor();
+  await captureScreen(page, 'outputs-resume');
+});
