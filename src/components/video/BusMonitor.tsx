@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCompositionName } from '../../hooks/use-composition';
 import { useShow } from '../../hooks/use-runtime';
+import { useScreenClass } from '../../hooks/use-screen-class';
 import { useTheme } from '../../theme/theme';
 import { VideoFrame } from './VideoFrame';
 import { VideoLabel } from './VideoLabel';
@@ -24,6 +25,7 @@ export function BusMonitor({
 }: BusMonitorProps): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const { isPhone } = useScreenClass();
   const name = useCompositionName(useShow((document) => document[`${bus}SourceId`]));
   const busName = t(`common.${bus}`);
   return (
@@ -36,7 +38,12 @@ export function BusMonitor({
           edge={isCompact ? 'bottom' : 'top'}
           isCompact={isCompact}
         />
-        {!isCompact && <VideoLabel label={name} />}
+        {!isCompact &&
+          (isPhone ? (
+            <VideoLabel label={name} edge="top" side="right" />
+          ) : (
+            <VideoLabel label={name} />
+          ))}
       </VideoFrame>
     </View>
   );

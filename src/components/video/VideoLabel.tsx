@@ -13,16 +13,19 @@ interface VideoLabelProps extends Pick<TextProps, 'font'> {
   label: string;
   tone?: keyof typeof TONES;
   edge?: 'top' | 'bottom';
+  /** On the right, it leaves the left of the picture to a lower third or another badge. */
+  side?: 'left' | 'right';
   isCompact?: boolean;
   /** Shown before the label. */
   children?: ReactNode;
 }
 
-/** A badge in the left corner of a picture. */
+/** A badge in a corner of a picture. */
 export function VideoLabel({
   label,
   tone = 'plain',
   edge = 'bottom',
+  side = 'left',
   font = 'semibold',
   isCompact = false,
   children,
@@ -32,7 +35,11 @@ export function VideoLabel({
   return (
     <View
       style={[
-        tw('absolute flex-row', `inset-x-${margin} ${edge}-${margin}`),
+        tw(
+          'absolute flex-row',
+          `right-${margin} ${edge}-${margin}`,
+          side === 'left' ? `left-${margin}` : 'left-[42%] justify-end',
+        ),
         { pointerEvents: 'none' },
       ]}
     >

@@ -15,7 +15,7 @@ import { LayoutButton } from './LayoutButton';
 import { usePreviewLayout } from './use-preview-layout';
 
 const MIN_GRID_CELL_WIDTH = 104;
-const MIN_PHONE_GRID_HEIGHT = 160;
+const MIN_PHONE_GRID_HEIGHT = 120;
 const STRIP_CELL_WIDTH = 98;
 
 function NewLayoutButton(): ReactElement {

@@ -48,7 +48,7 @@ export function SourceTile({ sourceId, number, variant }: SourceTileProps): Reac
       <SourcePicture sourceId={sourceId} isCompact={isCompact}>
         <TallyMark tally={tally} />
         {variant !== 'captioned' && (
-          <VideoLabel label={name} isCompact={isCompact}>
+          <VideoLabel label={name} side={kind === 'title' ? 'right' : 'left'} isCompact={isCompact}>
             {!isCompact && kind && (
               <>
                 <Text

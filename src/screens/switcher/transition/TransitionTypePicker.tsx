@@ -34,7 +34,7 @@ export function TransitionTypePicker(): ReactElement {
     <View
       role="radiogroup"
       aria-label={t('switcher.transition')}
-      style={tw('max-h-20 grow flex-row gap-1.5')}
+      style={tw('max-h-16 grow flex-row gap-1.5')}
     >
       {TRANSITION_TYPES.map((type) => {
         const isSelected = type === selectedType;
