@@ -1,5 +1,4 @@
 import {
-  addColorSource,
   createShow,
   dragTBar,
   expect,
@@ -9,6 +8,7 @@ import {
   readProgramColor,
   test,
 } from './support/app-page';
+import { createTwoColorShow } from './support/switcher-page';
 
 test('check 1: a new show opens with an empty multiview and is listed', async ({ page }) => {
   await createShow(page, 'Sunday');
@@ -19,11 +19,7 @@ test('check 1: a new show opens with an empty multiview and is listed', async ({
 });
 
 test.describe('with two colours', () => {
-  test.beforeEach(async ({ page }) => {
-    await createShow(page);
-    await addColorSource(page, 'Red', 'f00');
-    await addColorSource(page, 'Blue', '#0000FF');
-  });
+  test.beforeEach(({ page }) => createTwoColorShow(page));
 
   test('check 2: CUT swaps the tally borders', async ({ page }) => {
     await getButton(page, /^Blue/).click();

@@ -10,7 +10,7 @@ import {
 import { openPanel, selectTransition, setTileCount } from '../e2e/support/switcher-page';
 import { captureScreen } from './capture-screen';
 
-/** The console's area on devices, inside their safe areas, by project. */
+/** The smallest supported screens without their status bars, by project. */
 const SMALL_VIEWPORTS: Record<string, { width: number; height: number }> = {
   tablet: { width: 1024, height: 748 },
   'tablet-portrait': { width: 768, height: 1004 },

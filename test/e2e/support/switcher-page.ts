@@ -1,5 +1,12 @@
 import type { Page } from '@playwright/test';
-import { getButton, isPhone } from './app-page';
+import { addColorSource, createShow, getButton, isPhone } from './app-page';
+
+/** Red is on Program and Blue on Preview. */
+export async function createTwoColorShow(page: Page) {
+  await createShow(page);
+  await addColorSource(page, 'Red', 'f00');
+  await addColorSource(page, 'Blue', '#0000FF');
+}
 
 export async function openPanel(page: Page, name: string) {
   await page.getByRole('tab', { name }).click();

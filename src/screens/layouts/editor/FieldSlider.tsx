@@ -8,6 +8,7 @@ import {
   setFieldValue,
   type LayerField,
 } from '../../../domain/layout/layer-fields';
+import { getAdjustableProps } from '../../../components/adjustable';
 import type { Layer } from '../../../domain/layout/layout-schema';
 import { useMeasuredSize } from '../../../hooks/use-measured-size';
 import { useTheme } from '../../../theme/theme';
@@ -21,7 +22,6 @@ const ACCESSIBILITY_STEP = 5;
 const ZERO_SNAP_DISTANCE = 2;
 /** A vertical drag scrolls the inspector instead. */
 const ACTIVE_OFFSET_X: [number, number] = [-3, 3];
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface FieldSliderProps {
   layer: Layer;
@@ -64,10 +64,7 @@ export function FieldSlider({ layer, field }: FieldSliderProps): ReactElement {
         aria-valuemin={min}
         aria-valuemax={max}
         aria-valuenow={Math.round(value)}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-          changeValue(value + (actionName === 'increment' ? 1 : -1) * ACCESSIBILITY_STEP)
-        }
+        {...getAdjustableProps((direction) => changeValue(value + direction * ACCESSIBILITY_STEP))}
         onLayout={onLayout}
         style={tw('h-11 flex-1 justify-center')}
       >

@@ -2,11 +2,10 @@ import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { getAdjustableProps } from '../../../components/adjustable';
 import { Icon } from '../../../components/Icon';
 import { useTheme } from '../../../theme/theme';
 import { ROW_HEIGHT } from './LayerRow';
-
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface ReorderGripProps {
   label: string;
@@ -36,10 +35,7 @@ export function ReorderGrip({ label, onDrag, onMove }: ReorderGripProps): ReactE
         accessible
         role="slider"
         aria-label={label}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          onMove(nativeEvent.actionName === 'increment' ? 1 : -1)
-        }
+        {...getAdjustableProps(onMove)}
         style={tw('w-11 items-center justify-center self-stretch')}
       >
         <Icon icon={GripVertical} color="muted" />

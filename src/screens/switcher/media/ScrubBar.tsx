@@ -2,6 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { getAdjustableProps } from '../../../components/adjustable';
 import { useTally } from '../../../hooks/use-composition';
 import { useMeasuredSize } from '../../../hooks/use-measured-size';
 import { useRuntime } from '../../../hooks/use-runtime';
@@ -13,7 +14,6 @@ import { useClipTime } from './use-clip-time';
 const HANDLE_SIZE = 20;
 const MIN_DRAG_DISTANCE = 2;
 const ACCESSIBILITY_STEP = 0.05;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Moves the selected clip by dragging. A touch alone changes nothing, as on a fader. */
 export function ScrubBar({ clipId }: { clipId: string }): ReactElement {
@@ -44,10 +44,9 @@ export function ScrubBar({ clipId }: { clipId: string }): ReactElement {
         role="slider"
         aria-label={t('switcher.media.position')}
         aria-valuetext={timecode}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-          seekToFraction(fraction + (actionName === 'increment' ? 1 : -1) * ACCESSIBILITY_STEP)
-        }
+        {...getAdjustableProps((direction) =>
+          seekToFraction(fraction + direction * ACCESSIBILITY_STEP),
+        )}
         onLayout={onLayout}
         style={tw('h-11 justify-center')}
       >

@@ -1,8 +1,9 @@
 import type { ClassValue } from 'clsx';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type AccessibilityActionEvent } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { getAdjustableProps } from '../../../components/adjustable';
 import { Gradient } from '../../../components/Gradient';
 import { useControlLock } from '../../../components/lock/lock-context';
 import { useMeasuredSize } from '../../../hooks/use-measured-size';
@@ -14,7 +15,6 @@ const TRACK_PADDING = 4;
 /** A finger that rests on the handle must not start a transition. */
 const MIN_DRAG_DISTANCE = 3;
 const ACCESSIBILITY_STEP = 0.25;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const TICK_INDICES = Array.from({ length: 13 }, (_, index) => index);
 
 interface TBarProps {
@@ -79,15 +79,6 @@ export function TBar({ isVertical, classes }: TBarProps): ReactElement {
       }
     });
 
-  function adjustPosition({ nativeEvent }: AccessibilityActionEvent): void {
-    switcher
-      .getState()
-      .moveTBar(
-        position +
-          (nativeEvent.actionName === 'increment' ? ACCESSIBILITY_STEP : -ACCESSIBILITY_STEP),
-      );
-  }
-
   const offset = (isReversed ? 1 - position : position) * travel;
   const handleStyle = isVertical
     ? { height: HANDLE_LENGTH, transform: [{ translateY: offset }] }
@@ -102,8 +93,9 @@ export function TBar({ isVertical, classes }: TBarProps): ReactElement {
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={Math.round(position * 100)}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={adjustPosition}
+        {...getAdjustableProps((direction) =>
+          switcher.getState().moveTBar(position + direction * ACCESSIBILITY_STEP),
+        )}
         onLayout={onLayout}
         style={[
           tw('rounded-[14px]', !isVertical && 'flex-row', dimClass, classes),

@@ -2,6 +2,7 @@ import { createContext, useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
+import { getAdjustableProps } from '../../../components/adjustable';
 import { Text } from '../../../components/Text';
 import { WHEEL_TICK_COUNT, type WheelTurn } from '../../../domain/switcher/wheel-motion';
 import { useTheme } from '../../../theme/theme';
@@ -9,7 +10,6 @@ import { clamp } from '../../../utils/clamp';
 import { useWheelGesture } from './use-wheel-gesture';
 import { TICK_PATHS, WHEEL_VIEW_BOX } from './wheel-geometry';
 
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** The share of the diameter that text may take, and a monospaced character's width in ems. */
 const TEXT_WIDTH_FRACTION = 0.7;
 const CHARACTER_WIDTH = 0.6;
@@ -60,11 +60,10 @@ export function WheelDial({
         role="slider"
         aria-label={label}
         aria-valuetext={value}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={({ nativeEvent: { actionName } }) => {
-          onTurn({ stepCount: actionName === 'increment' ? 1 : -1, degreesPerSecond: 0 });
+        {...getAdjustableProps((stepCount) => {
+          onTurn({ stepCount, degreesPerSecond: 0 });
           onRelease?.();
-        }}
+        })}
         style={[
           tw('items-center justify-center rounded-full border bg-inset'),
           tw(isOnAir ? 'border-program' : idleBorder),
