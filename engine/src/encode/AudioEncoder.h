@@ -7,12 +7,17 @@
 
 namespace takedeck {
 
-constexpr int kAudioBitrateKbps = 160;
+/** PCM is SMPTE 302M, which only MPEG-TS carries. Unlike AAC it holds no samples back. */
+enum class AudioCodec { Aac, Pcm };
 
-/** AAC of the master mix, which all outputs share. Owned by the render thread. */
+constexpr int getAudioBitrateKbps(AudioCodec codec) {
+  return codec == AudioCodec::Aac ? 160 : 1920;
+}
+
+/** Encodes the master mix for all outputs that use its codec. Owned by the render thread. */
 class AudioEncoder {
  public:
-  AudioEncoder();
+  explicit AudioEncoder(AudioCodec codec);
 
   /** Takes consecutive blocks of the master mix. Packets are in kPacketTimeBase. */
   std::vector<EncodedPacket> encodeSamples(std::span<const float> samples, int64_t sampleIndex);
@@ -21,9 +26,10 @@ class AudioEncoder {
   }
 
  private:
-  FfmpegPtr<AVFrame> takeFrame();
+  FfmpegPtr<AVFrame> takeFrame(int sampleCount);
 
   CodecSession session_;
+  FfmpegPtr<SwrContext> converter_;
   std::vector<float> pendingSamples_;
 };
 

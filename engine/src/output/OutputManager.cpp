@@ -11,6 +11,14 @@ namespace {
 constexpr int kMinBitrateKbps = 100;
 constexpr int kMaxBitrateKbps = 100'000;
 
+AudioCodec parseAudioCodec(const Json& command) {
+  if (!command.contains("audioCodec")) {
+    return AudioCodec::Aac;
+  }
+  return readEnum<AudioCodec>(command, "audioCodec",
+                              {{"aac", AudioCodec::Aac}, {"pcm", AudioCodec::Pcm}});
+}
+
 }  // namespace
 
 OutputManager::OutputManager(EngineContext& context) : context_(context) {
@@ -48,8 +56,9 @@ void OutputManager::startOutput(const Json& command) {
     throw std::invalid_argument("runId " + runId + " is already in use");
   }
   EncoderKey encoderKey{readString(command, "feed"),
-                        readNumber(command, "videoBitrateKbps", kMinBitrateKbps, kMaxBitrateKbps)};
-  const int bitrateKbps = encoderKey.videoBitrateKbps + kAudioBitrateKbps;
+                        readNumber(command, "videoBitrateKbps", kMinBitrateKbps, kMaxBitrateKbps),
+                        parseAudioCodec(command)};
+  const int bitrateKbps = encoderKey.videoBitrateKbps + getAudioBitrateKbps(encoderKey.audioCodec);
   const auto output = std::make_shared<Output>(
       context_.events, runId,
       parseDestination(command.at("destination"), bitrateKbps, context_.options), bitrateKbps);
@@ -92,9 +101,8 @@ void OutputManager::subscribeToRequestedEncoder(Run& run, const FrameTick& tick)
 }
 
 SharedEncoder& OutputManager::acquireEncoder(const EncoderKey& key, VideoFormat format) {
-  if (!audioEncoder_) {
-    audioEncoder_.emplace();
-  }
+  const auto& audioEncoder =
+      audioEncoders_.try_emplace(key.audioCodec, key.audioCodec).first->second;
   if (!encoders_.contains(key)) {
     const auto createVideoEncoder = [name = context_.options.videoEncoderName, format,
                                      bitrateKbps = key.videoBitrateKbps] {
@@ -102,7 +110,7 @@ SharedEncoder& OutputManager::acquireEncoder(const EncoderKey& key, VideoFormat 
     };
     encoders_.emplace(
         key, std::make_shared<SharedEncoder>(*context_.options.clock, createVideoEncoder,
-                                             audioEncoder_->getParameters(), format.frameRate));
+                                             audioEncoder.getParameters(), format.frameRate));
   }
   return *encoders_.at(key);
 }
@@ -120,9 +128,10 @@ void OutputManager::releaseUnusedEncoders() {
       encoder = encoders_.erase(encoder);
     }
   }
-  if (encoders_.empty()) {
-    audioEncoder_.reset();
-  }
+  std::erase_if(audioEncoders_, [this](const auto& audioEntry) {
+    return std::ranges::none_of(
+        encoders_, [&](const auto& entry) { return entry.first.audioCodec == audioEntry.first; });
+  });
 }
 
 void OutputManager::processFrame(const FrameTick& tick, FeedRenderer& renderer,
@@ -139,10 +148,13 @@ void OutputManager::processFrame(const FrameTick& tick, FeedRenderer& renderer,
     subscribeToRequestedEncoder(run, tick);
   }
 
-  if (audioEncoder_) {
-    const auto audioPackets = audioEncoder_->encodeSamples(samples, tick.sampleIndex);
+  for (auto& [audioCodec, audioEncoder] : audioEncoders_) {
+    const auto audioPackets = audioEncoder.encodeSamples(samples, tick.sampleIndex);
     for (const auto& [encoderKey, encoder] : encoders_) {
-      encoder->submitFrame(renderer.renderFeed(encoderKey.feedId), audioPackets, tick.sampleIndex);
+      if (encoderKey.audioCodec == audioCodec) {
+        encoder->submitFrame(renderer.renderFeed(encoderKey.feedId), audioPackets,
+                             tick.sampleIndex);
+      }
     }
   }
 }

@@ -24,6 +24,7 @@ class OutputManager {
   struct EncoderKey {
     std::string feedId;
     int videoBitrateKbps = 0;
+    AudioCodec audioCodec = AudioCodec::Aac;
     auto operator<=>(const EncoderKey&) const = default;
   };
 
@@ -51,8 +52,8 @@ class OutputManager {
   EngineContext& context_;
   std::map<std::string, Run> runs_;
   std::map<EncoderKey, std::shared_ptr<SharedEncoder>> encoders_;
-  /** Exists while there is a video encoder. */
-  std::optional<AudioEncoder> audioEncoder_;
+  /** Each exists while a video encoder uses it. */
+  std::map<AudioCodec, AudioEncoder> audioEncoders_;
 };
 
 }  // namespace takedeck

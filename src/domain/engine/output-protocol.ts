@@ -57,6 +57,8 @@ export type OutputCommand =
       destination: Destination;
       /** 100 to 100,000. Audio adds 160. Runs with the same feed and bitrate share an encoder. */
       videoBitrateKbps: number;
+      /** AAC if omitted. `pcm` needs SRT and 1.9 Mb/s, and is ready about 60 ms sooner. */
+      audioCodec?: 'aac' | 'pcm';
     }
   /** Changes the feed of a starting or live run, without a lost frame or a new status. */
   | { type: 'setOutputFeed'; runId: string; feed: FeedId }

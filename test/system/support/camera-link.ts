@@ -9,7 +9,7 @@ const SAMPLE_RATE = 48_000;
 const TONE_HZ = 600;
 const NOISE_PEAK = 0.005;
 
-/** Returns one frame period of a tone with a microphone's noise, which AAC must spend bits on. */
+/** Returns one frame period of a tone with a microphone's noise. */
 function createMicrophoneBlock({ frameRate }: VideoFormat): Float32Array {
   return Float32Array.from(
     { length: SAMPLE_RATE / frameRate },
@@ -36,7 +36,7 @@ export function startTablet(format: VideoFormat, overrides: Partial<SrtSourceDes
       port: 0,
       passphrase: PASSPHRASE,
       latencyMs: 120,
-      maxAudioLagMs: 60,
+      maxAudioLagMs: 20,
       signalLoss: SIGNAL_LOSS,
       ...overrides,
     },
@@ -84,6 +84,7 @@ export function startPhone(format: VideoFormat, getPicture: (frameIndex: number)
         runId: `call-${++runCount}`,
         feed: 'program',
         videoBitrateKbps: 3000,
+        audioCodec: 'pcm',
         destination: {
           kind: 'srt',
           url: `srt://127.0.0.1:${port}`,

@@ -72,7 +72,7 @@ void readTransportStream(ByteReader readBytes, LiveBuffer& buffer) {
     av_packet_rescale_ts(packet.get(), stream.time_base, kMicrosecondTimeBase);
     if (codecId == AV_CODEC_ID_H264 || codecId == AV_CODEC_ID_HEVC) {
       video.decodePacket(*packet, codecId, buffer);
-    } else if (codecId == AV_CODEC_ID_AAC) {
+    } else if (codecId == AV_CODEC_ID_AAC || codecId == AV_CODEC_ID_S302M) {
       audio.decodePacket(*packet, codecId, buffer);
     } else if (stream.codecpar->codec_type == AVMEDIA_TYPE_VIDEO) {
       throw EngineError("cannotDecode", std::string("Video must be H.264 or HEVC, received ") +
