@@ -7,7 +7,8 @@ import type { LinkQuality } from './camera-session';
 /** SRT's time for retransmissions. 120 ms hides 2% packet loss; 60 ms needs a clean network. */
 export const LINK_LATENCIES_MS = { standard: 120, low: 60 } as const;
 
-const MAX_AUDIO_LAG_MS = 60;
+/** Less than a frame, which no viewer notices. */
+const MAX_AUDIO_LAG_MS = 20;
 
 /** Below the ports that systems give to outgoing connections. */
 const MIN_PORT = 20_000;

@@ -46,9 +46,8 @@ export interface SrtSourceDescriptor {
   /** Time for retransmissions, 20 to 8,000. The larger of the two sides' values applies. */
   latencyMs: number;
   /**
-   * Sound is ready about 90 ms after its picture, mostly because of AAC's look-ahead. The picture
-   * waits for the part of that time which exceeds this value, 0 to 100. With 0, lip sync is exact;
-   * with 60, the picture is on Program 60 ms sooner and the phone's sound follows by that much.
+   * Sound is ready after its picture, because the mixer reads a frame period ahead. The picture
+   * waits for the part of that time which exceeds this value, 0 to 100. With 0, lip sync is exact.
    */
   maxAudioLagMs: number;
   signalLoss: SignalLossPolicy;

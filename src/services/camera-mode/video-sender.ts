@@ -38,6 +38,7 @@ export function startVideoSender({ platform, stores }: ServiceContext): void {
     run = { runId: createId(), isLive: false };
     engine.sendCommand({
       type: 'startOutput',
+      audioCodec: 'pcm',
       runId: run.runId,
       feed: 'program',
       destination: { kind: 'srt', url: `srt://${host}:${port}`, streamId: '', passphrase, latencyMs },
