@@ -31,6 +31,14 @@ export async function openOutputShow() {
         ...{ bitrateKbps: 3100, droppedFrameCount: 0, congestion: 0, writtenByteCount: 0 },
         ...stats,
       }),
+    reportLoad: (lateFrameRatio: number) =>
+      engine.emitEvent({
+        type: 'engineStats',
+        frameCount: 0,
+        lateFrameCount: 0,
+        lateFrameRatio,
+        renderLoad: 0.5,
+      }),
 
     async addStream(fields: Partial<Omit<StreamOutput, 'kind'>> = {}, streamKey = 'key') {
       const output = { ...createRtmpOutput('Stream'), url: 'rtmp://host.test/live', ...fields };

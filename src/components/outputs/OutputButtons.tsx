@@ -1,4 +1,4 @@
-import CircleStop from 'lucide-react-native/icons/circle-stop';
+import SquareStop from 'lucide-react-native/icons/square-stop';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Output } from '../../domain/output/output-schema';
@@ -85,7 +85,8 @@ export function StopAllButton({ isIconOnly = false, ...props }: StopAllButtonPro
   return (
     <StopButton
       {...props}
-      icon={CircleStop}
+      variant="secondary"
+      icon={SquareStop}
       label={t('outputs.stopAll')}
       onPress={() => openOverlay(confirmation)}
     />

@@ -58,14 +58,15 @@ function Dot({ color }: { color: ColorName }): ReactElement {
 
 interface PhasePillProps extends Pick<OutputSummaryState, 'startedAtMs' | 'retryAtMs'> {
   phase: keyof typeof PHASE_STYLES;
-  isCompact: boolean;
+  /** With `none`, it has neither the elapsed time nor the countdown. */
+  timeStyle: 'long' | 'short' | 'none';
 }
 
 export function PhasePill({
   phase,
   startedAtMs,
   retryAtMs,
-  isCompact,
+  timeStyle,
 }: PhasePillProps): ReactElement {
   const { t } = useTranslation();
   const { container, color } = PHASE_STYLES[phase];
@@ -79,12 +80,12 @@ export function PhasePill({
       <PillText font="semibold" color={color}>
         {t(`outputs.summary.${phase}`)}
       </PillText>
-      {isOnAir && startedAtMs !== null && (
+      {timeStyle !== 'none' && isOnAir && startedAtMs !== null && (
         <PillText font="mono" color={color}>
-          {formatDuration(nowMs - startedAtMs, isCompact ? 'short' : 'long')}
+          {formatDuration(nowMs - startedAtMs, timeStyle)}
         </PillText>
       )}
-      {phase === 'reconnecting' && seconds !== null && (
+      {timeStyle !== 'none' && phase === 'reconnecting' && seconds !== null && (
         <PillText font="mono" color={color}>
           {t('outputs.summary.countdown', { seconds })}
         </PillText>
@@ -128,7 +129,7 @@ export function BitratePill({
           <View
             key={height}
             style={[
-              tw('w-0.5 rounded-full', index < litBarCount ? litClass : 'bg-border'),
+              tw('w-0.5 rounded-full', index < litBarCount ? litClass : 'bg-muted opacity-40'),
               { height },
             ]}
           />

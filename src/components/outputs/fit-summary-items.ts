@@ -1,7 +1,10 @@
 /** Widths in points with the gap before each, at the usual text size, most important first. */
-const ITEM_WIDTHS = { action: 50, alertLabel: 88, recording: 122, bitrate: 108 };
+const ITEM_WIDTHS = { action: 50, alertLabel: 88, recording: 122, bitrate: 108, actionLabel: 68 };
 const PHASE_PILL_WIDTH = 124;
 const ALERT_ICON_WIDTH = 34;
+
+/** Below this width, the phase pill shortens or drops its time. */
+export const MIN_REGULAR_WIDTH = PHASE_PILL_WIDTH + ALERT_ICON_WIDTH;
 
 export type SummaryItem = keyof typeof ITEM_WIDTHS;
 

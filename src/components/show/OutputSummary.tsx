@@ -8,7 +8,7 @@ import { useScreenClass } from '../../hooks/use-screen-class';
 import { summarizeOutputs } from '../../services/output/output-summary';
 import type { OutputState } from '../../stores/output-store';
 import { useTheme } from '../../theme/theme';
-import { fitSummaryItems } from '../outputs/fit-summary-items';
+import { fitSummaryItems, MIN_REGULAR_WIDTH } from '../outputs/fit-summary-items';
 import { GoLiveButton, StopAllButton } from '../outputs/OutputButtons';
 import { OutputStatusSheet } from '../outputs/OutputStatusSheet';
 import { AlertPill, BitratePill, PhasePill, RecordingPill } from '../outputs/SummaryPills';
@@ -33,15 +33,20 @@ export function OutputSummary(): ReactElement {
     useShallow((state: OutputState) => summarizeOutputs(outputs, state)),
   );
   const { phase, alert } = summary;
-  const isCompact = isPhone && !isLandscape;
+  // On an upright phone the title takes the spare width instead.
+  const isFlexible = !isPhone || isLandscape;
+  const availableWidth = isFlexible ? width / textScale : 0;
+  const isCompact = availableWidth < MIN_REGULAR_WIDTH;
+  const compactTimeStyle = alert ? 'none' : 'short';
   const items = fitSummaryItems(
     {
       action: true,
       alertLabel: alert !== null,
       recording: summary.isRecording,
       bitrate: summary.bitrateKbps > 0,
+      actionLabel: true,
     },
-    isCompact ? 0 : width / textScale,
+    availableWidth,
   );
   const statusText = [
     phase !== 'idle' && t(`outputs.summary.${phase}`),
@@ -55,11 +60,11 @@ export function OutputSummary(): ReactElement {
       onLayout={onLayout}
       style={tw(
         'flex-row items-center gap-1.5',
-        !isCompact && 'min-w-40 flex-1',
+        isFlexible && 'min-w-28 flex-3',
         !isPhone && 'ml-2',
       )}
     >
-      {phase === 'idle' && <GoLiveButton classes={isCompact && 'px-3'} />}
+      {phase === 'idle' && <GoLiveButton classes={!isFlexible && 'px-3'} />}
       {statusText !== '' && (
         // A `Touchable` would dim while the show is locked, and the status must stay readable.
         <Pressable
@@ -74,15 +79,21 @@ export function OutputSummary(): ReactElement {
             )
           }
         >
-          {phase !== 'idle' && <PhasePill {...summary} phase={phase} isCompact={isCompact} />}
+          {phase !== 'idle' && (
+            <PhasePill
+              {...summary}
+              phase={phase}
+              timeStyle={isCompact ? compactTimeStyle : 'long'}
+            />
+          )}
           {alert && <AlertPill alert={alert} hasLabel={items.includes('alertLabel')} />}
           {items.includes('bitrate') && <BitratePill {...summary} />}
           {items.includes('recording') && <RecordingPill hasLabel={phase !== 'recording'} />}
         </Pressable>
       )}
-      {items.includes('action') && phase === 'error' && <GoLiveButton classes="px-3" />}
+      {items.includes('actionLabel') && phase === 'error' && <GoLiveButton />}
       {items.includes('action') && phase !== 'error' && phase !== 'idle' && (
-        <StopAllButton isIconOnly />
+        <StopAllButton isIconOnly={!items.includes('actionLabel')} />
       )}
     </View>
   );

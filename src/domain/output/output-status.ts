@@ -16,7 +16,7 @@ export interface OutputHealth extends OutputStats {
   bitrateHistoryKbps: number[];
 }
 
-export const BITRATE_HISTORY_LENGTH = 60;
+const BITRATE_HISTORY_LENGTH = 60;
 const CONGESTION_THRESHOLD = 0.3;
 
 export function appendStats(health: OutputHealth | undefined, stats: OutputStats): OutputHealth {

@@ -1,17 +1,12 @@
-import Gamepad2 from 'lucide-react-native/icons/gamepad-2';
-import SquarePlay from 'lucide-react-native/icons/square-play';
-import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, type IconComponent } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { OUTPUT_ICONS } from '../../components/outputs/output-icons';
 import { useOverlayControls } from '../../components/overlay/overlay-context';
 import { Sheet } from '../../components/overlay/Sheet';
-import { SectionLabel, Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { SectionLabel } from '../../components/Text';
 import { createUniqueName } from '../../domain/document/fields';
 import {
   createHdmiOutput,
@@ -21,16 +16,10 @@ import {
   MAX_OUTPUT_COUNT,
   type Output,
 } from '../../domain/output/output-schema';
-import { STREAM_PRESETS, type StreamPreset } from '../../domain/output/stream-presets';
 import { useRuntime, useShow } from '../../hooks/use-runtime';
 import { useTheme } from '../../theme/theme';
 import { useOpenEditor } from './output-editors';
-
-const PRESET_ICONS: Record<StreamPreset['id'], IconComponent> = {
-  youtube: SquarePlay,
-  twitch: Gamepad2,
-  facebook: Users,
-};
+import { StreamPresetTiles } from './StreamPresetTiles';
 
 /** The kinds below the presets, in their order. */
 const KIND_ROWS = [
@@ -70,22 +59,7 @@ export function AddOutputSheet(): ReactElement {
       )}
       <View style={tw('gap-2')}>
         <SectionLabel>{t('outputs.add.platforms')}</SectionLabel>
-        <View style={tw('flex-row gap-2')}>
-          {STREAM_PRESETS.map(({ id, name, url }) => (
-            <Touchable
-              key={id}
-              aria-label={name}
-              disabled={isFull}
-              onPress={() => addOutput({ ...createRtmpOutput(name), url })}
-              classes="flex-1 items-center gap-2 rounded-control bg-control py-4"
-            >
-              <Icon icon={PRESET_ICONS[id]} color="accent" size={26} />
-              <Text font="semibold" numberOfLines={1}>
-                {name}
-              </Text>
-            </Touchable>
-          ))}
-        </View>
+        <StreamPresetTiles disabled={isFull} onSelect={addOutput} />
       </View>
       <View style={tw('gap-1')}>
         <SectionLabel>{t('outputs.add.others')}</SectionLabel>

@@ -11,6 +11,7 @@ import { Touchable } from '../../components/Touchable';
 import { VideoFrame } from '../../components/video/VideoFrame';
 import { MATRIX_FEEDS, type Output } from '../../domain/output/output-schema';
 import { useRuntime, useShow } from '../../hooks/use-runtime';
+import { useScreenClass } from '../../hooks/use-screen-class';
 import { useToastOnError } from '../../hooks/use-task';
 import { getMatrixSourceName } from '../../services/output/matrix-source-name';
 import { useTheme } from '../../theme/theme';
@@ -51,6 +52,7 @@ function MatrixSheet({ output }: MatrixProps): ReactElement {
 export function MatrixButton({ output }: MatrixProps): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const { isPhone } = useScreenClass();
   const openOverlay = useOpenOverlay();
   const source = useShow((document) => getMatrixSourceName(document, output.matrixSource));
   return (
@@ -59,10 +61,10 @@ export function MatrixButton({ output }: MatrixProps): ReactElement {
       onPress={() => openOverlay(<MatrixSheet output={output} />)}
       classes="flex-row items-center gap-3 rounded-control bg-control p-1.5 pr-3"
     >
-      <VideoFrame feed={output.matrixSource} classes="w-22" />
+      <VideoFrame feed={output.matrixSource} classes={isPhone ? 'w-22' : 'w-44'} />
       <View style={tw('flex-1')}>
         <Text classes="text-xs text-muted">{t('outputs.matrix.source')}</Text>
-        <Text font="semibold" numberOfLines={1}>
+        <Text font="semibold" numberOfLines={2} classes={!isPhone && 'text-base'}>
           {source}
         </Text>
       </View>

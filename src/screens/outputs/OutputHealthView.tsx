@@ -58,6 +58,7 @@ export function OutputHealthView({ output }: { output: Output }): ReactElement {
   const health = isOutputActive(status) ? lastHealth : undefined;
   const liveHealth = status.state === 'live' ? health : undefined;
   const isSlow = isCongested(liveHealth?.congestion ?? 0);
+  const linkColor = isSlow ? 'warning' : 'success';
   const isEncoded = isStreamOutput(output) || output.kind === 'record';
 
   return (
@@ -102,7 +103,7 @@ export function OutputHealthView({ output }: { output: Output }): ReactElement {
           label={t('outputs.health.chart')}
           values={health?.bitrateHistoryKbps ?? []}
           targetValue={getTargetBitrateKbps(output, videoSettings)}
-          color={liveHealth && !isSlow ? 'success' : 'warning'}
+          color={liveHealth ? linkColor : 'muted'}
         />
       )}
     </View>

@@ -1,24 +1,26 @@
 import Plus from 'lucide-react-native/icons/plus';
-import RadioTower from 'lucide-react-native/icons/radio-tower';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { CardGrid } from '../../components/CardGrid';
-import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { HealthNotices } from '../../components/outputs/HealthNotices';
 import { useOpenOverlay } from '../../components/overlay/overlay-context';
 import { ShowPage } from '../../components/show/ShowPage';
 import { Text } from '../../components/Text';
 import { getShowEntitlement } from '../../domain/entitlement/gates';
+import { isStreamOutput } from '../../domain/output/output-schema';
 import { useAppStore, useRuntime, useShow } from '../../hooks/use-runtime';
 import { offerSubscription } from '../../services/account/gate-checks';
 import { getActiveOutputIds } from '../../stores/output-store';
 import { useTheme } from '../../theme/theme';
 import { AddOutputSheet } from './AddOutputSheet';
+import { FirstStreamCard } from './FirstStreamCard';
 import { OutputCard } from './OutputCard';
 import { RecordingList } from './RecordingList';
+
+const FIRST_STREAM_ITEM = { id: 'firstStream' } as const;
 
 function OutputNotices(): ReactElement {
   const { t } = useTranslation();
@@ -58,11 +60,11 @@ export function OutputsScreen(): ReactElement {
   return (
     <ShowPage title={t('outputs.title')}>
       <CardGrid
-        items={outputs}
+        items={outputs.some(isStreamOutput) ? outputs : [...outputs, FIRST_STREAM_ITEM]}
         minCardWidth={350}
         gap={12}
         contentContainerStyle={tw('px-1.5 pb-1.5')}
-        renderCard={(output) => <OutputCard output={output} />}
+        renderCard={(item) => ('kind' in item ? <OutputCard output={item} /> : <FirstStreamCard />)}
         ListHeaderComponent={
           <View style={tw('gap-2 p-1.5')}>
             <View style={tw('flex-row items-center gap-2')}>
@@ -78,13 +80,6 @@ export function OutputsScreen(): ReactElement {
             </View>
             <OutputNotices />
           </View>
-        }
-        ListEmptyComponent={
-          <EmptyState
-            icon={RadioTower}
-            title={t('outputs.emptyTitle')}
-            message={t('outputs.emptyMessage')}
-          />
         }
         ListFooterComponent={<RecordingList />}
       />

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Line, Polygon, Polyline } from 'react-native-svg';
-import { BITRATE_HISTORY_LENGTH } from '../../domain/output/output-status';
 import { useMeasuredSize } from '../../hooks/use-measured-size';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
@@ -11,7 +10,7 @@ const HEADROOM_FACTOR = 1.3;
 
 interface SparklineProps {
   label: string;
-  /** Oldest first. The newest is drawn at the right edge. */
+  /** Oldest first, spread over the whole width. */
   values: number[];
   /** Drawn as a dashed line. */
   targetValue: number;
@@ -22,8 +21,7 @@ export function Sparkline({ label, values, targetValue, color }: SparklineProps)
   const { colors } = useTheme();
   const [{ width }, onLayout] = useMeasuredSize();
   const maxValue = Math.max(targetValue * HEADROOM_FACTOR, ...values);
-  const getX = (index: number): number =>
-    width * (1 - (values.length - 1 - index) / (BITRATE_HISTORY_LENGTH - 1));
+  const getX = (index: number): number => (width * index) / (values.length - 1);
   const getY = (value: number): number => HEIGHT - 1 - (value / maxValue) * (HEIGHT - 2);
   const points = values.map((value, index) => `${getX(index)},${getY(value)}`).join(' ');
   const targetY = getY(targetValue);
@@ -35,7 +33,7 @@ export function Sparkline({ label, values, targetValue, color }: SparklineProps)
         {values.length > 1 && (
           <>
             <Polygon
-              points={`${getX(0)},${HEIGHT} ${points} ${width},${HEIGHT}`}
+              points={`0,${HEIGHT} ${points} ${width},${HEIGHT}`}
               fill={colors[color]}
               fillOpacity={0.14}
             />

@@ -12,6 +12,7 @@ import { useRuntime } from '../../hooks/use-runtime';
 import { useTheme } from '../../theme/theme';
 import { BitrateField } from './BitrateField';
 import {
+  applyKindChange,
   applyUrlChange,
   buildStreamOutput,
   createStreamFormValues,
@@ -57,7 +58,7 @@ export function StreamSheet({ output, savedAddress }: StreamSheetProps): ReactEl
             label: t(`outputs.form.protocols.${value}`),
           }))}
           value={kind}
-          onChange={(protocol) => setValues({ kind: protocol })}
+          onChange={(protocol) => setValues(applyKindChange(protocol, values))}
         />
       )}
       <Field

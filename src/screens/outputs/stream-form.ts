@@ -80,8 +80,17 @@ export function buildStreamOutput(
     : { ...fields, kind };
 }
 
+/** A name that is still the protocol's default follows the protocol. */
+export function applyKindChange(
+  kind: StreamOutput['kind'],
+  values: StreamFormValues,
+): Partial<StreamFormValues> {
+  const hasDefaultName = values.name === i18n.t(`outputs.kinds.${values.kind}`);
+  return { kind, name: hasDefaultName ? i18n.t(`outputs.kinds.${kind}`) : values.name };
+}
+
 /** Returns the key or stream id that `url` itself holds, or an empty string. */
-export function getPastedKey(url: string): string {
+function getPastedKey(url: string): string {
   return normalizeStreamAddress({ url, streamKey: '', passphrase: '' }).streamKey;
 }
 
@@ -102,7 +111,7 @@ export function applyUrlChange(
     isOtherDestination && values[field] === saved[field] ? '' : values[field];
   return {
     url,
-    kind: getStreamKind(url) ?? values.kind,
+    ...applyKindChange(getStreamKind(url) ?? values.kind, values),
     streamKey: keepSecret('streamKey'),
     passphrase: keepSecret('passphrase'),
   };

@@ -82,6 +82,10 @@ export class OutputRunner {
     this.retry();
   }
 
+  runOverdueTimers(): void {
+    this.timers.runOverdue();
+  }
+
   private getStatus(): OutputStatus {
     return getOutputStatus(this.stores.outputs.getState(), this.output.id);
   }

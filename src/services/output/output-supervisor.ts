@@ -39,6 +39,13 @@ export function createOutputSupervisor(
     getOutputs().forEach((output) => runners.get(output.id)?.updateOutput(output)),
   );
 
+  // Android stops JavaScript's timers in the background, while the engine still reports each second.
+  platform.engine.subscribeToEvents(({ type }) => {
+    if (type === 'engineStats' && !foreground.isForeground()) {
+      runners.forEach((runner) => runner.runOverdueTimers());
+    }
+  });
+
   for (const [kind, { availability }] of Object.entries(drivers)) {
     const applyAvailability = (): void => {
       stores.outputs.setState(({ unavailableReasons }) => ({

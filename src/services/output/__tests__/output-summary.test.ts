@@ -13,13 +13,6 @@ function getSummary() {
   return summarizeOutputs(show.getDocument().outputs, show.stores.outputs.getState());
 }
 
-function reportLoad(lateFrameRatios: number[]) {
-  for (const lateFrameRatio of lateFrameRatios) {
-    const counts = { frameCount: 0, lateFrameCount: 0 };
-    show.engine.emitEvent({ type: 'engineStats', ...counts, lateFrameRatio, renderLoad: 0.5 });
-  }
-}
-
 it('is not live while its only stream reconnects beside a recording', async () => {
   await show.startUntilLive(show.recorderId);
   await show.startUntilLive(await show.addStream());
@@ -48,15 +41,15 @@ it('raises an alert for a congested stream', async () => {
 });
 
 it('warns of load after three slow seconds in a row', () => {
-  reportLoad([0.2, 0, 0.2, 0.2]);
+  [0.2, 0, 0.2, 0.2].forEach(show.reportLoad);
   expect(getSummary().alert).toBeNull();
-  reportLoad([0.2]);
+  show.reportLoad(0.2);
   expect(getSummary().alert).toBe('overloaded');
 });
 
 it('ends the load warning after three good seconds in a row', () => {
-  reportLoad([0.2, 0.2, 0.2, 0, 0]);
+  [0.2, 0.2, 0.2, 0, 0].forEach(show.reportLoad);
   expect(getSummary().alert).toBe('overloaded');
-  reportLoad([0]);
+  show.reportLoad(0);
   expect(getSummary().alert).toBeNull();
 });

@@ -121,6 +121,15 @@ it('does not give up while the app is in the background, and retries on its retu
   expect(show.getRunCount()).toBe(runCount + 1);
 });
 
+it('retries in the background although the system has stopped its timers', async () => {
+  show.platform.lifecycle.setForeground(false);
+  show.reportFailure();
+  jest.setSystemTime(Date.now() + 2500);
+  show.reportLoad(0);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(show.getRunCount()).toBe(2);
+});
+
 it('announces a drop with its cause', () => {
   show.reportFailure();
   expect(show.getToast()).toBe('“Stream” dropped. The connection was lost.');
