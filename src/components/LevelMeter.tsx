@@ -1,54 +1,93 @@
 import type { ClassValue } from 'clsx';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Animated, View } from 'react-native';
+import { advanceMeter, SILENT_METER } from '../domain/audio/meter-ballistics';
 import { getMeterFraction } from '../domain/audio/meter-scale';
-import { convertGainToDb } from '../domain/audio/decibels';
+import { useMeasuredSize } from '../hooks/use-measured-size';
 import { useRuntime } from '../hooks/use-runtime';
 import type { LevelState } from '../stores/level-store';
 import { useTheme } from '../theme/theme';
 
-/** The fraction of the scale that the bar may fall per report. */
-const FALL_STEP = 0.04;
 const CAUTION_FRACTION = getMeterFraction(-9);
 const DANGER_FRACTION = getMeterFraction(-3);
 
 interface LevelMeterProps {
   /** Returns a linear peak. Keep its identity stable. */
   selectPeak(levels: LevelState): number;
+  /** Adds a clip light. Keep its identity stable. */
+  selectIsClipping?(levels: LevelState): boolean;
+  isVertical?: boolean;
   classes?: ClassValue;
 }
 
-/** A vertical peak meter that moves without re-rendering. */
-export function LevelMeter({ selectPeak, classes }: LevelMeterProps): ReactElement {
+/** A peak meter with hold that moves without re-rendering. */
+export function LevelMeter({
+  selectPeak,
+  selectIsClipping,
+  isVertical = true,
+  classes,
+}: LevelMeterProps): ReactElement {
   const { tw } = useTheme();
   const { levels } = useRuntime().stores;
-  const [coverScale] = useState(() => new Animated.Value(1));
+  const [size, onLayout] = useMeasuredSize();
+  const [values] = useState(() => ({
+    barOffset: new Animated.Value(0),
+    holdOffset: new Animated.Value(0),
+    clipOpacity: new Animated.Value(0),
+  }));
+  const fullScaleOffset = isVertical ? -size.height : size.width;
 
   useEffect(() => {
-    let fraction = 0;
+    let meter = SILENT_METER;
+    Object.values(values).forEach((value) => value.setValue(0));
     return levels.subscribe((state) => {
-      const nextFraction = Math.max(
-        getMeterFraction(convertGainToDb(selectPeak(state))),
-        fraction - FALL_STEP,
-      );
-      if (nextFraction !== fraction) {
-        fraction = nextFraction;
-        coverScale.setValue(1 - fraction);
+      const previous = meter;
+      meter = advanceMeter(previous, selectPeak(state), selectIsClipping?.(state) ?? false);
+      if (meter.fraction !== previous.fraction) {
+        values.barOffset.setValue(meter.fraction * fullScaleOffset);
+      }
+      if (meter.heldFraction !== previous.heldFraction) {
+        values.holdOffset.setValue(meter.heldFraction * fullScaleOffset);
+      }
+      if (meter.clipCountdown !== previous.clipCountdown) {
+        values.clipOpacity.setValue(Math.min(meter.clipCountdown, 1));
       }
     });
-  }, [levels, selectPeak, coverScale]);
+  }, [levels, selectPeak, selectIsClipping, values, fullScaleOffset]);
+
+  const direction = isVertical ? 'flex-col-reverse' : 'flex-row';
+  const translate = (offset: Animated.Value) => ({
+    transform: [isVertical ? { translateY: offset } : { translateX: offset }],
+  });
 
   return (
-    <View style={tw('w-1.5 overflow-hidden rounded-sm', classes)}>
-      <View style={[tw('bg-program'), { flex: 1 - DANGER_FRACTION }]} />
-      <View style={[tw('bg-caution'), { flex: DANGER_FRACTION - CAUTION_FRACTION }]} />
-      <View style={[tw('bg-preview'), { flex: CAUTION_FRACTION }]} />
-      <Animated.View
-        style={[
-          tw('absolute -inset-px bg-border'),
-          { transformOrigin: 'top', transform: [{ scaleY: coverScale }] },
-        ]}
-      />
+    <View style={tw('gap-0.5', direction, isVertical ? 'w-1.5' : 'h-1', classes)}>
+      <View onLayout={onLayout} style={tw('flex-1 overflow-hidden rounded-sm', direction)}>
+        <View style={[tw('bg-preview'), { flex: CAUTION_FRACTION }]} />
+        <View style={[tw('bg-caution'), { flex: DANGER_FRACTION - CAUTION_FRACTION }]} />
+        <View style={[tw('bg-program'), { flex: 1 - DANGER_FRACTION }]} />
+        <Animated.View
+          testID="meter-cover"
+          style={[tw('absolute -inset-px bg-border'), translate(values.barOffset)]}
+        />
+        <Animated.View
+          style={[
+            tw(
+              'absolute bg-key',
+              isVertical ? 'inset-x-0 top-full h-0.5' : 'inset-y-0 right-full w-0.5',
+            ),
+            translate(values.holdOffset),
+          ]}
+        />
+      </View>
+      {selectIsClipping && (
+        <View style={tw('overflow-hidden rounded-sm bg-border', isVertical ? 'h-2' : 'w-2')}>
+          <Animated.View
+            testID="clip-light"
+            style={[tw('flex-1 bg-program'), { opacity: values.clipOpacity }]}
+          />
+        </View>
+      )}
     </View>
   );
 }

@@ -1,13 +1,12 @@
+import { interpolate } from '../../utils/interpolate';
+
 /** The marks of a meter, evenly spaced from the top to the bottom. */
 export const METER_MARKS_DB = [0, -6, -12, -24, -48];
 
+const ASCENDING_MARKS_DB = [...METER_MARKS_DB].reverse();
+const MARK_FRACTIONS = METER_MARKS_DB.map((_, index) => index / (METER_MARKS_DB.length - 1));
+
 /** Returns how much of a meter `levelDb` fills, from 0 to 1. */
 export function getMeterFraction(levelDb: number): number {
-  const lowerIndex = METER_MARKS_DB.findIndex((markDb) => levelDb >= markDb);
-  const lowerDb = METER_MARKS_DB[lowerIndex];
-  const upperDb = METER_MARKS_DB[lowerIndex - 1];
-  if (lowerDb === undefined || upperDb === undefined) {
-    return levelDb >= 0 ? 1 : 0;
-  }
-  return 1 - (lowerIndex - (levelDb - lowerDb) / (upperDb - lowerDb)) / (METER_MARKS_DB.length - 1);
+  return interpolate(levelDb, ASCENDING_MARKS_DB, MARK_FRACTIONS);
 }

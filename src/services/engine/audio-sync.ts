@@ -1,4 +1,6 @@
 import { buildAudioMix } from '../../domain/audio/build-audio-mix';
+import { isMonitorAudible } from '../../stores/audio-store';
+import { getLinkLatencyMs } from '../camera/phone-sources';
 import type { ServiceContext } from '../service-context';
 import { createStateSender } from './create-state-sender';
 
@@ -8,15 +10,22 @@ export function startAudioSync({ platform, stores }: ServiceContext): void {
 
   function sendMix(): void {
     const { document } = stores.document.getState();
+    const audioState = stores.audio.getState();
     if (document) {
-      sendState({
-        type: 'setAudioMix',
-        mix: buildAudioMix(document, stores.switcher.getState().transition),
+      const mix = buildAudioMix({
+        document,
+        transition: stores.switcher.getState().transition,
+        soloIndices: audioState.soloIndices,
+        isMonitorEnabled: isMonitorAudible(audioState),
+        phoneLatencyMs: getLinkLatencyMs(stores),
       });
+      sendState({ type: 'setAudioMix', mix });
     }
   }
 
+  stores.audio.subscribe(sendMix);
   stores.document.subscribe(sendMix);
+  stores.preferences.subscribe(sendMix);
   stores.switcher.subscribe(
     ({ transition }, previous) => transition !== previous.transition && sendMix(),
   );

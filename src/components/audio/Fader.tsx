@@ -1,0 +1,106 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type ViewStyle } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { formatDecibels } from '../../domain/audio/decibels';
+import { getFaderLevel, getFaderPosition, stepFaderLevel } from '../../domain/audio/fader-taper';
+import { useMeasuredSize } from '../../hooks/use-measured-size';
+import type { ColorName } from '../../theme/colors';
+import { useTheme } from '../../theme/theme';
+import { ADJUST_ACTIONS, useDragGesture } from './use-drag-gesture';
+
+const CAP_LENGTHS = { vertical: 40, horizontal: 24 };
+const MARK_LEVELS_DB = [5, 0, -5, -10, -20, -30, -50];
+
+interface FaderProps {
+  /** Whose fader it is, such as "Channel 1". */
+  owner: string;
+  /** Null is minus infinity. */
+  levelDb: number | null;
+  onChange(levelDb: number | null): void;
+  isVertical?: boolean;
+  capColor?: ColorName;
+  disabledReason?: string;
+  /** Drawn along the track. */
+  meter?: ReactNode;
+}
+
+/** Moves by dragging anywhere on it, and never jumps to a touch. */
+export function Fader({
+  owner,
+  levelDb,
+  onChange,
+  isVertical = true,
+  capColor = 'key',
+  disabledReason,
+  meter,
+}: FaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const [size, onLayout] = useMeasuredSize();
+  const capLength = CAP_LENGTHS[isVertical ? 'vertical' : 'horizontal'];
+  const travel = Math.max(1, (isVertical ? size.height : size.width) - capLength);
+  const disabled = disabledReason !== undefined;
+  const position = getFaderPosition(levelDb);
+  const [gesture, isTouched] = useDragGesture({
+    isVertical,
+    disabled,
+    position,
+    travel,
+    onMove: (nextPosition) => onChange(getFaderLevel(nextPosition)),
+  });
+
+  function getMarkStyle(markDb: number): ViewStyle {
+    const offset = capLength / 2 + getFaderPosition(markDb) * travel;
+    const length = markDb === 0 ? 26 : 14;
+    return isVertical
+      ? { bottom: offset, width: length, height: 1 }
+      : { left: offset, width: 1, height: length };
+  }
+
+  const capStyle = isVertical
+    ? { bottom: 0, width: 28, height: capLength, transform: [{ translateY: -position * travel }] }
+    : { left: 0, width: capLength, height: 28, transform: [{ translateX: position * travel }] };
+
+  return (
+    <GestureDetector gesture={gesture} touchAction={isVertical ? 'pan-x' : 'pan-y'}>
+      <View
+        accessible
+        role="slider"
+        aria-label={t('mixer.fader', { owner })}
+        aria-valuetext={t('mixer.decibels', { level: formatDecibels(levelDb) })}
+        aria-disabled={disabled}
+        accessibilityHint={disabledReason}
+        accessibilityActions={disabled ? [] : ADJUST_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          onChange(stepFaderLevel(levelDb, nativeEvent.actionName === 'increment' ? 1 : -1))
+        }
+        onLayout={onLayout}
+        style={tw('flex-1 justify-center', isVertical ? 'flex-row gap-1' : 'h-11 gap-0.5')}
+      >
+        <View style={tw(isVertical ? 'w-7 items-center' : 'h-7 justify-center')}>
+          {MARK_LEVELS_DB.map((markDb) => (
+            <View
+              key={markDb}
+              style={[
+                tw('absolute bg-muted', markDb === 0 ? 'opacity-60' : 'opacity-20'),
+                getMarkStyle(markDb),
+              ]}
+            />
+          ))}
+          <View style={tw('rounded-full bg-inset', isVertical ? 'w-1 flex-1' : 'h-1')} />
+          <View
+            style={[
+              tw('absolute items-center justify-center rounded-badge border-2', `bg-${capColor}`),
+              tw(isTouched ? 'border-accent' : `border-${capColor}`),
+              capStyle,
+            ]}
+          >
+            <View style={tw('rounded-full bg-on-key', isVertical ? 'h-0.5 w-4.5' : 'h-4 w-0.5')} />
+          </View>
+        </View>
+        {meter}
+      </View>
+    </GestureDetector>
+  );
+}

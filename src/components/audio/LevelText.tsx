@@ -1,0 +1,29 @@
+import type { ClassValue } from 'clsx';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ChannelCondition } from '../../domain/audio/channel-condition';
+import { formatDecibels } from '../../domain/audio/decibels';
+import { CONSOLE_FONT_SCALE, Text } from '../Text';
+
+interface LevelTextProps {
+  levelDb: number | null;
+  /** A device's problem takes the place of the level. A channel that is off Program only dims. */
+  condition?: ChannelCondition | null;
+  classes?: ClassValue;
+}
+
+/** A fader's level in dB. */
+export function LevelText({ levelDb, condition, classes }: LevelTextProps): ReactElement {
+  const { t } = useTranslation();
+  const problem = condition === 'offProgram' ? null : condition;
+  return (
+    <Text
+      font={problem ? 'semibold' : 'mono'}
+      numberOfLines={1}
+      maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
+      classes={['text-xs', condition && (problem ? 'text-warning' : 'text-muted'), classes]}
+    >
+      {problem ? t(`mixer.deviceProblems.${problem}`) : formatDecibels(levelDb)}
+    </Text>
+  );
+}
