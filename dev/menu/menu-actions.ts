@@ -1,6 +1,7 @@
 import type { AppRuntime } from '../../src/services/create-app-runtime';
 import { addWipeClip } from '../sample-show/add-wipe-clip';
 import { loadSampleShow } from '../sample-show/load-sample-show';
+import { AUDIO_ACTIONS } from './audio-actions';
 import { OUTPUT_MENU_SECTIONS } from './output-actions';
 import { PERMISSION_ACTIONS } from './permission-actions';
 import { PHONE_ACTIONS } from './phone-actions';
@@ -18,6 +19,7 @@ export const MENU_SECTIONS: Record<string, MenuAction[]> = {
     { label: 'Add wipe clip', run: addWipeClip },
   ],
   Phones: PHONE_ACTIONS,
+  Audio: AUDIO_ACTIONS,
   Permissions: PERMISSION_ACTIONS,
   'App store': STORE_ACTIONS,
   Tier: [

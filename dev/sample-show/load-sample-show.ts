@@ -3,6 +3,7 @@ import type { AppRuntime } from '../../src/services/create-app-runtime';
 import { SWATCHES } from '../../src/theme/colors';
 import { createId } from '../../src/utils/create-id';
 import { createCanvasContext } from '../stand-ins/engine/stand-in-context';
+import { addSampleAudio } from './add-sample-audio';
 import { addSampleLayouts } from './add-sample-layouts';
 import { addSampleTitle } from './add-sample-title';
 import { drawStage, type StageName } from './draw-stage';
@@ -22,6 +23,7 @@ export async function loadSampleShow(runtime: AppRuntime): Promise<void> {
   const { library, show, sources } = services;
   await show.closeShow();
   show.openShow(await library.createShow('Sunday'));
+  addSampleAudio(runtime);
 
   await sources.addFileSource('image', createStageFile('Wide', 'wide'));
   const lecternId = await sources.addFileSource('image', createStageFile('Lectern', 'lectern'));

@@ -9,7 +9,9 @@ const ACTIVATE_ACTIONS = [{ name: 'activate' }];
 
 interface LiveButtonProps extends ViewProps {
   label: string;
-  onTouchDown(): void;
+  onTouchDown?(): void;
+  /** In place of `onTouchDown` inside a scroll view, where a touch may become a scroll. */
+  onTap?(): void;
   /** For a live picture, which the lock does not dim. */
   isMonitor?: boolean;
   classes?: ClassValue;
@@ -23,6 +25,7 @@ interface LiveButtonProps extends ViewProps {
 export function LiveButton({
   label,
   onTouchDown,
+  onTap,
   isMonitor = false,
   classes,
   style,
@@ -35,19 +38,20 @@ export function LiveButton({
     .runOnJS(true)
     .enabled(!isLocked)
     .onBegin(() => {
-      onTouchDown();
+      onTouchDown?.();
       setIsPressed(true);
     })
+    .onStart(() => onTap?.())
     .onFinalize(() => setIsPressed(false));
 
   return (
-    <GestureDetector gesture={gesture}>
+    <GestureDetector gesture={gesture} touchAction={onTap ? 'manipulation' : 'none'}>
       <View
         accessible
         role="button"
         aria-label={label}
         accessibilityActions={ACTIVATE_ACTIONS}
-        onAccessibilityAction={isLocked ? undefined : onTouchDown}
+        onAccessibilityAction={isLocked ? undefined : (onTouchDown ?? onTap)}
         {...props}
         style={[tw(classes, isPressed && 'opacity-80', !isMonitor && dimClass), style]}
       />

@@ -7,6 +7,7 @@ import errors from './locales/en/errors.json';
 import graphics from './locales/en/graphics.json';
 import layouts from './locales/en/layouts.json';
 import lock from './locales/en/lock.json';
+import mixer from './locales/en/mixer.json';
 import outputs from './locales/en/outputs.json';
 import phones from './locales/en/phones.json';
 import settings from './locales/en/settings.json';
@@ -27,6 +28,7 @@ export const resources = {
       graphics,
       layouts,
       lock,
+      mixer,
       outputs,
       phones,
       settings,

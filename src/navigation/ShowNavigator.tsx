@@ -6,6 +6,7 @@ import { useLeaveShow } from '../components/show/use-leave-show';
 import { useKeepAwake } from '../hooks/use-keep-awake';
 import { useAppStore } from '../hooks/use-runtime';
 import { LayoutsScreen } from '../screens/layouts/LayoutsScreen';
+import { MixerScreen } from '../screens/mixer/MixerScreen';
 import { OutputsScreen } from '../screens/outputs/OutputsScreen';
 import { ShowSettingsScreen } from '../screens/settings/SettingsScreen';
 import { SourcesScreen } from '../screens/sources/SourcesScreen';
@@ -30,6 +31,7 @@ export function ShowNavigator(): ReactElement | null {
         <Stack.Screen name="Switcher" component={SwitcherScreen} />
         <Stack.Screen name="Sources" component={SourcesScreen} />
         <Stack.Screen name="Layouts" component={LayoutsScreen} />
+        <Stack.Screen name="Mixer" component={MixerScreen} />
         <Stack.Screen name="Outputs" component={OutputsScreen} />
         <Stack.Screen name="Settings" component={ShowSettingsScreen} />
         <Stack.Screen name="WebPage" component={WebPageScreen} />

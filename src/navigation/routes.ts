@@ -11,6 +11,7 @@ export type ShowRoutes = {
   Switcher: undefined;
   Sources: undefined;
   Layouts: undefined;
+  Mixer: undefined;
   Outputs: undefined;
   Settings: undefined;
   WebPage: { sourceId: string };

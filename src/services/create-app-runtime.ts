@@ -8,6 +8,7 @@ import {
 } from './account/subscription-service';
 import { startAllowanceTracking } from './account/track-allowance';
 import { startKeyboardShortcuts } from './actions/keyboard-shortcuts';
+import { createMixerService, type MixerService } from './audio/mixer-service';
 import { createBackupLedger } from './backup/backup-ledger';
 import { createBackupService, type BackupService } from './backup/backup-service';
 import { createCameraModeService, type CameraModeService } from './camera-mode/camera-mode-service';
@@ -37,6 +38,7 @@ export interface Services {
   layouts: LayoutService;
   library: LibraryService;
   localNetwork: LocalNetworkService;
+  mixer: MixerService;
   outputs: OutputService;
   phones: PhoneService;
   show: ShowService;
@@ -69,6 +71,7 @@ export function createAppRuntime(platform: PlatformServices): AppRuntime {
   const ledger = createBackupLedger(context);
   const library = createLibraryService(context, ledger);
   const localNetwork = createLocalNetworkService(context);
+  const mixer = createMixerService(context);
   const outputs = createOutputService(context);
   const show = createShowService(context, library, outputs);
   const sources = createSourceService(context);
@@ -90,6 +93,7 @@ export function createAppRuntime(platform: PlatformServices): AppRuntime {
       layouts,
       library,
       localNetwork,
+      mixer,
       outputs,
       phones,
       show,

@@ -1,5 +1,6 @@
 import type { StateStorage } from 'zustand/middleware';
 import { createAccountStore } from './account-store';
+import { createAudioStore } from './audio-store';
 import { createBackupStore } from './backup-store';
 import { createCameraModeStore } from './camera-mode-store';
 import { createCameraSessionStore } from './camera-session-store';
@@ -21,6 +22,7 @@ import { createWebPageStore } from './web-page-store';
 
 export interface Stores {
   account: ReturnType<typeof createAccountStore>;
+  audio: ReturnType<typeof createAudioStore>;
   backup: ReturnType<typeof createBackupStore>;
   cameraMode: ReturnType<typeof createCameraModeStore>;
   cameraSession: ReturnType<typeof createCameraSessionStore>;
@@ -45,6 +47,7 @@ export function createStores(keyValueStorage: StateStorage): Stores {
   const document = createDocumentStore();
   return {
     account: createAccountStore(),
+    audio: createAudioStore(),
     backup: createBackupStore(),
     cameraMode: createCameraModeStore(),
     cameraSession: createCameraSessionStore(),

@@ -10,6 +10,11 @@ const sharedColors = {
   'program-fill': '#D91F2B',
   preview: '#22C55E',
   caution: '#F5B83D',
+  /** The mixer's groups. */
+  'group-a': '#B18CFF',
+  'group-b': '#3CCFCF',
+  'group-c': '#FF9F68',
+  'group-d': '#F48FD0',
   video: '#05070A',
   'video-muted': '#B4BFCE',
   scrim: 'rgba(5, 7, 10, 0.68)',

@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import type { EngineSourceDescriptor } from '../../../src/domain/engine/protocol';
+import { openCaptureSource } from './capture-source';
 import { openColorSource } from './color-source';
 import { openImageSource, openMediaSource } from './file-sources';
 import { loadMedia } from './load-media';
@@ -18,6 +19,8 @@ function openSource(context: StandInContext, descriptor: EngineSourceDescriptor)
       return openImageSource(context, descriptor);
     case 'media':
       return openMediaSource(context, descriptor);
+    case 'capture':
+      return openCaptureSource(context, descriptor);
     case 'pushed':
       return openPushedSource(context, descriptor);
     case 'srt':

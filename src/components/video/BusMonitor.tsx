@@ -6,6 +6,7 @@ import { useCompositionName } from '../../hooks/use-composition';
 import { useShow } from '../../hooks/use-runtime';
 import { useScreenClass } from '../../hooks/use-screen-class';
 import { useTheme } from '../../theme/theme';
+import { SilenceBadge } from '../audio/SilenceBadge';
 import { VideoFrame } from './VideoFrame';
 import { VideoLabel } from './VideoLabel';
 
@@ -44,6 +45,7 @@ export function BusMonitor({
           ) : (
             <VideoLabel label={name} />
           ))}
+        {bus === 'program' && <SilenceBadge />}
       </VideoFrame>
     </View>
   );

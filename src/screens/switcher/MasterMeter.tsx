@@ -1,14 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { LevelMeter } from '../../components/LevelMeter';
+import { MasterMeters } from '../../components/audio/Meters';
 import { Text } from '../../components/Text';
 import { METER_MARKS_DB } from '../../domain/audio/meter-scale';
-import type { LevelState } from '../../stores/level-store';
 import { useTheme } from '../../theme/theme';
-
-const selectLeftPeak = ({ master }: LevelState): number => master.left;
-const selectRightPeak = ({ master }: LevelState): number => master.right;
 
 export function MasterMeter(): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +16,7 @@ export function MasterMeter(): ReactElement {
       aria-label={t('switcher.masterMeter')}
       style={tw('w-10 flex-row justify-end gap-[3px]')}
     >
-      <View style={tw('items-end justify-between')}>
+      <View style={tw('items-end justify-between pt-1')}>
         {METER_MARKS_DB.map((markDb) => (
           <Text
             key={markDb}
@@ -32,8 +28,7 @@ export function MasterMeter(): ReactElement {
           </Text>
         ))}
       </View>
-      <LevelMeter selectPeak={selectLeftPeak} />
-      <LevelMeter selectPeak={selectRightPeak} />
+      <MasterMeters />
     </View>
   );
 }

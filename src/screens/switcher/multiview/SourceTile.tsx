@@ -10,7 +10,7 @@ import { VideoLabel } from '../../../components/video/VideoLabel';
 import { findSource } from '../../../domain/source/source-edits';
 import { useCompositionName, useTally } from '../../../hooks/use-composition';
 import { useShow } from '../../../hooks/use-runtime';
-import type { LevelState } from '../../../stores/level-store';
+import { getChannelPeak, type LevelState } from '../../../stores/level-store';
 import { useSwitchOnTap } from '../use-switch-on-tap';
 import { TallyMark } from './TallyMark';
 
@@ -31,7 +31,7 @@ export function SourceTile({ sourceId, number, variant }: SourceTileProps): Reac
     ({ audio }) => audio.channels.find(({ inputRef }) => inputRef === sourceId)?.index,
   );
   const selectPeak = useCallback(
-    ({ channels }: LevelState) => channels.find(({ index }) => index === channelIndex)?.peak ?? 0,
+    (levels: LevelState) => getChannelPeak(levels, channelIndex),
     [channelIndex],
   );
   const isCompact = variant !== 'detailed';

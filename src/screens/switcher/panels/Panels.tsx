@@ -3,6 +3,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import Disc3 from 'lucide-react-native/icons/disc-3';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
+import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +11,7 @@ import { Card } from '../../../components/Card';
 import { TabBar } from '../../../components/TabBar';
 import { useScreenClass } from '../../../hooks/use-screen-class';
 import { useTheme } from '../../../theme/theme';
+import { AudioPanel } from '../audio/AudioPanel';
 import { MediaPanel } from '../media/MediaPanel';
 import { ControlWheel } from '../wheel/ControlWheel';
 import { OutputsPanel } from './OutputsPanel';
@@ -29,6 +31,7 @@ const PANELS = [
     component: SwitchPanel,
   },
   { name: 'WheelPanel', labelKey: 'switcher.panels.wheel', icon: Disc3, component: ControlWheel },
+  { name: 'AudioPanel', labelKey: 'mixer.panel', icon: Volume2, component: AudioPanel },
   {
     name: 'MediaPanel',
     labelKey: 'switcher.panels.media',
