@@ -45,6 +45,7 @@ export interface Stores {
 
 export function createStores(keyValueStorage: StateStorage): Stores {
   const document = createDocumentStore();
+  const layoutEditor = createLayoutEditorStore(document);
   return {
     account: createAccountStore(),
     audio: createAudioStore(),
@@ -53,8 +54,8 @@ export function createStores(keyValueStorage: StateStorage): Stores {
     cameraSession: createCameraSessionStore(),
     descriptors: createDescriptorStore(),
     document,
-    dragMode: createDragModeStore(),
-    layoutEditor: createLayoutEditorStore(document),
+    dragMode: createDragModeStore(layoutEditor),
+    layoutEditor,
     levels: createLevelStore(),
     library: createLibraryStore(),
     localNetwork: createLocalNetworkStore(),

@@ -30,7 +30,6 @@ export function useLayoutActions(): LayoutActions {
   /** The Layouts screen shows the editor while there is a draft. */
   function showEditor(): void {
     if (stores.layoutEditor.getState().draft) {
-      stores.dragMode.setState({ dragMode: 'move' });
       navigation.navigate('Layouts');
     }
   }

@@ -46,7 +46,7 @@ function Section({
         {canReset && (
           <Touchable
             aria-label={t('layouts.editor.resetSection', { title })}
-            hitSlop={{ top: 14, bottom: 12, left: 12, right: 12 }}
+            classes="h-11 justify-center pl-4"
             onPress={() => changeLayer({ ...layer, ...defaults })}
           >
             <Text font="semibold" classes="text-accent">
