@@ -60,6 +60,21 @@ test('a layer is moved and cut to another source from the Switcher', async ({ pa
   await expectProgramColor(page, BLACK, 0.8, 0.8);
 });
 
+test('a layout is taken by a double tap, and deleted after a long press', async ({ page }) => {
+  await startLayout(page, 'Picture in picture');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Picture in picture').dblclick();
+  await expectProgramColor(page, BLUE, 0.8, 0.8);
+
+  await getButton(page, 'Picture in picture, on Program').hover();
+  await page.mouse.down();
+  await getButton(page, 'Delete').waitFor();
+  await page.mouse.up();
+  await getButton(page, 'Delete').click();
+  await getButton(page, 'Delete').click();
+  await expectProgramColor(page, BLACK, 0.8, 0.8);
+});
+
 test('a layer is dragged behind another in the layer list', async ({ page }) => {
   await startLayout(page, 'Picture in picture');
   await openEditorTab(page, 'Layers');

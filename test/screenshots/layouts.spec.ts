@@ -15,6 +15,10 @@ test('layouts of an empty show', async ({ page }) => {
   await captureScreen(page, 'layouts-empty');
   await getButton(page, 'New layout').click();
   await captureScreen(page, 'layout-editor-new');
+  await openEditorTab(page, 'Layers');
+  await getButton(page, 'Remove layer 2').click();
+  await getButton(page, 'Remove layer 1').click();
+  await captureScreen(page, 'layout-editor-empty');
 });
 
 test('layouts of the sample show', async ({ page }) => {
