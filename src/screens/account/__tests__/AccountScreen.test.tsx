@@ -1,0 +1,44 @@
+import { act, screen } from '@testing-library/react-native';
+import { createFakePlatform } from '../../../../test/fakes/fake-platform';
+import { press, renderApp, typeText } from '../../../../test/render-app';
+import { startTestRuntime } from '../../../../test/test-runtime';
+import { checkVideoSettingsGate } from '../../../services/account/gate-checks';
+
+async function renderFreeAccount(platform = createFakePlatform()) {
+  const runtime = await startTestRuntime(platform);
+  runtime.stores.account.setState({ entitlement: 'free' });
+  await renderApp(runtime);
+  await press('Account', 'tab');
+  return runtime;
+}
+
+it("shows the store's price", async () => {
+  await renderFreeAccount();
+  expect(screen.getByText('$14.99 a month')).toBeOnTheScreen();
+});
+
+it('says when the store gives no price', async () => {
+  const platform = createFakePlatform();
+  platform.billing.getLocalizedPrice = () => Promise.reject(new Error('The store is unreachable'));
+  await renderFreeAccount(platform);
+  expect(screen.getByText('Price unavailable')).toBeOnTheScreen();
+});
+
+it('asks for a valid address before it sends a code', async () => {
+  await renderFreeAccount();
+  typeText('E-mail', 'name.example.com');
+  await press('Send code');
+  expect(screen.getByRole('alert')).toHaveTextContent(/Type an e-mail address/);
+});
+
+it('asks for sign-in before a purchase', async () => {
+  await renderFreeAccount();
+  await press('Subscribe to Pro');
+  expect(screen.getByText('Sign in to subscribe')).toBeOnTheScreen();
+});
+
+it("names a phone's frame rate limit", async () => {
+  const { stores } = await renderFreeAccount({ ...createFakePlatform(), deviceClass: 'phone' });
+  act(() => void checkVideoSettingsGate(stores, { fps: 60 }));
+  expect(screen.getByRole('alert')).toHaveTextContent('A phone runs up to 30 fps.');
+});
