@@ -34,7 +34,13 @@ export function CodeInput({
   const idleBorder = errorMessage ? 'border-danger' : 'border-border';
 
   function changeText(text: string): void {
-    const code = parseCode(text);
+    // Typing or pasting after a refused code starts a new one.
+    const isRestart =
+      errorMessage !== undefined &&
+      value.length === CODE_LENGTH &&
+      text.startsWith(value) &&
+      text !== value;
+    const code = parseCode(isRestart ? text.slice(CODE_LENGTH) : text);
     onChange(code);
     if (code.length === CODE_LENGTH && code !== value) {
       onComplete?.(code);

@@ -43,7 +43,18 @@ test('T1: signs in with a mailed code, typed as people type it', async ({ page }
   const code = await receiveSignInCode(email);
   await page.getByLabel('6-digit code').pressSequentially(`${code.slice(0, 3)} ${code.slice(3)}`);
   await expect(getButton(page, 'Sign out')).toBeVisible();
-  await expect(page.getByText(email, { exact: true })).toBeVisible();
+  await expect(page.getByText(email, { exact: true }).first()).toBeVisible();
+});
+
+test('typing after a wrong code replaces it', async ({ page }) => {
+  const email = createEmail();
+  await openHomeTab(page, 'Account');
+  await requestSignInCode(page, email);
+  const code = await receiveSignInCode(email);
+  await page.getByLabel('6-digit code').fill(code === '000000' ? '111111' : '000000');
+  await expect(page.getByRole('alert')).toContainText('That code is wrong');
+  await page.keyboard.type(code);
+  await expect(getButton(page, 'Sign out')).toBeVisible();
 });
 
 test('an unreachable server gives "Can’t sign in"', async ({ page }) => {

@@ -8,10 +8,15 @@ function foldText(text: string): string {
     .toLowerCase();
 }
 
+/** UTC timestamps of one format sort as text, which is much faster than parsing them. */
+function compareNewestFirst(left: ShowDocument, right: ShowDocument): number {
+  return Number(left.updatedAt < right.updatedAt) - Number(left.updatedAt > right.updatedAt);
+}
+
 /** Returns the shows whose name contains `query`, ignoring case and accents, newest first. */
 export function searchDocuments(documents: readonly ShowDocument[], query: string): ShowDocument[] {
   const foldedQuery = foldText(query);
   return documents
-    .filter(({ name }) => foldText(name).includes(foldedQuery))
-    .sort((left, right) => Date.parse(right.updatedAt) - Date.parse(left.updatedAt));
+    .filter(({ name }) => foldedQuery === '' || foldText(name).includes(foldedQuery))
+    .sort(compareNewestFirst);
 }

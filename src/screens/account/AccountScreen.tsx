@@ -1,34 +1,15 @@
-import Mail from 'lucide-react-native/icons/mail';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { Card } from '../../components/Card';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { HomePage, useHomeContentStyle } from '../../components/HomePage';
 import { useAppStore } from '../../hooks/use-runtime';
 import { useScreenClass } from '../../hooks/use-screen-class';
 import { useTheme } from '../../theme/theme';
 import { BackupCard } from './BackupCard';
-import { CardHeader } from './CardHeader';
 import { PlanCard } from './PlanCard';
 import { ProfileCard } from './ProfileCard';
-import { SignInForm } from './SignInForm';
-
-function SignInCard(): ReactElement {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const isLoaded = useAppStore('account', (state) => state.isLoaded);
-  return (
-    <Card classes="gap-4 p-5">
-      <CardHeader icon={Mail} title={t('account.signIn.title')} />
-      {isLoaded ? (
-        <SignInForm message={t('account.signIn.message')} />
-      ) : (
-        <ActivityIndicator aria-label={t('account.loading')} color={colors.accent} />
-      )}
-    </Card>
-  );
-}
+import { SignInCard } from './SignInCard';
 
 export function AccountScreen(): ReactElement {
   const { t } = useTranslation();
@@ -36,19 +17,30 @@ export function AccountScreen(): ReactElement {
   const { isLandscape } = useScreenClass();
   const contentStyle = useHomeContentStyle();
   const email = useAppStore('account', ({ session }) => session?.email);
+  const columnStyle = tw('gap-5', isLandscape && 'flex-1');
+
+  // What comes first is the next step: sign-in, and afterwards the plan.
+  const [firstColumn, secondColumn] = email
+    ? [
+        <PlanCard />,
+        <>
+          <BackupCard />
+          <ProfileCard email={email} />
+        </>,
+      ]
+    : [<SignInCard />, <PlanCard />];
 
   return (
-    <HomePage icon={User} title={t('account.title')} subtitle={t('account.subtitle')}>
+    <HomePage icon={User} title={t('account.title')} subtitle={email ?? t('account.subtitle')}>
       <KeyboardAvoidingView behavior="padding" style={tw('flex-1')}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
+        <ScrollView
+          key={email}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={contentStyle}
+        >
           <View style={tw('gap-5 pt-3', isLandscape && 'flex-row items-start')}>
-            <View style={tw('gap-5', isLandscape && 'flex-5')}>
-              {email ? <ProfileCard email={email} /> : <SignInCard />}
-              {email && <BackupCard />}
-            </View>
-            <View style={tw(isLandscape && 'flex-6')}>
-              <PlanCard key={email} />
-            </View>
+            <View style={columnStyle}>{firstColumn}</View>
+            <View style={columnStyle}>{secondColumn}</View>
           </View>
         </ScrollView>
       </KeyboardAvoidingView>

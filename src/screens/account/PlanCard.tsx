@@ -1,6 +1,3 @@
-import { format } from 'date-fns/format';
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,8 +8,8 @@ import { Text } from '../../components/Text';
 import { DEVICE_LIMITS } from '../../domain/entitlement/gates';
 import { useAppStore, useRuntime } from '../../hooks/use-runtime';
 import { useToastOnError } from '../../hooks/use-task';
-import { CardHeader } from './CardHeader';
 import { EntitlementNotice } from './EntitlementNotice';
+import { PlanBanner } from './PlanBanner';
 import { PlanComparison } from './PlanComparison';
 import { PurchaseControls } from './PurchaseControls';
 import { SubscriptionSheet } from './SubscriptionSheet';
@@ -24,21 +21,11 @@ export function PlanCard(): ReactElement {
   const openOverlay = useOpenOverlay();
   const runTask = useToastOnError();
   const purchase = usePurchase();
-  const entitlement = useAppStore('account', (state) => state.entitlement);
-  const expiresAt = useAppStore('account', (state) => state.cachedEntitlement?.expiresAt);
-  const isPro = entitlement === 'pro';
-  const subtitle =
-    isPro && expiresAt
-      ? t('account.plan.paidUntil', { date: format(expiresAt, 'd MMMM yyyy') })
-      : t(`account.plan.${entitlement}Message`);
+  const isPro = useAppStore('account', ({ entitlement }) => entitlement === 'pro');
 
   return (
     <Card classes="gap-4 p-5">
-      <CardHeader
-        icon={isPro ? BadgeCheck : Clapperboard}
-        title={t(`account.plan.${entitlement}`)}
-        subtitle={subtitle}
-      />
+      <PlanBanner />
       <EntitlementNotice />
       <PlanComparison proPriceLabel={purchase.priceLabel} />
       <Text classes="text-muted">

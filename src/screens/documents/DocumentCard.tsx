@@ -1,6 +1,6 @@
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 import { IconButton } from '../../components/Button';
@@ -24,7 +24,11 @@ interface DocumentCardProps {
   nowMs: number;
 }
 
-export function DocumentCard({ document, nowMs }: DocumentCardProps): ReactElement {
+/** Memoized, because the list stays mounted and changes with every autosave of an open show. */
+export const DocumentCard = memo(function DocumentCardContent({
+  document,
+  nowMs,
+}: DocumentCardProps): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { platform, services } = useRuntime();
@@ -73,4 +77,4 @@ export function DocumentCard({ document, nowMs }: DocumentCardProps): ReactEleme
       </View>
     </Card>
   );
-}
+});

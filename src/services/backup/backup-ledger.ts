@@ -4,6 +4,7 @@ import {
   type BackupRecord,
 } from '../../domain/backup/backup-record';
 import { createSerialQueue } from '../../utils/create-serial-queue';
+import { forEachConcurrently } from '../../utils/for-each-concurrently';
 import { omitKey } from '../../utils/omit-key';
 import type { ServiceContext } from '../service-context';
 
@@ -43,12 +44,12 @@ export function createBackupLedger({ platform, stores }: ServiceContext): Backup
   async function readRecords(): Promise<void> {
     await fileSystem.ensureDirectory(RECORD_DIRECTORY);
     const records: Record<string, BackupRecord> = {};
-    for (const { name } of await fileSystem.listFiles(RECORD_DIRECTORY)) {
+    await forEachConcurrently(await fileSystem.listFiles(RECORD_DIRECTORY), async ({ name }) => {
       if (name.endsWith('.json')) {
         const documentId = name.replace(/\.json$/, '');
         records[documentId] = parseRecord(await fileSystem.readText(getRecordPath(documentId)));
       }
-    }
+    });
     stores.backup.setState({ records });
     isLoaded = true;
   }

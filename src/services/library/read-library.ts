@@ -2,6 +2,7 @@ import { parseDocument, type ParsedDocument } from '../../domain/document/parse-
 import { MEDIA_DIRECTORY } from '../../domain/source/source-schema';
 import type { FileSystem } from '../../platform/file-system';
 import type { LibraryState } from '../../stores/library-store';
+import { forEachConcurrently } from '../../utils/for-each-concurrently';
 import { getDocumentPath, SHOW_DIRECTORY, THUMBNAIL_DIRECTORY } from './storage-paths';
 
 async function readDocumentFile(fileSystem: FileSystem, path: string): Promise<ParsedDocument> {
@@ -30,14 +31,14 @@ export async function readLibrary(fileSystem: FileSystem): Promise<LibraryState>
   const showFiles = (await fileSystem.listFiles(SHOW_DIRECTORY)).filter(({ name }) =>
     name.endsWith('.json'),
   );
-  for (const { name } of showFiles) {
+  await forEachConcurrently(showFiles, async ({ name }) => {
     const result = await readDocumentFile(fileSystem, `${SHOW_DIRECTORY}/${name}`);
     if ('document' in result) {
       library.documents[result.document.id] = result.document;
     } else {
       library.unreadableFiles.push({ fileName: name, errorCode: result.errorCode });
     }
-  }
+  });
   for (const { name, modifiedAtMs } of await fileSystem.listFiles(THUMBNAIL_DIRECTORY)) {
     library.thumbnailTimesMs[name.replace(/\.jpg$/, '')] = modifiedAtMs;
   }
