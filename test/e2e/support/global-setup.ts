@@ -29,16 +29,24 @@ export default async function startServers() {
     SMTP_URL: smtpReceiver.url,
   });
   process.env.API_URL = apiServer.url;
-  const preview = await startBundledPreview({
-    port,
-    dataDirectory,
-    apiUrl: apiServer.url,
-    usesRealEngine: false,
-  });
 
-  return async () => {
-    await Promise.all([apiServer.stop(), preview.close(), smtpReceiver.close()]);
+  async function stopBackend() {
+    await Promise.all([apiServer.stop(), smtpReceiver.close()]);
     await database.drop();
     await rm(dataDirectory, { recursive: true });
-  };
+  }
+
+  try {
+    const preview = await startBundledPreview({
+      port,
+      dataDirectory,
+      apiUrl: apiServer.url,
+      usesRealEngine: false,
+    });
+    return () => preview.close().finally(stopBackend);
+  } catch (error) {
+    // Playwright runs no teardown after a failed setup, and the server would outlive it.
+    await stopBackend();
+    throw error;
+  }
 }
