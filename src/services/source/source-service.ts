@@ -74,6 +74,22 @@ export function createSourceService({ platform, stores }: ServiceContext): Sourc
     return importedFile;
   }
 
+  /**
+   * Copies `importedUri` to the path of a missing file of the same type. The show then keeps the
+   * path at which the account's other devices have their copy. Returns whether it did.
+   */
+  async function restoreMissingFile(source: FileSource, importedUri: string): Promise<boolean> {
+    const status = stores.sources.getState().statuses[source.id];
+    const isMissing = status?.status === 'error' && status.errorCode === 'fileMissing';
+    if (!isMissing || source.fileUri.split('.')[1] !== importedUri.split('.')[1]) {
+      return false;
+    }
+    return platform.fileSystem.copyFile(importedUri, source.fileUri).then(
+      () => true,
+      () => false,
+    );
+  }
+
   const service: SourceService = {
     addSource(source) {
       checkSourceLimit();
@@ -92,8 +108,11 @@ export function createSourceService({ platform, stores }: ServiceContext): Sourc
       service.addSource(source);
       return source.id;
     },
-    async replaceFile({ id, kind }, file) {
-      const fields = getFileFields(kind, await importIntoOpenShow(kind, file));
+    async replaceFile(replacedSource, file) {
+      const { id, kind, fileUri } = replacedSource;
+      const importedFile = await importIntoOpenShow(kind, file);
+      const fields = getFileFields(kind, importedFile);
+      const isRestored = await restoreMissingFile(replacedSource, importedFile.fileUri);
       editDocument((draft) => {
         const source = findSource(draft, id);
         if (source) {
@@ -101,6 +120,10 @@ export function createSourceService({ platform, stores }: ServiceContext): Sourc
           assignChannel(draft, Object.assign(source, fields), { isOutputRunning });
         }
       });
+      // The engine reopens a source only when its path changes, hence the second edit.
+      if (isRestored) {
+        service.updateSource(replacedSource, { fileUri });
+      }
     },
     updateSource({ id }, changes) {
       editDocument((draft) => Object.assign(findSource(draft, id) ?? {}, changes));
