@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatVideoSettings } from '../../domain/document/video-settings';
-import { getEffectiveVideoSettings } from '../../domain/entitlement/gates';
+import { getShowVideoSettings } from '../../domain/entitlement/gates';
 import { useAppStore, useShow } from '../../hooks/use-runtime';
 import { useScreenClass } from '../../hooks/use-screen-class';
 import { useTheme } from '../../theme/theme';
@@ -18,9 +18,9 @@ export function ShowTitle({ title }: ShowTitleProps): ReactElement {
   const { tw } = useTheme();
   const { isPhone } = useScreenClass();
   const showName = useShow(({ name }) => name);
-  const entitlement = useAppStore('account', (state) => state.entitlement);
+  const allowance = useAppStore('account', (state) => state);
   const format = useShow((document) =>
-    formatVideoSettings(getEffectiveVideoSettings(document, entitlement)),
+    formatVideoSettings(getShowVideoSettings(document, allowance)),
   );
   const saveStatus = useAppStore('document', (state) => state.saveStatus);
   const hasSaveFailed = saveStatus === 'failed';

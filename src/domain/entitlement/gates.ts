@@ -103,15 +103,3 @@ export function isProOnlyInput(
 export function hasWatermark(entitlement: Entitlement): boolean {
   return entitlement === 'free';
 }
-
-/** @deprecated Use `getShowVideoSettings(document, stores.account.getState())`. */
-export function getEffectiveVideoSettings(
-  settings: VideoSettings,
-  entitlement: Entitlement,
-): VideoSettings {
-  return getShowVideoSettings(settings, {
-    entitlement,
-    runEntitlement: null,
-    deviceClass: 'tablet',
-  });
-}
