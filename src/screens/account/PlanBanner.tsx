@@ -20,9 +20,9 @@ export function PlanBanner(): ReactElement {
   const isPro = entitlement === 'pro';
 
   return (
-    <View style={tw('flex-row items-center gap-4 overflow-hidden rounded-control px-5 py-6')}>
+    <View style={tw('flex-row items-center overflow-hidden rounded-control')}>
       <Gradient colors={[SWATCHES.navy, colors.accent]} angleDegrees={110} />
-      <View style={tw('flex-1 gap-1')}>
+      <View style={tw('flex-1 gap-1 py-6 pl-5')}>
         <Text role="heading" font="semibold" classes="text-xl tracking-tight text-on-fill">
           {t(`account.plan.${entitlement}`)}
         </Text>
@@ -32,7 +32,7 @@ export function PlanBanner(): ReactElement {
             : t(`account.plan.${entitlement}Message`)}
         </Text>
       </View>
-      <View>
+      <View style={tw('px-5')}>
         <Icon icon={isPro ? BadgeCheck : Clapperboard} color="on-fill" size={40} />
       </View>
     </View>

@@ -51,7 +51,7 @@ async function applySummary(
   const record = stores.backup.getState().records[id] ?? createBackupRecord(session.email);
   const isExcluded =
     record.ownerEmail !== session.email ||
-    record.isDeleted ||
+    (record.isDeleted && !document) ||
     unreadableFiles.some(({ fileName }) => fileName === `${id}.json`);
   // Local edits meet the other version when they are uploaded.
   if (
