@@ -1,11 +1,4 @@
-import {
-  createShow,
-  getButton,
-  isPhone,
-  openShowScreen,
-  runDevAction,
-  test,
-} from '../e2e/support/app-page';
+import { createShow, getButton, openShowScreen, runDevAction, test } from '../e2e/support/app-page';
 import { dragOnFrame, openEditorTab } from '../e2e/support/layout-page';
 import { captureScreen } from './capture-screen';
 
@@ -27,12 +20,13 @@ test('layouts of the sample show', async ({ page }) => {
   await runDevAction(page, 'Load sample show');
   await getButton(page, 'Picture in picture').click();
   await captureScreen(page, 'layout-buttons');
-  if (isPhone(page)) {
+  const hasSmallPreview = test.info().project.name !== 'tablet';
+  if (hasSmallPreview) {
     await getButton(page, 'Adjust layers').click();
   }
   await dragOnFrame(page, [0.8, 0.8], [0.8, 0.8]);
   await captureScreen(page, 'layout-on-preview');
-  if (isPhone(page)) {
+  if (hasSmallPreview) {
     await getButton(page, 'Close').click();
   }
   await getButton(page, 'CUT').click();

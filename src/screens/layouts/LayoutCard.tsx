@@ -24,13 +24,13 @@ export function LayoutCard({ layout }: { layout: Layout }): ReactElement {
   const isLast = useShow(({ layouts }) => layouts.at(-1)?.id === id);
 
   return (
-    <Card classes="gap-2 p-2">
+    <Card classes="grow gap-2 p-2">
       <Touchable aria-label={t('layouts.editNamed', { name })} onPress={() => editLayout(layout)}>
         <LayoutPicture layout={layout} />
       </Touchable>
       <View style={tw('flex-row items-center pl-2')}>
         <View style={tw('flex-1')}>
-          <Text font="semibold" numberOfLines={1} classes="text-base">
+          <Text font="semibold" numberOfLines={2} classes="text-base">
             {name}
           </Text>
           <Text numberOfLines={1} classes="text-muted">

@@ -11,12 +11,14 @@ import { ShowPage } from '../../components/show/ShowPage';
 import { Text } from '../../components/Text';
 import { MAX_LAYOUT_COUNT } from '../../domain/layout/layout-schema';
 import { useShow } from '../../hooks/use-runtime';
+import { useScreenClass } from '../../hooks/use-screen-class';
 import { useTheme } from '../../theme/theme';
 import { LayoutCard } from './LayoutCard';
 
 export function LayoutGallery(): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const { isPhone } = useScreenClass();
   const { startNewLayout } = useLayoutActions();
   const layouts = useShow((document) => document.layouts);
   const newButton = (
@@ -35,7 +37,7 @@ export function LayoutGallery(): ReactElement {
       )}
       <CardGrid
         items={layouts}
-        minCardWidth={340}
+        minCardWidth={isPhone ? 264 : 340}
         gap={12}
         contentContainerStyle={tw('grow px-1.5 pb-1.5')}
         renderCard={(layout) => <LayoutCard layout={layout} />}

@@ -27,9 +27,11 @@ interface PresetDiagramProps {
 
 function PresetDiagram({ name, isSelected }: PresetDiagramProps): ReactElement {
   const { colors } = useTheme();
+  const { isPhone, isLandscape } = useScreenClass();
+  const scale = isPhone && isLandscape ? 0.75 : 1;
   const [frameWidth, frameHeight] = [WIDTH - 2 * PADDING, HEIGHT - 2 * PADDING];
   return (
-    <Svg width={WIDTH} height={HEIGHT}>
+    <Svg viewBox={`0 0 ${WIDTH} ${HEIGHT}`} width={WIDTH * scale} height={HEIGHT * scale}>
       <Rect width={WIDTH} height={HEIGHT} rx={8} fill={colors.inset} />
       {PRESETS[name].map(({ x, y, w, h }, index) => (
         <Rect

@@ -34,12 +34,13 @@ function LayerControls({ layout }: { layout: Layout }): ReactElement {
   );
 }
 
-/** A phone's Preview monitor is too small for handles, so this sheet shows its layout larger. */
+/** Shows Preview's layout larger, where the Preview monitor is too small for handles. */
 export function LayerSheet({ layoutId }: { layoutId: string }): ReactElement {
   const { t } = useTranslation();
+  const { isPhone } = useScreenClass();
   const layout = useShow((document) => findLayout(document, layoutId));
   return (
-    <Sheet title={layout?.name ?? t('layouts.layers')}>
+    <Sheet title={layout?.name ?? t('layouts.layers')} width={isPhone ? 'regular' : 'wide'}>
       {layout && <LayerControls layout={layout} />}
     </Sheet>
   );

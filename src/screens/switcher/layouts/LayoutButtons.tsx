@@ -14,7 +14,7 @@ import { LayerBar } from './LayerBar';
 import { LayoutButton } from './LayoutButton';
 import { usePreviewLayout } from './use-preview-layout';
 
-const MIN_GRID_CELL_WIDTH = 104;
+const MIN_GRID_CELL_WIDTH = 96;
 const MIN_PHONE_GRID_HEIGHT = 120;
 const STRIP_CELL_WIDTH = 98;
 

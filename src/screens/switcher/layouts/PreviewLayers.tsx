@@ -15,14 +15,14 @@ import { usePreviewLayout } from './use-preview-layout';
 export function PreviewLayers(): ReactElement | null {
   const { t } = useTranslation();
   const { tw } = useTheme();
-  const { isPhone } = useScreenClass();
+  const { isPhone, isLandscape } = useScreenClass();
   const openOverlay = useOpenOverlay();
   const layout = usePreviewLayout();
 
   if (!layout) {
     return null;
   }
-  if (!isPhone) {
+  if (!isPhone && isLandscape) {
     return <LiveLayerOverlay key={layout.id} layout={layout} />;
   }
   return (
