@@ -3,6 +3,7 @@
 #include <TakedeckSpecsJSI.h>
 
 #include <memory>
+#include <mutex>
 #include <string>
 
 #include "Engine.h"
@@ -12,15 +13,20 @@ namespace facebook::react {
 /** The TurboModule of specs/NativeMediaEngine.ts. Owned by the JavaScript thread. */
 class NativeMediaEngine : public NativeMediaEngineCxxSpec<NativeMediaEngine> {
  public:
-  /** The platform's module provider supplies `options`. */
+  /** The platform's module provider supplies `options`, except for `monitorAudioQueue`. */
   NativeMediaEngine(std::shared_ptr<CallInvoker> jsInvoker, takedeck::EngineOptions options);
+  ~NativeMediaEngine() override;
 
   void sendCommand(jsi::Runtime& runtime, std::string commandJson);
 
-  /** For the platform's video views and capture code, which may outlive the module. */
-  std::weak_ptr<takedeck::Engine> getEngine() const { return engine_; }
-
  private:
+  /** A push in progress keeps the engine, and so its listener, alive longer than this module. */
+  struct Lifetime {
+    std::mutex mutex;
+    bool hasEnded = false;
+  };
+
+  const std::shared_ptr<Lifetime> lifetime_ = std::make_shared<Lifetime>();
   std::shared_ptr<takedeck::Engine> engine_;
 };
 

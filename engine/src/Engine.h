@@ -23,6 +23,9 @@ class Engine {
   /** Queues a command, which takes effect on the next frame. */
   void sendCommand(std::string commandJson);
 
+  /** Emits an `error` event, for a failure in platform code. */
+  void reportError(const std::string& message) { context_.events.emitError(message); }
+
   MonitorPresenter& getMonitors() { return monitors_; }
   PushedInputs& getPushedInputs() { return *pushedInputs_; }
 

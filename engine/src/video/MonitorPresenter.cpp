@@ -1,6 +1,7 @@
 #include "video/MonitorPresenter.h"
 
 #include <algorithm>
+#include <future>
 
 #include "encode/JpegWriter.h"
 
@@ -43,6 +44,13 @@ void MonitorPresenter::attachMonitor(int monitorId, std::string feedId,
 
 void MonitorPresenter::detachMonitor(int monitorId) {
   tasks_.post([this, monitorId] { monitors_.erase(monitorId); });
+}
+
+void MonitorPresenter::waitForEarlierCalls() {
+  const auto completion = std::make_shared<std::promise<void>>();
+  const auto future = completion->get_future();
+  tasks_.post([completion] { completion->set_value(); });
+  future.wait();
 }
 
 void MonitorPresenter::submitSnapshot(std::shared_ptr<const SceneSnapshot> snapshot) {

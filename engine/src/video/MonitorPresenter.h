@@ -25,6 +25,8 @@ class MonitorPresenter {
   void attachMonitor(int monitorId, std::string feedId, std::shared_ptr<MonitorSurface> surface);
   void detachMonitor(int monitorId);
   /** Returns when all earlier calls have taken effect, such as before a window is destroyed. */
+  void waitForEarlierCalls();
+  /** May never return while frames arrive faster than they are presented. */
   void waitUntilIdle() const { tasks_.waitUntilIdle(); }
 
   /** Called by the render thread once a frame. */
