@@ -35,6 +35,18 @@ export function createMediaSource(
   };
 }
 
+export function createNdiSource(fields: Partial<SourceOfKind<'ndi'>> = {}): SourceOfKind<'ndi'> {
+  return {
+    id: createId(),
+    kind: 'ndi',
+    name: 'Camera',
+    ndiName: 'STUDIO (Camera)',
+    ndiMode: 'full',
+    ptzCapable: false,
+    ...fields,
+  };
+}
+
 /** A show whose first source is on Program and whose second is on Preview. */
 export function createShow(
   sources: Source[] = [],

@@ -2,6 +2,7 @@ import type { AppRuntime } from '../../src/services/create-app-runtime';
 import { addWipeClip } from '../sample-show/add-wipe-clip';
 import { loadSampleShow } from '../sample-show/load-sample-show';
 import { AUDIO_ACTIONS } from './audio-actions';
+import { NDI_ACTIONS } from './ndi-actions';
 import { OUTPUT_MENU_SECTIONS } from './output-actions';
 import { PERMISSION_ACTIONS } from './permission-actions';
 import { PHONE_ACTIONS } from './phone-actions';
@@ -20,6 +21,7 @@ export const MENU_SECTIONS: Record<string, MenuAction[]> = {
   ],
   Phones: PHONE_ACTIONS,
   Audio: AUDIO_ACTIONS,
+  NDI: NDI_ACTIONS,
   Permissions: PERMISSION_ACTIONS,
   'App store': STORE_ACTIONS,
   Tier: [

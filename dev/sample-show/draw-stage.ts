@@ -32,6 +32,16 @@ const STAGES = {
     ],
     hasCrowd: false,
   },
+  band: {
+    gradient: ['#0B3326', '#2F9E6B'],
+    lighting: 'beams',
+    people: [
+      [0.22, 0.42],
+      [0.5, 0.5],
+      [0.78, 0.42],
+    ],
+    hasCrowd: true,
+  },
   audience: { gradient: ['#2A3272', '#F0796C'], lighting: 'bokeh', people: [], hasCrowd: true },
 } satisfies Record<string, Stage>;
 

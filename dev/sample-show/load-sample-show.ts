@@ -1,8 +1,11 @@
+import { splitSenderName } from '../../src/domain/ndi/ndi-source';
 import type { PickedFile } from '../../src/platform/media-picker';
 import type { AppRuntime } from '../../src/services/create-app-runtime';
 import { SWATCHES } from '../../src/theme/colors';
 import { createId } from '../../src/utils/create-id';
+import { usesRealEngine } from '../preview-settings';
 import { createCanvasContext } from '../stand-ins/engine/stand-in-context';
+import { LECTERN_SENDER_NAME, WIDE_SENDER_NAME } from '../stand-ins/simulated-ndi-network';
 import { addSampleAudio } from './add-sample-audio';
 import { addSampleLayouts } from './add-sample-layouts';
 import { addSampleTitle } from './add-sample-title';
@@ -17,6 +20,21 @@ function createStageFile(name: string, stageName: StageName): PickedFile {
   return { name: `${name}.jpg`, uri: context.canvas.toDataURL('image/jpeg', 0.92) };
 }
 
+/** The real engine cannot receive simulated senders, so it gets a still. Resolves to the id. */
+async function addCamera(
+  { services: { sources } }: AppRuntime,
+  ndiName: string,
+  stageName: StageName,
+): Promise<string> {
+  const name = splitSenderName(ndiName).streamName;
+  if (usesRealEngine) {
+    return sources.addFileSource('image', createStageFile(name, stageName));
+  }
+  const id = createId();
+  sources.addSource({ id, kind: 'ndi', name, ndiName, ndiMode: 'full', ptzCapable: false });
+  return id;
+}
+
 /** Builds a show through the app's own services, and leaves it open. */
 export async function loadSampleShow(runtime: AppRuntime): Promise<void> {
   const { services, stores } = runtime;
@@ -25,8 +43,8 @@ export async function loadSampleShow(runtime: AppRuntime): Promise<void> {
   show.openShow(await library.createShow('Sunday'));
   addSampleAudio(runtime);
 
-  await sources.addFileSource('image', createStageFile('Wide', 'wide'));
-  const lecternId = await sources.addFileSource('image', createStageFile('Lectern', 'lectern'));
+  await addCamera(runtime, WIDE_SENDER_NAME, 'wide');
+  const lecternId = await addCamera(runtime, LECTERN_SENDER_NAME, 'lectern');
   const guestsId = await sources.addFileSource('image', createStageFile('Guests', 'guests'));
   await sources.addFileSource('image', createStageFile('Audience', 'audience'));
   await sources.addFileSource('media', { name: 'Intro.mp4', uri: introUrl });

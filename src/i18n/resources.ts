@@ -8,6 +8,7 @@ import graphics from './locales/en/graphics.json';
 import layouts from './locales/en/layouts.json';
 import lock from './locales/en/lock.json';
 import mixer from './locales/en/mixer.json';
+import ndi from './locales/en/ndi.json';
 import outputs from './locales/en/outputs.json';
 import phones from './locales/en/phones.json';
 import settings from './locales/en/settings.json';
@@ -29,6 +30,7 @@ export const resources = {
       layouts,
       lock,
       mixer,
+      ndi,
       outputs,
       phones,
       settings,

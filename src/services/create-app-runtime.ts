@@ -22,6 +22,9 @@ import { startBlackSource } from './layout/black-source';
 import { createLayoutService, type LayoutService } from './layout/layout-service';
 import { createLibraryService, type LibraryService } from './library/library-service';
 import { createShowService, type ShowService } from './library/show-service';
+import { createNdiService, type NdiService } from './ndi/ndi-service';
+import { startNdiSync } from './ndi/ndi-sync';
+import { createPtzService, type PtzService } from './ndi/ptz-service';
 import { createOutputService, type OutputService } from './output/output-service';
 import type { ServiceContext } from './service-context';
 import {
@@ -39,8 +42,10 @@ export interface Services {
   library: LibraryService;
   localNetwork: LocalNetworkService;
   mixer: MixerService;
+  ndi: NdiService;
   outputs: OutputService;
   phones: PhoneService;
+  ptz: PtzService;
   show: ShowService;
   sources: SourceService;
   subscription: SubscriptionService;
@@ -58,7 +63,10 @@ export function createAppRuntime(platform: PlatformServices): AppRuntime {
   startAllowanceTracking(context);
 
   // Subscribers run in this order, so the engine learns of a source before any command names it.
+  // PTZ is first, so that a camera is stopped before its source closes.
+  const ptz = createPtzService(context);
   startSourceSync(context);
+  startNdiSync(context);
   startBlackSource(context);
   startSceneSync(context);
   startAudioSync(context);
@@ -76,6 +84,7 @@ export function createAppRuntime(platform: PlatformServices): AppRuntime {
   const show = createShowService(context, library, outputs);
   const sources = createSourceService(context);
   const phones = createPhoneService(context, sources);
+  const ndi = createNdiService(context, sources);
   const cameraMode = createCameraModeService(context, localNetwork);
   const account = createAccountService(context);
   const subscription = createSubscriptionService(context, account);
@@ -94,8 +103,10 @@ export function createAppRuntime(platform: PlatformServices): AppRuntime {
       library,
       localNetwork,
       mixer,
+      ndi,
       outputs,
       phones,
+      ptz,
       show,
       sources,
     },

@@ -11,6 +11,7 @@ import { createLayoutEditorStore } from './layout-editor-store';
 import { createLevelStore } from './level-store';
 import { createLibraryStore } from './library-store';
 import { createLocalNetworkStore } from './local-network-store';
+import { createNdiStore } from './ndi-store';
 import { createOutputStore } from './output-store';
 import { createPreferencesStore } from './preferences-store';
 import { createSelectionStore } from './selection-store';
@@ -33,6 +34,7 @@ export interface Stores {
   levels: ReturnType<typeof createLevelStore>;
   library: ReturnType<typeof createLibraryStore>;
   localNetwork: ReturnType<typeof createLocalNetworkStore>;
+  ndi: ReturnType<typeof createNdiStore>;
   outputs: ReturnType<typeof createOutputStore>;
   preferences: ReturnType<typeof createPreferencesStore>;
   selection: ReturnType<typeof createSelectionStore>;
@@ -59,6 +61,7 @@ export function createStores(keyValueStorage: StateStorage): Stores {
     levels: createLevelStore(),
     library: createLibraryStore(),
     localNetwork: createLocalNetworkStore(),
+    ndi: createNdiStore(),
     outputs: createOutputStore(),
     preferences: createPreferencesStore(keyValueStorage),
     selection: createSelectionStore(document),

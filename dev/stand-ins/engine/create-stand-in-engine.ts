@@ -5,6 +5,7 @@ import { uploadFile } from '../browser-file-system';
 import { createCanvasView, type AttachCanvas } from '../create-canvas-view';
 import { startAudioMixer } from './audio-mixer';
 import { createFeedPainter } from './feed-painter';
+import { startNdiRuntime } from './ndi-runtime';
 import { startOutputs } from './outputs';
 import { startSceneTimeline } from './scene-timeline';
 import { startSourceRegistry } from './source-registry';
@@ -39,6 +40,7 @@ export function createStandInEngine(): Pick<PlatformServices, 'engine' | 'VideoV
     return context.onFrame(paintFeed);
   };
   startOutputs(context, attachCanvas, startAudioMixer(context, sceneState, findSource));
+  startNdiRuntime(context, findSource);
   startSrtCallers(context, (feed, canvasContext) =>
     createFeedPainter(sceneState, findSource, feed, canvasContext),
   );

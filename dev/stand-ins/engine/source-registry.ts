@@ -4,6 +4,7 @@ import { openCaptureSource } from './capture-source';
 import { openColorSource } from './color-source';
 import { openImageSource, openMediaSource } from './file-sources';
 import { loadMedia } from './load-media';
+import { openNdiSource } from './ndi-source';
 import { openPushedSource } from './pushed-source';
 import { openSrtSource } from './srt-link';
 import type { StandInContext } from './stand-in-context';
@@ -25,8 +26,8 @@ function openSource(context: StandInContext, descriptor: EngineSourceDescriptor)
       return openPushedSource(context, descriptor);
     case 'srt':
       return openSrtSource(context, descriptor);
-    default:
-      throw new Error(`The stand-in engine has no source of kind ${descriptor.kind}`);
+    case 'ndi':
+      return openNdiSource(context, descriptor);
   }
 }
 

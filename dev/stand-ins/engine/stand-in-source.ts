@@ -1,3 +1,4 @@
+import type { PtzControl } from '../../../src/domain/engine/ndi-protocol';
 import type { EngineSourceDescriptor } from '../../../src/domain/engine/protocol';
 import type { MediaControl } from '../../../src/domain/engine/source-protocol';
 
@@ -17,5 +18,6 @@ export interface StandInSource {
   /** Applies a changed descriptor, or returns false if the source must be opened again. */
   updateDescriptor?(descriptor: EngineSourceDescriptor): boolean;
   controlMedia?(control: MediaControl): void;
+  controlPtz?(control: PtzControl): void;
   close?(): void;
 }

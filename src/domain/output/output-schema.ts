@@ -62,6 +62,10 @@ export function createSrtOutput(name: string): OutputOfKind<'srt'> {
   return { ...createOutputBase(name), kind: 'srt', url: '', latencyMs: DEFAULT_SRT_LATENCY_MS };
 }
 
+export function createNdiOutput(name: string): OutputOfKind<'ndi'> {
+  return { ...createOutputBase(name), kind: 'ndi' };
+}
+
 export function createHdmiOutput(name: string): OutputOfKind<'hdmi'> {
   return { ...createOutputBase(name), kind: 'hdmi', isEnabled: false };
 }

@@ -10,13 +10,15 @@ import { SectionLabel } from '../../components/Text';
 import { createUniqueName } from '../../domain/document/fields';
 import {
   createHdmiOutput,
+  createNdiOutput,
   createRecordOutput,
   createRtmpOutput,
   createSrtOutput,
   MAX_OUTPUT_COUNT,
   type Output,
 } from '../../domain/output/output-schema';
-import { useRuntime, useShow } from '../../hooks/use-runtime';
+import { useAppStore, useRuntime, useShow } from '../../hooks/use-runtime';
+import { getNdiOutputMode, isNdiUnavailable } from '../../stores/ndi-store';
 import { useTheme } from '../../theme/theme';
 import { useOpenEditor } from './output-editors';
 import { StreamPresetTiles } from './StreamPresetTiles';
@@ -26,6 +28,7 @@ const KIND_ROWS = [
   { kind: 'rtmp', createOutput: createRtmpOutput },
   { kind: 'srt', createOutput: createSrtOutput },
   { kind: 'record', createOutput: createRecordOutput },
+  { kind: 'ndi', createOutput: createNdiOutput },
   { kind: 'hdmi', createOutput: createHdmiOutput },
 ] as const;
 
@@ -38,6 +41,15 @@ export function AddOutputSheet(): ReactElement {
   const outputs = useShow((document) => document.outputs);
   const isFull = outputs.length >= MAX_OUTPUT_COUNT;
   const hasHdmi = outputs.some(({ kind }) => kind === 'hdmi');
+  const hasNdi = !useAppStore('ndi', isNdiUnavailable);
+  const ndiMode = useAppStore('ndi', getNdiOutputMode);
+
+  function describeKind(kind: Output['kind']): string {
+    if (kind === 'ndi') {
+      return t(hasNdi ? `ndi.output.hints.${ndiMode}` : 'ndi.output.errors.ndiUnavailable');
+    }
+    return t(kind === 'hdmi' && hasHdmi ? 'outputs.add.hdmiExists' : `outputs.add.hints.${kind}`);
+  }
 
   function addOutput(template: Output): void {
     const output = { ...template, name: createUniqueName(template.name, outputs) };
@@ -64,15 +76,16 @@ export function AddOutputSheet(): ReactElement {
       <View style={tw('gap-1')}>
         <SectionLabel>{t('outputs.add.others')}</SectionLabel>
         {KIND_ROWS.map(({ kind, createOutput }) => {
-          const isTaken = kind === 'hdmi' && hasHdmi;
+          const isUnavailable = (kind === 'hdmi' && hasHdmi) || (kind === 'ndi' && !hasNdi);
+          const name = t(kind === 'ndi' ? 'ndi.output.defaultName' : `outputs.kinds.${kind}`);
           return (
             <ListRow
               key={kind}
               icon={OUTPUT_ICONS[kind]}
               title={t(`outputs.kinds.${kind}`)}
-              subtitle={t(isTaken ? 'outputs.add.hdmiExists' : `outputs.add.hints.${kind}`)}
-              disabled={isFull || isTaken}
-              onPress={() => addOutput(createOutput(t(`outputs.kinds.${kind}`)))}
+              subtitle={describeKind(kind)}
+              disabled={isFull || isUnavailable}
+              onPress={() => addOutput(createOutput(name))}
             />
           );
         })}

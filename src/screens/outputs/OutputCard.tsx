@@ -16,7 +16,8 @@ import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { isStreamOutput, type Output } from '../../domain/output/output-schema';
-import { useRuntime } from '../../hooks/use-runtime';
+import { useAppStore, useRuntime } from '../../hooks/use-runtime';
+import { getNdiOutputMode } from '../../stores/ndi-store';
 import { useTheme } from '../../theme/theme';
 import { MatrixButton } from './MatrixButton';
 import { describeDestination, useOpenEditor } from './output-editors';
@@ -85,6 +86,7 @@ export function OutputCard({ output }: OutputCardProps): ReactElement {
   const { tw } = useTheme();
   const openOverlay = useOpenOverlay();
   const { label, tone } = useOutputCondition(output);
+  const ndiMode = useAppStore('ndi', getNdiOutputMode);
 
   return (
     <Card role="group" aria-label={output.name} classes="grow gap-2.5 p-3">
@@ -95,7 +97,7 @@ export function OutputCard({ output }: OutputCardProps): ReactElement {
             {output.name}
           </Text>
           <Text numberOfLines={1} classes="text-muted">
-            {describeDestination(output)}
+            {describeDestination(output, ndiMode)}
           </Text>
         </View>
         <StatusPill tone={tone} label={label} />

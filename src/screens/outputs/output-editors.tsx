@@ -1,24 +1,28 @@
 import type { ReactElement } from 'react';
 import { NameSheet } from '../../components/overlay/NameSheet';
 import { useOpenOverlay } from '../../components/overlay/overlay-context';
+import type { NdiMode } from '../../domain/engine/ndi-protocol';
 import { isStreamOutput, type Output } from '../../domain/output/output-schema';
 import { getStreamHost } from '../../domain/output/stream-address';
 import { useRuntime, useShow } from '../../hooks/use-runtime';
 import { useToastOnError } from '../../hooks/use-task';
 import { i18n } from '../../i18n';
 import { readStreamAddress } from '../../services/output/stream-secrets';
+import { NdiOutputSheet } from './NdiOutputSheet';
 import { RecorderSheet } from './RecorderSheet';
 import { StreamSheet } from './StreamSheet';
 
 /** Returns the line below an output's name. */
-export function describeDestination(output: Output): string {
+export function describeDestination(output: Output, ndiMode: NdiMode): string {
   if (isStreamOutput(output)) {
     return getStreamHost(output.url) || i18n.t('outputs.noAddress');
   }
   if (output.kind === 'record') {
     return i18n.t('outputs.deviceFile');
   }
-  return i18n.t(output.kind === 'hdmi' ? 'outputs.externalDisplay' : 'outputs.kinds.ndi');
+  return i18n.t(
+    output.kind === 'hdmi' ? 'outputs.externalDisplay' : `ndi.output.destinations.${ndiMode}`,
+  );
 }
 
 /** Returns a function that opens the form of a saved or new output. */
@@ -35,6 +39,9 @@ export function useOpenEditor(): (output: Output) => Promise<void> {
     }
     if (output.kind === 'record') {
       return <RecorderSheet output={output} />;
+    }
+    if (output.kind === 'ndi') {
+      return <NdiOutputSheet output={output} />;
     }
     return (
       <NameSheet

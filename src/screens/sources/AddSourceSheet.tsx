@@ -15,6 +15,7 @@ import { useScreenClass } from '../../hooks/use-screen-class';
 import { checkInputGate } from '../../services/account/gate-checks';
 import { useTheme } from '../../theme/theme';
 import { ColorSourceSheet } from './ColorSourceSheet';
+import { NdiSourceSheet } from './ndi/NdiSourceSheet';
 import { PairingSheet } from './phones/PairingSheet';
 import { TitleSheet } from './title/TitleSheet';
 import { useFileImport } from './use-file-import';
@@ -52,6 +53,12 @@ export function AddSourceSheet(): ReactElement {
       hint: t('phones.addHint'),
       icon: SOURCE_ICONS.camera,
       onSelect: () => checkInputGate(stores, 'camera') && continueIn(<PairingSheet />),
+    },
+    {
+      title: t('sources.kinds.ndi'),
+      hint: t('ndi.addHint'),
+      icon: SOURCE_ICONS.ndi,
+      onSelect: () => checkInputGate(stores, 'ndi') && continueIn(<NdiSourceSheet />),
     },
     {
       title: t('sources.addOptions.media'),

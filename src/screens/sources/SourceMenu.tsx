@@ -13,6 +13,7 @@ import { useTally } from '../../hooks/use-composition';
 import { useRuntime, useShow } from '../../hooks/use-runtime';
 import { ColorSourceSheet } from './ColorSourceSheet';
 import { FileSourceRows } from './FileSourceRows';
+import { NdiSourceRows } from './ndi/NdiSourceRows';
 import { PhoneSourceRows } from './phones/PhoneSourceRows';
 import { TitleSheet } from './title/TitleSheet';
 import { WebSourceRows } from './web/WebSourceRows';
@@ -88,6 +89,7 @@ export function SourceMenu({ sourceId, onControlPage }: SourceMenuProps): ReactE
       {isFileSource(source) && <FileSourceRows source={source} />}
       {source.kind === 'web' && <WebSourceRows source={source} onControlPage={onControlPage} />}
       {source.kind === 'camera' && <PhoneSourceRows source={source} />}
+      {source.kind === 'ndi' && <NdiSourceRows source={source} />}
     </MenuSheet>
   );
 }

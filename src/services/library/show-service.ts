@@ -1,14 +1,11 @@
 import type { ShowDocument } from '../../domain/document/document-schema';
-import { createId } from '../../utils/create-id';
-import { requestEngine } from '../engine/request-engine';
+import { captureThumbnail } from '../engine/capture-thumbnail';
 import type { OutputService } from '../output/output-service';
 import type { ServiceContext } from '../service-context';
 import { startAutosave } from './autosave';
 import { deleteUnusedMedia } from './delete-unused-media';
 import type { LibraryService } from './library-service';
 import { getThumbnailPath } from './storage-paths';
-
-const THUMBNAIL_TIMEOUT_MS = 2000;
 
 export interface ShowService {
   /** Does nothing while another show is open. */
@@ -24,22 +21,8 @@ export function createShowService(
 ): ShowService {
   const { platform, stores } = context;
 
-  async function captureThumbnail(documentId: string): Promise<void> {
-    const path = platform.fileSystem.resolvePath(getThumbnailPath(documentId));
-    const command = {
-      type: 'captureThumbnail',
-      requestId: createId(),
-      feed: 'program',
-      path,
-    } as const;
-    // Without an answer the show keeps its previous thumbnail.
-    const response = await requestEngine(
-      platform.engine,
-      command,
-      'thumbnailCaptured',
-      THUMBNAIL_TIMEOUT_MS,
-    ).catch(() => null);
-    if (response?.isSaved) {
+  async function updateThumbnail(documentId: string): Promise<void> {
+    if (await captureThumbnail(platform, 'program', getThumbnailPath(documentId))) {
       library.markThumbnailChanged(documentId);
     }
   }
@@ -58,7 +41,7 @@ export function createShowService(
         return;
       }
       if (document.sources.length > 0) {
-        await captureThumbnail(document.id);
+        await updateThumbnail(document.id);
       }
       do {
         await autosave.flush();

@@ -11,6 +11,7 @@ import { findSelectedClip } from '../../../services/source/clip-control';
 import { useTheme } from '../../../theme/theme';
 import { ActionButton } from '../ActionButton';
 import { BusSelector } from '../panels/BusSelector';
+import { PanelHeader } from '../panels/PanelHeader';
 import { JogDial } from '../wheel/clip-target';
 import { DialDiameterContext } from '../wheel/WheelDial';
 import { ClipReadout } from './ClipReadout';
@@ -25,23 +26,6 @@ const TRANSPORT_ACTION_IDS = [
   'toggleLoop',
 ] as const;
 const MAX_DIAL_WIDTH_FRACTION = 0.44;
-
-function Header({ title }: { title: string }): ReactElement {
-  const { tw } = useTheme();
-  return (
-    <View style={tw('flex-row items-center gap-2')}>
-      <Text
-        font="semibold"
-        numberOfLines={1}
-        maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
-        classes="flex-1 pl-0.5"
-      >
-        {title}
-      </Text>
-      <BusSelector />
-    </View>
-  );
-}
 
 /** A phone cannot show the control wheel beside the panel, so the panel has its own jog wheel. */
 function PhoneClipControls({ clipId, name }: { clipId: string; name: string }): ReactElement {
@@ -78,7 +62,7 @@ export function MediaPanel(): ReactElement {
   if (!clip) {
     return (
       <View style={tw('flex-1 gap-1.5')}>
-        <Header title={t('switcher.media.noClipTitle')} />
+        <PanelHeader title={t('switcher.media.noClipTitle')} />
         <NoClip />
       </View>
     );
@@ -89,7 +73,7 @@ export function MediaPanel(): ReactElement {
         <PhoneClipControls clipId={clip.id} name={clip.name} />
       ) : (
         <>
-          <Header title={clip.name} />
+          <PanelHeader title={clip.name} />
           <ClipReadout clipId={clip.id} />
           <ScrubBar clipId={clip.id} />
         </>

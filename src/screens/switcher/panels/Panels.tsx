@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import Disc3 from 'lucide-react-native/icons/disc-3';
+import Move from 'lucide-react-native/icons/move';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactElement, ReactNode } from 'react';
@@ -13,6 +14,7 @@ import { useScreenClass } from '../../../hooks/use-screen-class';
 import { useTheme } from '../../../theme/theme';
 import { AudioPanel } from '../audio/AudioPanel';
 import { MediaPanel } from '../media/MediaPanel';
+import { PtzPanel } from '../ptz/PtzPanel';
 import { ControlWheel } from '../wheel/ControlWheel';
 import { OutputsPanel } from './OutputsPanel';
 import { SwitchPanel } from './SwitchPanel';
@@ -32,6 +34,7 @@ const PANELS = [
   },
   { name: 'WheelPanel', labelKey: 'switcher.panels.wheel', icon: Disc3, component: ControlWheel },
   { name: 'AudioPanel', labelKey: 'mixer.panel', icon: Volume2, component: AudioPanel },
+  { name: 'PtzPanel', labelKey: 'ndi.ptz.title', icon: Move, component: PtzPanel },
   {
     name: 'MediaPanel',
     labelKey: 'switcher.panels.media',

@@ -2,6 +2,7 @@ import type { OutputKind } from '../../../domain/output/output-schema';
 import type { ServiceContext } from '../../service-context';
 import type { RecordingService } from '../recording-service';
 import { createHdmiDriver } from './hdmi-driver';
+import { createNdiDriver } from './ndi-driver';
 import type { OutputDriver } from './output-driver';
 import { createRecordDriver } from './record-driver';
 import { createStreamDriver } from './stream-driver';
@@ -18,6 +19,7 @@ export function createDrivers(
     rtmp: streamDriver,
     srt: streamDriver,
     record: createRecordDriver(context, recordings),
+    ndi: createNdiDriver(context),
     hdmi: createHdmiDriver(context),
   };
 }

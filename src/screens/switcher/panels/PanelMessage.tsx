@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { CONSOLE_FONT_SCALE, Text } from '../../../components/Text';
+import { useTheme } from '../../../theme/theme';
+
+interface PanelMessageProps {
+  message: string;
+  /** A button for the next step. */
+  children?: ReactNode;
+}
+
+/** Fills a panel that has nothing to control. */
+export function PanelMessage({ message, children }: PanelMessageProps): ReactElement {
+  const { tw } = useTheme();
+  return (
+    <View style={tw('flex-1 items-center justify-center gap-3 rounded-control bg-inset px-4')}>
+      <Text maxFontSizeMultiplier={CONSOLE_FONT_SCALE} classes="text-center text-muted">
+        {message}
+      </Text>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,106 @@
+import Flower from 'lucide-react-native/icons/flower';
+import Mountain from 'lucide-react-native/icons/mountain';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { Icon } from '../../../components/Icon';
+import { LiveButton } from '../../../components/LiveButton';
+import { useControlLock } from '../../../components/lock/lock-context';
+import { CONSOLE_FONT_SCALE, Text } from '../../../components/Text';
+import { getPtzSpeed, NUDGE_DEFLECTION } from '../../../domain/ndi/ptz';
+import { useMeasuredSize } from '../../../hooks/use-measured-size';
+import { useRuntime } from '../../../hooks/use-runtime';
+import { useTheme } from '../../../theme/theme';
+import { clamp } from '../../../utils/clamp';
+import { useDeflectionGesture } from './use-deflection-gesture';
+
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+/** The icons of the negative and the positive end. */
+const END_ICONS = { zoom: [ZoomOut, ZoomIn], focus: [Mountain, Flower] } as const;
+
+interface RockerProps {
+  action: 'zoom' | 'focus';
+  isOnAir: boolean;
+}
+
+/** Runs while it is held, and faster towards its ends. */
+function Rocker({ action, isOnAir }: RockerProps): ReactElement {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const { ptz } = useRuntime().services;
+  const { dimClass } = useControlLock();
+  const [{ width }, onLayout] = useMeasuredSize();
+  const [gesture, deflection] = useDeflectionGesture({
+    action,
+    getDeflection: ({ x }) => ({ x: clamp((2 * x) / Math.max(1, width) - 1, -1, 1), y: 0 }),
+    getMotion: ({ x }) => ({ action, speed: getPtzSpeed(x) }),
+  });
+  const offset = ((deflection?.x ?? 0) * width) / 2;
+  const [negativeIcon, positiveIcon] = END_ICONS[action];
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="slider"
+        aria-label={t(`ndi.ptz.${action}`)}
+        accessibilityActions={ADJUST_ACTIONS}
+        onAccessibilityAction={({ nativeEvent: { actionName } }) => {
+          const direction = actionName === 'increment' ? 1 : -1;
+          ptz.nudgeCamera({ action, speed: getPtzSpeed(direction * NUDGE_DEFLECTION) });
+        }}
+        onLayout={onLayout}
+        style={tw(
+          'flex-1 flex-row items-center justify-between overflow-hidden rounded-control bg-control px-3',
+          dimClass,
+        )}
+      >
+        <View
+          style={[
+            tw('absolute inset-y-0', isOnAir ? 'bg-program-fill' : 'bg-accent-fill'),
+            { left: width / 2 + Math.min(0, offset), width: Math.abs(offset) },
+          ]}
+        />
+        <Icon icon={negativeIcon} />
+        <Text
+          font="semibold"
+          numberOfLines={1}
+          maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
+          classes={['shrink text-xs', !deflection && 'text-muted']}
+        >
+          {t(`ndi.ptz.${action}`)}
+        </Text>
+        <Icon icon={positiveIcon} />
+      </View>
+    </GestureDetector>
+  );
+}
+
+/** The zoom and focus rockers, and auto focus. */
+export function LensControls({ isOnAir }: Pick<RockerProps, 'isOnAir'>): ReactElement {
+  const { t } = useTranslation();
+  const { tw } = useTheme();
+  const { ptz } = useRuntime().services;
+  return (
+    <View style={tw('flex-1 justify-center gap-1.5')}>
+      <View style={tw('max-h-15 min-h-11 flex-1 flex-row')}>
+        <Rocker action="zoom" isOnAir={isOnAir} />
+      </View>
+      <View style={tw('max-h-15 min-h-11 flex-1 flex-row gap-1.5')}>
+        <Rocker action="focus" isOnAir={isOnAir} />
+        <LiveButton
+          label={t('ndi.ptz.autoFocus')}
+          onTouchDown={ptz.enableAutoFocus}
+          classes="w-11 items-center justify-center rounded-control bg-control"
+        >
+          <Text font="semibold" maxFontSizeMultiplier={CONSOLE_FONT_SCALE}>
+            {t('ndi.ptz.autoFocusShort')}
+          </Text>
+        </LiveButton>
+      </View>
+    </View>
+  );
+}
