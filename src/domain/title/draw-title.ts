@@ -78,15 +78,17 @@ function drawHeadline({ heading, subheading, color }: TitleContent): Drawing {
   };
 }
 
-/** A small tag in the top left corner: the heading on the colour, the subheading beside it. */
+/** A small tag in the top right corner: the heading on the colour, the subheading beside it. */
 function drawBadge({ heading, subheading, color }: TitleContent): Drawing {
   const [paddingX, paddingY, dotRadius, dotWidth] = [30, 18, 9, 36];
   const limits = { maxWidth: 620, maxLineCount: 3 };
   const label = fitText(heading, { ...limits, font: 'semibold', maxFontSize: 42 });
   const detail = fitText(subheading, { ...limits, font: 'regular', maxFontSize: 38 });
   const height = Math.max(label.height, detail.height) + 2 * paddingY;
-  const tag = { x: MARGIN_X, y: MARGIN_Y, width: dotWidth + label.width + 2 * paddingX, height };
-  const tail = { ...tag, x: tag.x + tag.width, width: detail.width + 2 * paddingX };
+  const tagWidth = dotWidth + label.width + 2 * paddingX;
+  const tailWidth = subheading ? detail.width + 2 * paddingX : 0;
+  const tail = { x: DRAWING_WIDTH - MARGIN_X - tailWidth, y: MARGIN_Y, width: tailWidth, height };
+  const tag = { ...tail, x: tail.x - tagWidth, width: tagWidth };
   const centerY = MARGIN_Y + height / 2;
   const textColor = getTextColor(color);
   const endRadius = subheading ? 0 : RADIUS;

@@ -1,9 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Info from 'lucide-react-native/icons/info';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import MonitorPlay from 'lucide-react-native/icons/monitor-play';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { TabBar } from '../../components/TabBar';
@@ -34,6 +35,24 @@ interface SettingsTabsProps {
   bottomPadding: number;
 }
 
+function TabPage({ bottomPadding, children }: PropsWithChildren<SettingsTabsProps>): ReactElement {
+  const { tw } = useTheme();
+  const { isPhone } = useScreenClass();
+  // The scenes are transparent, so one that is not selected would show through.
+  const isFocused = useIsFocused();
+  return (
+    <ScrollView
+      style={tw(!isFocused && 'hidden')}
+      contentContainerStyle={[
+        tw('gap-6 pt-5', isPhone ? 'px-4' : 'pl-8 pr-12'),
+        { paddingBottom: bottomPadding },
+      ]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 export function SettingsTabs({ bottomPadding }: SettingsTabsProps): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
@@ -50,18 +69,7 @@ export function SettingsTabs({ bottomPadding }: SettingsTabsProps): ReactElement
           tabBarPosition: hasSidebar ? 'left' : 'top',
           sceneStyle: tw('bg-transparent'),
         }}
-        screenLayout={({ navigation, children }) => (
-          // The scenes are transparent, so one that is not selected would show through.
-          <ScrollView
-            style={tw(!navigation.isFocused() && 'hidden')}
-            contentContainerStyle={[
-              tw('gap-6 pt-5', isPhone ? 'px-4' : 'pl-8 pr-12'),
-              { paddingBottom: bottomPadding },
-            ]}
-          >
-            {children}
-          </ScrollView>
-        )}
+        screenLayout={({ children }) => <TabPage bottomPadding={bottomPadding}>{children}</TabPage>}
         tabBar={({ state, navigation }) =>
           hasSidebar ? (
             <SettingsSidebar state={state} navigation={navigation} tabs={tabs} />

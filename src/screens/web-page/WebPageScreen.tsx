@@ -46,7 +46,7 @@ export function WebPageScreen({ route }: StackScreenProps<ShowRoutes, 'WebPage'>
           )}
         </View>
         <View style={tw('gap-3', isSideways && 'w-64', !isPhone && 'flex-row')}>
-          <BusMonitor bus="program" classes={!isPhone && 'w-60'} />
+          <BusMonitor bus="program" classes={!isSideways && 'w-60 self-center'} />
           <View style={tw('grow gap-2', !isPhone && 'flex-1')}>
             <View style={tw('flex-row items-center gap-2 pl-1')}>
               <View style={tw('flex-1')}>
@@ -64,7 +64,9 @@ export function WebPageScreen({ route }: StackScreenProps<ShowRoutes, 'WebPage'>
                 onPress={() => webPages.getState().reloadPage(sourceId)}
               />
             </View>
-            <View style={tw('grow flex-row gap-2', !isSideways && 'min-h-20')}>
+            <View
+              style={tw('grow flex-row gap-2', !isSideways && (isPhone ? 'min-h-32' : 'min-h-20'))}
+            >
               <Button
                 size="large"
                 icon={ChevronLeft}

@@ -67,7 +67,7 @@ it('assigns an action to a wheel button', async () => {
 
 it('restores the default wheel buttons', async () => {
   const { stores } = await renderHomeSettings();
-  act(() => stores.preferences.setState({ wheelButtons: Array(6).fill('cut') }));
+  await act(async () => stores.preferences.setState({ wheelButtons: Array(6).fill('cut') }));
   await press('Controls', 'tab');
   await press('Restore default buttons');
   expect(stores.preferences.getState().wheelButtons).toEqual(DEFAULT_WHEEL_BUTTONS);

@@ -48,7 +48,7 @@ it('shows the last of several quick edits and keeps only its file', async () => 
 
 it('keeps the previous picture and tells the operator when drawing fails', async () => {
   const { platform, stores, setHeading, readPicture } = await openTitleShow();
-  platform.fileSystem.disk.freeByteCount = 0;
+  platform.rasterizer.writePng = () => Promise.reject(new Error('No space'));
   setHeading('Questions');
   await waitUntil(() => stores.toasts.getState().toast?.message.includes('couldn’t be drawn'));
   expect(readPicture()).toContain('Opening talk');
