@@ -1,6 +1,6 @@
 import type { ClassValue } from 'clsx';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Animated, View } from 'react-native';
+import { Animated, Platform, View } from 'react-native';
 import { advanceMeter, SILENT_METER } from '../domain/audio/meter-ballistics';
 import { getMeterFraction } from '../domain/audio/meter-scale';
 import { useMeasuredSize } from '../hooks/use-measured-size';
@@ -10,6 +10,8 @@ import { useTheme } from '../theme/theme';
 
 const CAUTION_FRACTION = getMeterFraction(-9);
 const DANGER_FRACTION = getMeterFraction(-3);
+/** A natively driven value reaches its view without a commit of the shadow tree. */
+const VALUE_CONFIG = { useNativeDriver: Platform.select({ native: true, default: false }) };
 
 interface LevelMeterProps {
   /** Returns a linear peak. Keep its identity stable. */
@@ -31,9 +33,9 @@ export function LevelMeter({
   const { levels } = useRuntime().stores;
   const [size, onLayout] = useMeasuredSize();
   const [values] = useState(() => ({
-    barOffset: new Animated.Value(0),
-    holdOffset: new Animated.Value(0),
-    clipOpacity: new Animated.Value(0),
+    barOffset: new Animated.Value(0, VALUE_CONFIG),
+    holdOffset: new Animated.Value(0, VALUE_CONFIG),
+    clipOpacity: new Animated.Value(0, VALUE_CONFIG),
   }));
   const fullScaleOffset = isVertical ? -size.height : size.width;
 

@@ -7,7 +7,13 @@ import {
   runDevAction,
   test,
 } from './support/app-page';
-import { getFader, getFaderDrag, readMeterDb, showFaderBank } from './support/mixer-page';
+import {
+  dragMouse,
+  getFader,
+  getFaderDrag,
+  readMeterDb,
+  showFaderBank,
+} from './support/mixer-page';
 
 /** The level of the simulated interface's tones. */
 const TONE_DB = -12.04;
@@ -22,6 +28,12 @@ async function openMixerWithUsb(page: Page) {
 async function addInput(page: Page, index: number, name: string) {
   await getButton(page, `Add an input to channel ${index}`).click();
   await page.getByRole('radio', { name, exact: true }).click();
+}
+
+/** A positive `distance` is downwards. */
+async function dragKnob(page: Page, name: string, distance: number) {
+  const { x, y } = (await page.getByRole('slider', { name, exact: true }).boundingBox())!;
+  await dragMouse(page, { x: x + 20, y: y + 20 }, { x: x + 20, y: y + 20 + distance });
 }
 
 async function expectMeter(page: Page, index: number, expectedDb: number) {
@@ -45,10 +57,7 @@ test('check 11: lowering a group by 6 dB lowers its three meters by 6 dB', async
   await expect(page.getByRole('dialog')).toHaveCount(0);
 
   const { start, end } = await getFaderDrag(page, 'Group Speech', -6);
-  await page.mouse.move(start.x, start.y);
-  await page.mouse.down();
-  await page.mouse.move(end.x, end.y, { steps: 8 });
-  await page.mouse.up();
+  await dragMouse(page, start, end);
 
   await showFaderBank(page, 'Channels');
   for (const index of [1, 2, 3]) {
@@ -99,11 +108,7 @@ test('a touch on a fader’s track does not move it', async ({ page }) => {
 test('a double tap resets an equalizer band', async ({ page }) => {
   await openMixerWithUsb(page);
   const knob = page.getByRole('slider', { name: 'Low', exact: true });
-  const { x, y } = (await knob.boundingBox())!;
-  await page.mouse.move(x + 20, y + 20);
-  await page.mouse.down();
-  await page.mouse.move(x + 20, y + 80, { steps: 8 });
-  await page.mouse.up();
+  await dragKnob(page, 'Low', 60);
   await expect(knob).toHaveAttribute('aria-valuetext', '−6.0');
 
   await knob.dblclick();
@@ -121,4 +126,17 @@ test('muting a channel on the Audio panel shows on the mixer', async ({ page }) 
 
   await expectMeter(page, 2, TONE_DB);
   await expectMeter(page, 1, -48);
+});
+
+test('the clip light comes on when a channel exceeds full scale', async ({ page }) => {
+  await openMixerWithUsb(page);
+  const clipLight = getFader(page, 'Channel 1').getByTestId('clip-light');
+  // With the master at unity, the +10 dB cap would keep the tone below full scale.
+  const { start, end } = await getFaderDrag(page, 'Master', -10);
+  await dragMouse(page, start, end);
+  await expect(clipLight).toHaveCSS('opacity', '0');
+
+  await dragKnob(page, 'Gain', -100);
+
+  await expect(clipLight).toHaveCSS('opacity', '1');
 });

@@ -68,3 +68,10 @@ test('the mixer’s sheets', async ({ page }) => {
   await captureSheet(page, /^Delay/, 'mixer-delay');
   await captureSheet(page, /^Group:/, 'mixer-group-picker');
 });
+
+test('a silent recording', async ({ page }) => {
+  await createShow(page);
+  await getButton(page, 'Go live').click();
+  await page.getByText('No sound', { exact: true }).waitFor();
+  await captureScreen(page, 'mixer-silence');
+});

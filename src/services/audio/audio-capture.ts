@@ -1,5 +1,4 @@
 import type { CaptureProblem } from '../../domain/audio/channel-condition';
-import type { EngineSourceDescriptor } from '../../domain/engine/protocol';
 import { i18n } from '../../i18n';
 import { createSerialQueue } from '../../utils/create-serial-queue';
 import type { ServiceContext } from '../service-context';
@@ -9,14 +8,7 @@ export interface AudioCapture {
   retryCapture(): Promise<void>;
 }
 
-function getDeviceId(descriptor: EngineSourceDescriptor): string | undefined {
-  if (descriptor.kind === 'capture') {
-    return descriptor.deviceId;
-  }
-  return descriptor.kind === 'pushed' ? descriptor.audio?.deviceId : undefined;
-}
-
-/** Captures the device that an engine source names, both in a show and in camera mode. */
+/** Captures the device that the engine's `capture` sources name. */
 export function startAudioCapture({ platform, stores }: ServiceContext): AudioCapture {
   const { audioDevices, permissions } = platform;
   const enqueue = createSerialQueue();
@@ -56,8 +48,8 @@ export function startAudioCapture({ platform, stores }: ServiceContext): AudioCa
     });
   }
 
-  stores.descriptors.subscribe((groups) => {
-    const nextDeviceId = Object.values(groups).flat().map(getDeviceId).find(Boolean);
+  stores.descriptors.subscribe(({ capture }) => {
+    const nextDeviceId = capture?.find((source) => source.kind === 'capture')?.deviceId;
     if (nextDeviceId !== deviceId) {
       deviceId = nextDeviceId;
       void updateCapture({ mayPrompt: true });

@@ -6,6 +6,8 @@ import { isPhone } from './app-page';
 
 const FADER_CAP_LENGTH = 40;
 
+type Point = { x: number; y: number };
+
 /** A tablet shows both banks at once. */
 export async function showFaderBank(page: Page, name: 'Channels' | 'Groups') {
   if (isPhone(page)) {
@@ -35,4 +37,11 @@ export async function readMeterDb(page: Page, index: number) {
     });
   const markFractions = METER_MARKS_DB.map((_, mark) => mark / (METER_MARKS_DB.length - 1));
   return interpolate(emptyFraction, markFractions, METER_MARKS_DB);
+}
+
+export async function dragMouse(page: Page, start: Point, end: Point) {
+  await page.mouse.move(start.x, start.y);
+  await page.mouse.down();
+  await page.mouse.move(end.x, end.y, { steps: 8 });
+  await page.mouse.up();
 }

@@ -1,5 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Headphones from 'lucide-react-native/icons/headphones';
+import Plus from 'lucide-react-native/icons/plus';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -53,7 +54,7 @@ export function ChannelBar({
           isFree ? 'bg-accent-fill' : 'bg-control',
         ]}
       >
-        <Icon icon={icon} />
+        <Icon icon={isFree ? Plus : icon} />
         <Text
           font="semibold"
           numberOfLines={1}

@@ -15,6 +15,7 @@ import {
   formatInputRef,
   listDeviceInputs,
   MICROPHONE_ID,
+  parseInputRef,
 } from '../../../domain/audio/device-input';
 import { useAppStore, useRuntime, useShow } from '../../../hooks/use-runtime';
 import { hasActiveOutput } from '../../../stores/output-store';
@@ -49,9 +50,16 @@ export function InputSheet({ index }: { index: number }): ReactElement {
     } as const;
   }
 
-  function describeUse(inputRef: string | null): string | undefined {
+  function describeInput(inputRef: string | null): string | undefined {
     if (inputRef === null) {
       return t('mixer.inputs.noneHint');
+    }
+    if (parseInputRef(inputRef)?.deviceId === MICROPHONE_ID) {
+      return t(
+        usbDevices.length > 0
+          ? 'mixer.inputs.microphoneWithUsbHint'
+          : 'mixer.inputs.microphoneHint',
+      );
     }
     const other = document.audio.channels.find(
       (channel) => channel.inputRef === inputRef && channel.index !== index,
@@ -76,7 +84,7 @@ export function InputSheet({ index }: { index: number }): ReactElement {
                   <Button
                     {...getChoiceProps(inputRef)}
                     label={getInputName(document, inputRef)}
-                    accessibilityHint={describeUse(inputRef)}
+                    accessibilityHint={describeInput(inputRef)}
                     variant={inputRef === currentRef ? 'selected' : 'secondary'}
                     classes="px-1"
                   />
@@ -93,7 +101,7 @@ export function InputSheet({ index }: { index: number }): ReactElement {
             {...getChoiceProps(inputRef)}
             icon={getInputIcon(document, inputRef)}
             title={getInputName(document, inputRef)}
-            subtitle={describeUse(inputRef)}
+            subtitle={describeInput(inputRef)}
             accessory={inputRef === currentRef && <Icon icon={Check} color="accent" />}
           />
         ))}

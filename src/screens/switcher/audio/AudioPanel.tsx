@@ -100,9 +100,12 @@ export function AudioPanel(): ReactElement {
   return (
     <View style={tw('flex-1')}>
       {channelIndices.length === 0 ? (
-        <View style={tw('flex-1 items-center justify-center px-4')}>
+        <View style={tw('flex-1 items-center justify-center gap-1 px-4')}>
+          <Text font="semibold" maxFontSizeMultiplier={CONSOLE_FONT_SCALE} classes="text-base">
+            {t('mixer.emptyPanel.title')}
+          </Text>
           <Text maxFontSizeMultiplier={CONSOLE_FONT_SCALE} classes="text-center text-muted">
-            {t('mixer.emptyPanel')}
+            {t('mixer.emptyPanel.message')}
           </Text>
         </View>
       ) : (
