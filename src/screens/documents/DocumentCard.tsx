@@ -62,7 +62,7 @@ export const DocumentCard = memo(function DocumentCardContent({
           <Text font="semibold" numberOfLines={1} classes="text-base">
             {document.name}
           </Text>
-          <Text numberOfLines={1} classes="text-muted">
+          <Text numberOfLines={2} classes="text-muted">
             {details}
           </Text>
         </View>
