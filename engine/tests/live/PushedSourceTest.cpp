@@ -142,6 +142,19 @@ TEST_F(PushedSourceTest, HoldsItsLastPictureForTwoSecondsAndThenShowsBlack) {
   EXPECT_THAT(engine.readProgramColor(), isNearColor(kBlack));
 }
 
+TEST_F(PushedSourceTest, IsBlackInALayerOnceItsHoldHasEnded) {
+  engine.showSources({createColorSource("backdrop", "#FFFFFF"), createCameraSource("input")});
+  auto scene = createScene({"backdrop"});
+  scene["compositions"]["backdrop"].push_back(createDrawItem("input", 0.25, 0.25, 0.5, 0.5));
+  engine.sendCommand(createSceneCommand(scene));
+  const std::vector<uint8_t> bytes(64 * 36, 128);
+  getInputs().pushPicture("input", {.format = PushedPicture::Format::Nv12,
+                                    .size = {64, 36},
+                                    .planes = {{{bytes, 64}, {bytes, 64}}}});
+  engine.advanceFrames(61);
+  EXPECT_THAT(engine.readProgramColor(), isNearColor(kBlack));
+}
+
 TEST_F(PushedSourceTest, RejectsAPlaneThatIsShorterThanThePicture) {
   engine.showSources({createPageSource("input")});
   const std::vector<uint8_t> bytes(64 * 36 * 4 - 1);

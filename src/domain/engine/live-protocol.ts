@@ -2,7 +2,7 @@
 export interface SignalLossPolicy {
   /** Until the status becomes `lost`. 100 to 60,000. */
   lostAfterMs: number;
-  /** Until the last picture is removed and the source draws nothing. 100 to 60,000. */
+  /** Until the last picture turns black, or disappears if it has alpha. 100 to 60,000. */
   holdMs: number;
 }
 

@@ -1,11 +1,21 @@
 #include "source/live/LiveSource.h"
 
+#include <algorithm>
+#include <array>
+
 namespace takedeck {
 
 namespace {
 
 constexpr int64_t kMinLossTimeMs = 100;
 constexpr int64_t kMaxLossTimeMs = 60'000;
+
+VideoFramePtr createBlackFrame(float aspectRatio) {
+  auto picture = allocatePicture(AV_PIX_FMT_RGBA, {1, 1});
+  std::ranges::copy(std::array<uint8_t, 4>{0, 0, 0, 255}, picture->data[0]);
+  return std::make_shared<VideoFrame>(
+      VideoFrame{.picture = std::move(picture), .aspectRatio = aspectRatio});
+}
 
 }  // namespace
 
@@ -25,8 +35,12 @@ void LiveSource::advance(const FrameTick& tick) {
   if (period_.frame) {
     frame_ = period_.frame;
     lastFrameTimeUs_ = tick.timeUs;
-  } else if (frame_ && signalLoss_ && tick.timeUs - *lastFrameTimeUs_ >= signalLoss_->holdUs) {
-    frame_.reset();
+    isHoldingFrame_ = true;
+  } else if (isHoldingFrame_ && signalLoss_ &&
+             tick.timeUs - *lastFrameTimeUs_ >= signalLoss_->holdUs) {
+    // A lost camera is black, also in a layer. A lost graphic must not cover what is behind it.
+    frame_ = frame_->hasAlpha ? nullptr : createBlackFrame(frame_->aspectRatio);
+    isHoldingFrame_ = false;
   }
   reportStatus(tick.timeUs);
 }

@@ -37,6 +37,7 @@ class LiveSource : public Source {
   const std::shared_ptr<LiveBuffer> buffer_;
   LiveBuffer::Period period_;
   VideoFramePtr frame_;
+  bool isHoldingFrame_ = false;
   std::optional<int64_t> lastFrameTimeUs_;
   /** The reported status, or error code. */
   std::string reportedState_;
