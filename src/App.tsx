@@ -4,6 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from './components/ErrorBoundary';
 import { GraphicsHost } from './components/graphics/GraphicsHost';
 import { OverlayHost } from './components/overlay/OverlayHost';
 import { RuntimeContext } from './hooks/use-runtime';
@@ -25,9 +26,11 @@ export function App({ runtime }: AppProps): ReactElement {
             <StatusBar barStyle="dark-content" />
             <OverlayHost>
               <GraphicsHost />
-              <NavigationContainer documentTitle={{ enabled: false }}>
-                <RootNavigator />
-              </NavigationContainer>
+              <ErrorBoundary>
+                <NavigationContainer documentTitle={{ enabled: false }}>
+                  <RootNavigator />
+                </NavigationContainer>
+              </ErrorBoundary>
               <SubscriptionOfferListener />
             </OverlayHost>
           </I18nextProvider>

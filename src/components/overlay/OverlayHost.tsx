@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useAppStore } from '../../hooks/use-runtime';
 import { ThemeProvider, type Scheme } from '../../theme/theme';
 import { createId } from '../../utils/create-id';
+import { ErrorBoundary } from '../ErrorBoundary';
 import { SheetLock } from '../lock/SheetLock';
 import { useShowLock } from '../lock/use-show-lock';
 import {
@@ -87,7 +88,9 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   return (
     <OpenOverlayContext value={openOverlay}>
       {children}
-      <OverlayStack overlays={overlays} />
+      <ErrorBoundary onRecover={() => setOverlays([])}>
+        <OverlayStack overlays={overlays} />
+      </ErrorBoundary>
     </OpenOverlayContext>
   );
 }
