@@ -24,7 +24,7 @@ function startFrameTimer(listener: () => void): () => void {
   return () => worker.terminate();
 }
 
-/** Films a drawn stage. Zoom and torch change the picture; metering does not. */
+/** Films a drawn stage with a slight sway. Zoom and torch change the picture; metering does not. */
 function CameraView(props: CameraViewProps): ReactElement {
   const { sourceId, facing } = props;
   const canvasRef = useRef<HTMLCanvasElement>(null);
@@ -33,16 +33,24 @@ function CameraView(props: CameraViewProps): ReactElement {
     simulatedCameraInterruption.getValue,
   );
 
-  const pushPicture = useEffectEvent((stage: CanvasRenderingContext2D) => {
+  const pushPicture = useEffectEvent((stage: HTMLCanvasElement) => {
     const context = canvasRef.current?.getContext('2d');
     if (!context) {
       return;
     }
-    const scale = Math.max(1, (props.zoom + 2) / 3);
-    const [width, height] = [WIDTH * scale, HEIGHT * scale];
-    drawStage(stage, facing === 'back' ? 'guests' : 'lectern', performance.now() / 1000);
+    const { canvas } = context;
+    [canvas.width, canvas.height] = innerWidth > innerHeight ? [WIDTH, HEIGHT] : [HEIGHT, WIDTH];
+    const height = canvas.height * 1.04 * ((props.zoom + 2) / 2.5);
+    const width = (height * WIDTH) / HEIGHT;
+    const swayX = Math.sin(performance.now() / 1200) * 10;
     context.filter = props.isTorchOn ? 'brightness(1.4)' : 'none';
-    context.drawImage(stage.canvas, (WIDTH - width) / 2, (HEIGHT - height) / 2, width, height);
+    context.drawImage(
+      stage,
+      (canvas.width - width) / 2 + swayX,
+      (canvas.height - height) / 2,
+      width,
+      height,
+    );
     void createImageBitmap(context.canvas).then((image) =>
       pushedPictures.emit({ sourceId, image }),
     );
@@ -64,17 +72,11 @@ function CameraView(props: CameraViewProps): ReactElement {
       return;
     }
     const stage = createCanvasContext(WIDTH, HEIGHT);
-    return startFrameTimer(() => pushPicture(stage));
+    drawStage(stage, facing === 'back' ? 'guests' : 'lectern', 0);
+    return startFrameTimer(() => pushPicture(stage.canvas));
   }, [facing, isInterrupted]);
 
-  return (
-    <canvas
-      ref={canvasRef}
-      width={WIDTH}
-      height={HEIGHT}
-      style={{ ...CANVAS_STYLE, objectFit: 'contain' }}
-    />
-  );
+  return <canvas ref={canvasRef} style={{ ...CANVAS_STYLE, objectFit: 'contain' }} />;
 }
 
 /** The scanner sees nothing, so a phone tab joins with the digits. */

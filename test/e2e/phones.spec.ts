@@ -5,6 +5,7 @@ import {
   getButton,
   readProgramColor,
   runDevAction,
+  startAddingSource,
   test,
 } from './support/app-page';
 import { pairPhone } from './support/phone-page';
@@ -60,4 +61,15 @@ test('a restarted phone returns to its own source', async ({ page }) => {
 
   await expect(phone.getByLabel('Tally: Program')).toBeVisible();
   await expectPhoneOnProgram(page);
+});
+
+test('a Free user’s third phone offers the subscription', async ({ page }) => {
+  await getButton(page, 'Quick multicam').click();
+  await pairPhone(page, 'Wide');
+  await pairPhone(page, 'Lectern');
+  await getButton(page, 'Close').click();
+
+  await startAddingSource(page, 'Phone');
+
+  await expect(page.getByRole('dialog', { name: 'Takedeck Pro' })).toBeVisible();
 });

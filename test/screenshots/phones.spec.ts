@@ -48,12 +48,29 @@ test('the camera', async ({ page }) => {
   await getButton(phone, 'Leave').click();
   await captureScreen(phone, 'phones-camera-leave');
   await getButton(phone, 'Cancel').click();
-  await page.close();
-  await runDevAction(phone, 'Deny microphone');
+  await getButton(page, 'Leave show').click();
+  await getButton(page, 'Leave').click();
   await runDevAction(phone, 'Interrupt this camera');
   await captureScreen(phone, 'phones-camera-faults');
   await runDevAction(phone, 'Deny camera');
   await captureScreen(phone, 'phones-camera-denied');
+});
+
+test('a camera without a microphone, and its removal', async ({ page }) => {
+  await openPairingSheet(page);
+  const phone = await openPhone(page, 'Wide');
+  await runDevAction(phone, 'Deny microphone');
+  await enterPairingCode(page, phone);
+  await getButton(page, 'Accept Wide').click();
+  await phone.getByLabel('Tally: Preview').waitFor();
+  await captureScreen(phone, 'phones-camera-no-microphone');
+  await getButton(page, 'Close').click();
+  await openShowScreen(page, 'Sources');
+  await getButton(page, 'More for Wide').click();
+  await getButton(page, 'Remove').click();
+  await getButton(page, 'Remove').click();
+  await phone.getByText(/director removed/).waitFor();
+  await captureScreen(phone, 'phones-join-removed');
 });
 
 test('the operator', async ({ page }) => {

@@ -8,7 +8,7 @@ import type { Picture, StandInSource } from './stand-in-source';
 
 const WIDTH = 640;
 const HEIGHT = 360;
-const REQUEST_RETRY_MS = 200;
+const REQUEST_INTERVAL_MS = 60;
 const STATS_INTERVAL_MS = 1000;
 
 function openChannel(port: number | string, passphrase: string): BroadcastChannel {
@@ -48,8 +48,8 @@ export function openSrtSource(
   const context = createCanvasContext(WIDTH, HEIGHT);
   let picture: Picture | null = null;
   let status: LiveStatus | undefined;
-  /** The times of the first and the last request since the last picture. */
-  let request: { firstTimeMs: number; lastTimeMs: number } | null = null;
+  let lastRequestTimeMs = 0;
+  let unansweredSinceMs: number | null = null;
 
   function setStatus(nextStatus: LiveStatus): void {
     if (nextStatus !== status) {
@@ -61,17 +61,18 @@ export function openSrtSource(
   channel.onmessage = ({ data }: MessageEvent<ImageData>) => {
     context.putImageData(data, 0, 0);
     picture = { image: context.canvas, width: WIDTH, height: HEIGHT, revision: `${Date.now()}` };
-    request = null;
+    unansweredSinceMs = null;
     setStatus('live');
   };
 
   const unsubscribe = onFrame(() => {
     const nowMs = performance.now();
-    if (!request || nowMs - request.lastTimeMs > REQUEST_RETRY_MS) {
-      request = { firstTimeMs: request?.firstTimeMs ?? nowMs, lastTimeMs: nowMs };
+    if (nowMs - lastRequestTimeMs > REQUEST_INTERVAL_MS) {
+      lastRequestTimeMs = nowMs;
+      unansweredSinceMs ??= nowMs;
       channel.postMessage('request');
     }
-    const silenceMs = nowMs - request.firstTimeMs;
+    const silenceMs = nowMs - (unansweredSinceMs ?? nowMs);
     if (status === 'live' && silenceMs > signalLoss.lostAfterMs) {
       setStatus('lost');
     }

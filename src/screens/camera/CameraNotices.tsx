@@ -7,18 +7,14 @@ import { OpenSettingsButton } from '../../components/OpenSettingsButton';
 import { useAppStore } from '../../hooks/use-runtime';
 import { useScreenClass } from '../../hooks/use-screen-class';
 import { useTheme } from '../../theme/theme';
-import type { MicrophoneFault } from './use-microphone';
-
-interface CameraNoticesProps {
-  microphoneFault: MicrophoneFault | null;
-}
 
 /** Whatever keeps a full picture with sound from reaching the switcher. */
-export function CameraNotices({ microphoneFault }: CameraNoticesProps): ReactElement {
+export function CameraNotices(): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { isLandscape } = useScreenClass();
   const isUnreachable = useAppStore('cameraMode', (state) => state.linkQuality === 'unreachable');
+  const captureProblem = useAppStore('audio', (state) => state.captureProblem);
   const isLocalNetworkDenied = useAppStore('localNetwork', ({ isDenied }) => isDenied);
   return (
     <View style={tw('max-w-xl gap-2 self-center')}>
@@ -26,11 +22,13 @@ export function CameraNotices({ microphoneFault }: CameraNoticesProps): ReactEle
       {isUnreachable && !isLocalNetworkDenied && (
         <Notice tone="warning" message={t('camera.unreachable')} />
       )}
-      {microphoneFault && (
+      {captureProblem && (
         <Notice
           tone="warning"
-          message={t(`camera.${microphoneFault}`)}
-          action={microphoneFault === 'microphoneDenied' && <OpenSettingsButton variant="link" classes="-mr-3" />}
+          message={t(`camera.captureProblems.${captureProblem}`)}
+          action={
+            captureProblem === 'denied' && <OpenSettingsButton variant="link" classes="-mr-3" />
+          }
         />
       )}
       {!isLandscape && <Notice tone="accent" message={t('camera.rotateHint')} />}

@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import CameraOff from 'lucide-react-native/icons/camera-off';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,13 +18,22 @@ import { CameraNotices } from './CameraNotices';
 import { CameraPermissionButton } from './CameraPermissionButton';
 import { TALLY_LOOKS } from './tally-looks';
 import { useLens } from './use-lens';
-import { useMicrophone } from './use-microphone';
 import { usePermission } from './use-permission';
 import { Viewfinder } from './Viewfinder';
 import { ViewfinderMessage } from './ViewfinderMessage';
 
 const TALLY_BORDER_WIDTH = 10;
 const MIN_EDGE_MARGIN = TALLY_BORDER_WIDTH + 12;
+const BORDER_OVERHANG = 24;
+
+/** Reaches past the screen's edges, so that it fills the corners of any screen and is round inside. */
+const TALLY_BORDER_STYLE = {
+  position: 'absolute',
+  inset: -BORDER_OVERHANG,
+  borderWidth: BORDER_OVERHANG + TALLY_BORDER_WIDTH,
+  borderRadius: BORDER_OVERHANG + 42,
+  pointerEvents: 'none',
+} as const;
 
 function LeaveConfirmation({ showName }: { showName: string }): ReactElement {
   const { t } = useTranslation();
@@ -45,25 +54,22 @@ function ActiveCamera({ settings }: { settings: CameraSettings }): ReactElement 
   const { tw } = useTheme();
   const insets = useSafeAreaInsets();
   const format = buildCameraFormat(settings, useRuntime().platform.deviceClass);
-  const tally = useAppStore('cameraMode', (state) => (state.isTallyOnline ? state.tally : 'offline'));
+  const tally = useAppStore('cameraMode', (state) =>
+    state.isTallyOnline ? state.tally : 'offline',
+  );
   const lens = useLens();
   const cameraPermission = usePermission('camera');
-  const microphonePermission = usePermission('microphone');
-  const microphoneFault = useMicrophone(microphonePermission.status);
-  const { requestPermission: requestCamera } = cameraPermission;
-  const { requestPermission: requestMicrophone } = microphonePermission;
   const openOverlay = useOpenOverlay();
-  const confirmLeaving = (): void => openOverlay(<LeaveConfirmation showName={settings.showName} />);
+  const confirmLeaving = (): void =>
+    openOverlay(<LeaveConfirmation showName={settings.showName} />);
   const hasCamera = cameraPermission.status === 'granted';
   const cameraOffIcon = <Icon icon={CameraOff} color="video-muted" size={36} />;
 
   useKeepAwake();
   usePreventRemove(true, confirmLeaving);
-  // Android shows one prompt at a time.
-  useEffect(() => void requestCamera().then(requestMicrophone), [requestCamera, requestMicrophone]);
 
   return (
-    <View style={tw('flex-1 bg-video')}>
+    <View style={tw('flex-1 overflow-hidden bg-video')}>
       <StatusBar hidden />
       {hasCamera && <Viewfinder format={format} lens={lens} />}
       <View
@@ -79,7 +85,7 @@ function ActiveCamera({ settings }: { settings: CameraSettings }): ReactElement 
         ]}
       >
         <CameraHeader tally={tally} settings={settings} format={format} />
-        {hasCamera && <CameraNotices microphoneFault={microphoneFault} />}
+        {hasCamera && <CameraNotices />}
         <View style={[tw('flex-1'), { pointerEvents: 'box-none' }]}>
           {!hasCamera && cameraPermission.status !== null && (
             <ViewfinderMessage
@@ -102,10 +108,7 @@ function ActiveCamera({ settings }: { settings: CameraSettings }): ReactElement 
       </View>
       <View
         testID="camera-tally-border"
-        style={[
-          tw('absolute inset-0', TALLY_LOOKS[tally].border),
-          { borderWidth: TALLY_BORDER_WIDTH, pointerEvents: 'none' },
-        ]}
+        style={[TALLY_BORDER_STYLE, tw(TALLY_LOOKS[tally].border)]}
       />
     </View>
   );

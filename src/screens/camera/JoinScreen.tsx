@@ -10,12 +10,14 @@ import { HomePage, useHomeContentStyle } from '../../components/HomePage';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { LocalNetworkNotice } from '../../components/LocalNetworkNotice';
+import { Notice } from '../../components/Notice';
 import { NameSheet } from '../../components/overlay/NameSheet';
 import { useOpenOverlay } from '../../components/overlay/overlay-context';
 import { SectionLabel } from '../../components/Text';
 import { useAppStore, useRuntime } from '../../hooks/use-runtime';
 import { useScreenClass } from '../../hooks/use-screen-class';
 import { useTheme } from '../../theme/theme';
+import { JoinSteps } from './JoinSteps';
 import { PairingProgress } from './PairingProgress';
 import { Scanner } from './Scanner';
 import { useCameraName } from './use-camera-name';
@@ -44,7 +46,7 @@ function CodeCard(): ReactElement {
 
   function joinSession(completeCode: string): void {
     Keyboard.dismiss();
-    services.cameraMode.joinSession({ code: completeCode, serverUrl: platform.apiUrl });
+    void services.cameraMode.joinSession({ code: completeCode, serverUrl: platform.apiUrl });
   }
 
   return (
@@ -54,10 +56,13 @@ function CodeCard(): ReactElement {
         <CodeInput
           label={t('camera.join.code')}
           value={code}
-          errorMessage={failure ? t(`camera.failures.${failure}`) : undefined}
+          errorMessage={failure === 'invalidCode' ? t('camera.failures.invalidCode') : undefined}
           onChange={changeCode}
           onComplete={joinSession}
         />
+        {failure && failure !== 'invalidCode' && (
+          <Notice tone="warning" message={t(`camera.failures.${failure}`)} />
+        )}
       </View>
     </Card>
   );
@@ -118,6 +123,7 @@ export function JoinScreen(): ReactElement {
             style={tw(
               'grow overflow-hidden rounded-bar bg-viewfinder',
               isLandscape ? 'flex-1' : 'min-h-60',
+              !isPhone && isLandscape && 'mb-4',
             )}
           >
             {pairingStep ? <PairingProgress step={pairingStep} /> : <Scanner />}
@@ -126,6 +132,7 @@ export function JoinScreen(): ReactElement {
             <LocalNetworkNotice />
             <CodeCard />
             <NameCard />
+            {!isPhone && <JoinSteps />}
           </View>
         </ScrollView>
       </KeyboardAvoidingView>

@@ -43,7 +43,7 @@ export function useScanHandler(): ScanHandler {
     const invitation = parsePairingLink(text);
     setIsWrongCode(invitation === null);
     if (invitation && cameraMode.isKnownServer(invitation.serverUrl)) {
-      cameraMode.joinSession(invitation);
+      void cameraMode.joinSession(invitation);
     } else if (invitation) {
       openOverlay(renderConfirmation(invitation));
     }

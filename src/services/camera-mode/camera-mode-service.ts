@@ -22,7 +22,7 @@ export interface CameraModeService {
   /** Returns whether `serverUrl` is the app's own server or one that the user has joined before. */
   isKnownServer(serverUrl: string): boolean;
   /** Does nothing while pairing, in camera mode or in a show. The store reports the outcome. */
-  joinSession(invitation: Invitation): void;
+  joinSession(invitation: Invitation): Promise<void>;
   /** Cancels pairing, or gives up the slot and the token. */
   leaveSession(): void;
 }
@@ -93,7 +93,6 @@ export function createCameraModeService(
   }
 
   function connect(serverUrl: string, credentials: SessionCredentials): void {
-    void localNetwork.requestAccess();
     socket = openSessionSocket<CameraEvent, ApiSchemas['CameraMessage']>(platform.openSocket, {
       serverUrl,
       credentials,
@@ -112,9 +111,17 @@ export function createCameraModeService(
     return socket === null && stores.document.getState().document === null;
   }
 
+  /** The prompts come one at a time, and before the operator sees this phone. A refusal stops nothing. */
+  async function requestPermissions(): Promise<void> {
+    await platform.permissions.requestPermission('camera').catch(console.warn);
+    await platform.permissions.requestPermission('microphone').catch(console.warn);
+    await localNetwork.requestAccess();
+  }
+
   async function resumeSession(): Promise<void> {
     const membership = await loadMembership();
     if (membership && canConnect()) {
+      void localNetwork.requestAccess();
       connect(membership.serverUrl, { token: membership.token });
       setState({ settings: membership.settings });
     }
@@ -127,13 +134,15 @@ export function createCameraModeService(
       sendStatus();
     }
   });
-  stores.document.subscribe(({ document }) => document && socket && leaveSession(null));
+  stores.document.subscribe(
+    ({ document }) => document && (socket || getState().pairingStep) && leaveSession(null),
+  );
   resumeSession().catch(console.warn);
 
   return {
     isKnownServer,
-    joinSession({ code, serverUrl }) {
-      if (!canConnect()) {
+    async joinSession({ code, serverUrl }) {
+      if (!canConnect() || getState().pairingStep) {
         return;
       }
       const { cameraName, knownServerUrls } = stores.preferences.getState();
@@ -141,7 +150,10 @@ export function createCameraModeService(
         stores.preferences.setState({ knownServerUrls: [...knownServerUrls, serverUrl] });
       }
       setState({ pairingStep: 'connecting', failure: null });
-      connect(serverUrl, { code, name: cameraName ?? i18n.t('sources.kinds.camera') });
+      await requestPermissions();
+      if (canConnect() && getState().pairingStep) {
+        connect(serverUrl, { code, name: cameraName ?? i18n.t('sources.kinds.camera') });
+      }
     },
     leaveSession: () => leaveSession(null),
   };

@@ -38,11 +38,17 @@ export function startVideoSender({ platform, stores }: ServiceContext): void {
     run = { runId: createId(), isLive: false };
     engine.sendCommand({
       type: 'startOutput',
-      audioCodec: 'pcm',
       runId: run.runId,
       feed: 'program',
-      destination: { kind: 'srt', url: `srt://${host}:${port}`, streamId: '', passphrase, latencyMs },
+      destination: {
+        kind: 'srt',
+        url: `srt://${host}:${port}`,
+        streamId: '',
+        passphrase,
+        latencyMs,
+      },
       videoBitrateKbps: CAMERA_BITRATES_KBPS[resolution],
+      audioCodec: 'pcm',
     });
   }
 
