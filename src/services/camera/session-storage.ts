@@ -19,10 +19,13 @@ export function startSessionStorage({ platform, stores }: ServiceContext): void 
   const getDocumentId = (): string | undefined => stores.document.getState().document?.id;
 
   async function loadSession(documentId: string): Promise<void> {
-    const text = await platform.secureStorage.getItem(getSessionKey(documentId));
+    // If it cannot be read, the phones pair again.
+    const text = await platform.secureStorage
+      .getItem(getSessionKey(documentId))
+      .catch(console.warn);
     if (getDocumentId() === documentId) {
       stores.cameraSession.setState({
-        ...storedSessionSchema.parse(parseJson(text)),
+        ...storedSessionSchema.parse(parseJson(text ?? null)),
         isLoaded: true,
       });
     }
@@ -32,7 +35,7 @@ export function startSessionStorage({ platform, stores }: ServiceContext): void 
     if (document?.id !== previous.document?.id) {
       stores.cameraSession.setState(stores.cameraSession.getInitialState());
       if (document) {
-        enqueue(() => loadSession(document.id)).catch(console.warn);
+        void enqueue(() => loadSession(document.id));
       }
     }
   });

@@ -1,0 +1,79 @@
+import { render } from '@testing-library/react-native';
+import { useCameraDevice, type CameraDevice } from 'react-native-vision-camera';
+import type { CameraViewProps } from '../../camera';
+import { DeviceCameraView } from '../DeviceCameraView';
+
+const mockCamera = {
+  render: jest.fn(),
+  ref: { controller: {}, focusTo: jest.fn(async () => {}), resetFocus: jest.fn(async () => {}) },
+};
+
+jest.mock('react-native-nitro-modules', () => ({
+  NitroModules: { createHybridObject: () => ({ createOutput: (...values: unknown[]) => values }) },
+}));
+jest.mock('react-native-vision-camera', () => ({
+  useCameraDevice: jest.fn(),
+  Camera(props: { ref: { current: unknown } }) {
+    props.ref.current = mockCamera.ref;
+    mockCamera.render(props);
+    return null;
+  },
+}));
+
+/** An iPhone's back cameras, whose zoom value 1 is the ultra-wide lens. */
+const DUAL_WIDE_CAMERA = {
+  physicalDevices: [{ type: 'ultra-wide-angle' }, { type: 'wide-angle' }],
+  zoomLensSwitchFactors: [2],
+  minZoom: 1,
+  maxZoom: 16,
+  hasTorch: true,
+} as CameraDevice;
+
+function renderCamera(device: CameraDevice | undefined, changes: Partial<CameraViewProps> = {}) {
+  jest.mocked(useCameraDevice).mockReturnValue(device);
+  const listeners = { onReady: jest.fn(), onUnavailable: jest.fn() };
+  render(
+    <DeviceCameraView
+      sourceId="camera"
+      format={{ width: 1280, height: 720, frameRate: 30 }}
+      facing="back"
+      zoom={1}
+      isTorchOn={false}
+      metering={null}
+      {...listeners}
+      {...changes}
+    />,
+  );
+  return { ...listeners, libraryProps: mockCamera.render.mock.lastCall?.[0] };
+}
+
+it('attaches an output that feeds the engine’s source', () => {
+  expect(renderCamera(DUAL_WIDE_CAMERA).libraryProps.outputs).toEqual([['camera', 1280, 720]]);
+});
+
+it('starts on the main lens', () => {
+  expect(renderCamera(DUAL_WIDE_CAMERA).libraryProps.zoom).toBe(2);
+});
+
+it('reports the zoom range relative to the main lens', () => {
+  const { libraryProps, onReady } = renderCamera(DUAL_WIDE_CAMERA);
+  libraryProps.onConfigured();
+  expect(onReady).toHaveBeenCalledWith({ minZoom: 0.5, maxZoom: 8, hasTorch: true });
+});
+
+it('sets no torch mode on a camera without a torch', () => {
+  const { libraryProps } = renderCamera({ ...DUAL_WIDE_CAMERA, hasTorch: false });
+  expect(libraryProps.torchMode).toBeUndefined();
+});
+
+it('keeps a lock until it is released', () => {
+  renderCamera(DUAL_WIDE_CAMERA, { metering: { x: 10, y: 20, isLocked: true } });
+  expect(mockCamera.ref.focusTo).toHaveBeenCalledWith(
+    expect.objectContaining({ x: 10, y: 20 }),
+    expect.objectContaining({ adaptiveness: 'locked', autoResetAfter: null }),
+  );
+});
+
+it('reports a missing camera', () => {
+  expect(renderCamera(undefined).onUnavailable).toHaveBeenCalled();
+});
