@@ -12,10 +12,12 @@ export function createDeviceNetwork(): Network {
   // Without this, NetInfo polls a third-party host.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   const isOnline = createObservableValue(true);
-  // `isConnected` is false for the type `unknown` too, which may be a working interface.
-  NetInfo.addEventListener(({ type }) => isOnline.setValue(type !== 'none'));
   const localAddress = createObservableValue<string | null>(null);
-  NetInfo.addEventListener((state) => localAddress.setValue(getLocalAddress(state)));
+  NetInfo.addEventListener((state) => {
+    // `isConnected` is false for the type `unknown` too, which may be a working interface.
+    isOnline.setValue(state.type !== 'none');
+    localAddress.setValue(getLocalAddress(state));
+  });
   return {
     isOnline: isOnline.getValue,
     subscribeToOnline: isOnline.subscribe,

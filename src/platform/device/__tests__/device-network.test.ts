@@ -24,3 +24,13 @@ it.each([
   reportState(state);
   expect(network.isOnline()).toBe(expected);
 });
+
+it.each([
+  [{ type: 'wifi', details: { ipAddress: '192.168.1.20' } }, '192.168.1.20'],
+  [{ type: 'wifi', details: { ipAddress: '0.0.0.0' } }, null],
+  [{ type: 'cellular', details: { carrier: null } }, null],
+])('reads the local address of %j as %s', (state, expected) => {
+  const network = createDeviceNetwork();
+  reportState(state);
+  expect(network.getLocalAddress()).toBe(expected);
+});
