@@ -21,4 +21,7 @@ if(NDI_SDK_DIR)
   target_link_libraries(ndi-sdk-tests PRIVATE takedeck-test-support ndi-sdk)
   add_test(NAME ndi-sdk
     COMMAND ${CMAKE_CURRENT_SOURCE_DIR}/ndi/sdk/run-isolated $<TARGET_FILE:ndi-sdk-tests>)
+
+  add_executable(ndi-test-camera ndi/sdk/camera/main.cpp ndi/sdk/TestCamera.cpp)
+  target_link_libraries(ndi-test-camera PRIVATE takedeck-test-support ndi-sdk)
 endif()

@@ -5,6 +5,7 @@
 #include <algorithm>
 #include <chrono>
 #include <thread>
+#include <utility>
 
 namespace takedeck {
 
@@ -149,6 +150,7 @@ class SdkReceiver final : public NdiReceiver {
         break;
       case PtzControl::Action::Focus:
         NDIlib_recv_ptz_focus_speed(receiver, control.speed);
+        isFocusing_ = control.speed != 0;
         break;
       case PtzControl::Action::AutoFocus:
         NDIlib_recv_ptz_auto_focus(receiver);
@@ -156,7 +158,10 @@ class SdkReceiver final : public NdiReceiver {
       case PtzControl::Action::Stop:
         NDIlib_recv_ptz_pan_tilt_speed(receiver, 0, 0);
         NDIlib_recv_ptz_zoom_speed(receiver, 0);
-        NDIlib_recv_ptz_focus_speed(receiver, 0);
+        // Any focus speed, even 0, switches the camera to manual focus.
+        if (std::exchange(isFocusing_, false)) {
+          NDIlib_recv_ptz_focus_speed(receiver, 0);
+        }
         break;
       case PtzControl::Action::StorePreset:
         NDIlib_recv_ptz_store_preset(receiver, control.presetIndex);
@@ -206,6 +211,7 @@ class SdkReceiver final : public NdiReceiver {
 
   const ReceiverHandle handle_;
   const NdiBandwidth bandwidth_;
+  bool isFocusing_ = false;
 };
 
 }  // namespace

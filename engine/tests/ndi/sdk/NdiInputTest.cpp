@@ -109,6 +109,21 @@ TEST_F(NdiInputTest, SendsEachPtzControl) {
   }
 }
 
+TEST_F(NdiInputTest, KeepsAutoFocusWhenAMoveStops) {
+  ASSERT_TRUE(connectPtzCamera());
+  engine.sendCommand(createPtzCommand({{"action", "stop"}}));
+  engine.sendCommand(createPtzCommand({{"action", "recallPreset"}, {"presetIndex", 0}}));
+  ASSERT_TRUE(waitForCommand("ntk_ptz_recall_preset"));
+  EXPECT_THAT(camera->getCommands(), testing::Not(testing::HasSubstr("ntk_ptz_focus")));
+}
+
+TEST_F(NdiInputTest, StopsARunningFocus) {
+  ASSERT_TRUE(connectPtzCamera());
+  engine.sendCommand(createPtzCommand({{"action", "focus"}, {"speed", 1}}));
+  engine.sendCommand(createPtzCommand({{"action", "stop"}}));
+  EXPECT_TRUE(waitForCommand(R"(distance="0.000000")"));
+}
+
 TEST_F(NdiInputTest, StopsAMovingCameraWhenItsSourceCloses) {
   ASSERT_TRUE(connectPtzCamera());
   engine.sendCommand(createPtzCommand({{"action", "move"}, {"panSpeed", 1}, {"tiltSpeed", 1}}));
