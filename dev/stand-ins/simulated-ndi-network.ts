@@ -1,5 +1,5 @@
-import type { StageName } from '../sample-show/draw-stage';
 import { createObservableValue } from '../../src/utils/observable-value';
+import type { StageName } from '../sample-show/draw-stage';
 
 export interface SimulatedSender {
   name: string;

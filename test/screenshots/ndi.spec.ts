@@ -75,6 +75,21 @@ test('the PTZ panel', async ({ page }) => {
   }
 });
 
+test('the PTZ panel on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 375, height: 647 });
+  await runDevAction(page, 'Load sample show');
+  await openPanel(page, 'PTZ');
+  await captureScreen(page, 'ndi-small-no-camera');
+  await getButton(page, /^Wide/).click();
+  await captureScreen(page, 'ndi-small-lens');
+  await revealPresets(page);
+  await storePreset(page, 1);
+  await captureScreen(page, 'ndi-small-presets');
+  await runDevAction(page, 'Stop all senders');
+  await page.getByText(/has no picture/).waitFor();
+  await captureScreen(page, 'ndi-small-lost');
+});
+
 test('an NDI source and output', async ({ page }) => {
   await runDevAction(page, 'Load sample show');
   await runDevAction(page, 'Stop sender Lectern');

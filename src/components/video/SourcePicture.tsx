@@ -29,7 +29,12 @@ export function SourcePicture({
   return (
     <VideoFrame feed={sourceId} tally={useTally(sourceId)}>
       {faultIcon && (
-        <View style={tw('absolute inset-0 items-center justify-center gap-1 bg-video px-2 pb-5')}>
+        <View
+          style={tw(
+            'absolute inset-0 items-center justify-center gap-1 bg-video px-2',
+            !isCompact && 'pb-5',
+          )}
+        >
           {!isCompact && <Icon icon={faultIcon} color={color} />}
           <Text
             font="semibold"

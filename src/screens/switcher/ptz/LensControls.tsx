@@ -1,5 +1,5 @@
-import Flower from 'lucide-react-native/icons/flower';
 import Mountain from 'lucide-react-native/icons/mountain';
+import UserRound from 'lucide-react-native/icons/user-round';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type { ReactElement } from 'react';
@@ -19,7 +19,7 @@ import { useDeflectionGesture } from './use-deflection-gesture';
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** The icons of the negative and the positive end. */
-const END_ICONS = { zoom: [ZoomOut, ZoomIn], focus: [Mountain, Flower] } as const;
+const END_ICONS = { zoom: [ZoomOut, ZoomIn], focus: [Mountain, UserRound] } as const;
 
 interface RockerProps {
   action: 'zoom' | 'focus';
@@ -39,6 +39,7 @@ function Rocker({ action, isOnAir }: RockerProps): ReactElement {
     getMotion: ({ x }) => ({ action, speed: getPtzSpeed(x) }),
   });
   const offset = ((deflection?.x ?? 0) * width) / 2;
+  const pressedClass = isOnAir ? 'bg-danger-soft' : 'bg-accent-soft';
   const [negativeIcon, positiveIcon] = END_ICONS[action];
 
   return (
@@ -54,13 +55,14 @@ function Rocker({ action, isOnAir }: RockerProps): ReactElement {
         }}
         onLayout={onLayout}
         style={tw(
-          'flex-1 flex-row items-center justify-between overflow-hidden rounded-control bg-control px-3',
+          'flex-1 flex-row items-center justify-between overflow-hidden rounded-control px-3',
+          deflection ? pressedClass : 'bg-control',
           dimClass,
         )}
       >
         <View
           style={[
-            tw('absolute inset-y-0', isOnAir ? 'bg-program-fill' : 'bg-accent-fill'),
+            tw('absolute bottom-0 h-1', isOnAir ? 'bg-program' : 'bg-accent'),
             { left: width / 2 + Math.min(0, offset), width: Math.abs(offset) },
           ]}
         />

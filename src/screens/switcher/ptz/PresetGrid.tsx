@@ -41,8 +41,8 @@ function PresetButton({ sourceId, slot }: { sourceId: string; slot: number }): R
       onPress={() => services.ptz.recallPreset(slot)}
       onLongPress={storePreset}
       classes={[
-        'flex-1 items-center justify-center overflow-hidden rounded-video',
-        isStored ? 'bg-control' : 'border border-dashed border-border bg-inset',
+        'flex-1 items-center justify-center overflow-hidden rounded-video border border-border',
+        isStored ? 'bg-control' : 'border-dashed bg-inset',
       ]}
     >
       {isStored ? (

@@ -38,7 +38,7 @@ function FullLayout({ camera, size, isOnAir }: LayoutProps): ReactElement {
   return (
     <>
       <PanelHeader title={camera.name} />
-      <View style={tw('mb-2.5 flex-row gap-3')}>
+      <View style={tw('mb-2.5 mt-1 flex-row gap-3')}>
         <JoystickPad diameter={diameter} isOnAir={isOnAir} />
         <LensControls isOnAir={isOnAir} />
       </View>

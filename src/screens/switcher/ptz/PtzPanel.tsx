@@ -1,5 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,6 +21,8 @@ import { PanelHeader } from '../panels/PanelHeader';
 import { PanelMessage } from '../panels/PanelMessage';
 import { PtzControls } from './PtzControls';
 import { useCameraFault } from './use-camera-fault';
+
+const FAULT_ICONS = { needsPro: Lock, noSignal: WifiOff, waiting: Hourglass };
 
 function NoCamera(): ReactElement {
   const { t } = useTranslation();
@@ -80,7 +85,10 @@ export function PtzPanel(): ReactElement {
     <View style={tw('flex-1 gap-1.5')}>
       <PanelHeader title={camera?.name ?? t('ndi.ptz.noCameraTitle')} />
       {camera && fault ? (
-        <PanelMessage message={t(`ndi.ptz.${fault}`, { name: camera.name })} />
+        <PanelMessage
+          icon={FAULT_ICONS[fault]}
+          message={t(`ndi.ptz.${fault}`, { name: camera.name })}
+        />
       ) : (
         <NoCamera />
       )}
