@@ -1,4 +1,5 @@
 import type { CaptureProblem } from '../../domain/audio/channel-condition';
+import type { EngineSourceDescriptor } from '../../domain/engine/protocol';
 import { i18n } from '../../i18n';
 import { createSerialQueue } from '../../utils/create-serial-queue';
 import type { ServiceContext } from '../service-context';
@@ -8,7 +9,14 @@ export interface AudioCapture {
   retryCapture(): Promise<void>;
 }
 
-/** Captures the device that the engine's `capture` sources name. */
+function getDeviceId(descriptor: EngineSourceDescriptor): string | undefined {
+  if (descriptor.kind === 'capture') {
+    return descriptor.deviceId;
+  }
+  return descriptor.kind === 'pushed' ? descriptor.audio?.deviceId : undefined;
+}
+
+/** Captures the device that an engine source names, both in a show and in camera mode. */
 export function startAudioCapture({ platform, stores }: ServiceContext): AudioCapture {
   const { audioDevices, permissions } = platform;
   const enqueue = createSerialQueue();
@@ -40,7 +48,9 @@ export function startAudioCapture({ platform, stores }: ServiceContext): AudioCa
         console.warn(error);
         return 'failed';
       });
-      if (captureProblem && captureProblem !== stores.audio.getState().captureProblem) {
+      const isNewProblem = captureProblem !== stores.audio.getState().captureProblem;
+      // Camera mode has a notice of its own.
+      if (captureProblem && isNewProblem && stores.document.getState().document) {
         const message = i18n.t(`mixer.captureProblems.${captureProblem}`);
         stores.toasts.getState().showToast({ tone: 'warning', message });
       }
@@ -48,8 +58,8 @@ export function startAudioCapture({ platform, stores }: ServiceContext): AudioCa
     });
   }
 
-  stores.descriptors.subscribe(({ capture }) => {
-    const nextDeviceId = capture?.find((source) => source.kind === 'capture')?.deviceId;
+  stores.descriptors.subscribe((groups) => {
+    const nextDeviceId = Object.values(groups).flat().map(getDeviceId).find(Boolean);
     if (nextDeviceId !== deviceId) {
       deviceId = nextDeviceId;
       void updateCapture({ mayPrompt: true });

@@ -1,7 +1,8 @@
 import { createMixedShow, getUsbRef, MICROPHONE_REF } from '../../../../test/audio-factories';
 import { createShow } from '../../../../test/factories';
 import { USB_INTERFACE } from '../../../../test/fakes/fake-audio-devices';
-import { openTestShow } from '../../../../test/test-runtime';
+import { openTestShow, startTestRuntime } from '../../../../test/test-runtime';
+import { CAMERA_SOURCE } from '../../../domain/camera/camera-scene';
 
 jest.useFakeTimers();
 
@@ -71,6 +72,13 @@ describe('the capture', () => {
     services.mixer.updateChannel(1, { faderDb: -7 });
     await flushPromises();
     expect(stopCapture).not.toHaveBeenCalled();
+  });
+
+  it('takes the microphone for camera mode', async () => {
+    const { platform, stores } = await startTestRuntime();
+    stores.descriptors.setState({ cameraMode: [CAMERA_SOURCE] });
+    await flushPromises();
+    expect(platform.audioDevices.state.capturedDeviceId).toBe('microphone');
   });
 
   it('ends with the show', async () => {
