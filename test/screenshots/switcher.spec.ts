@@ -43,6 +43,9 @@ async function captureConsole(page: Page, prefix: string) {
       `${prefix}-panel-${await tab.getAttribute('aria-label')}`.toLowerCase(),
     );
   }
+  await getButton(page, /^Wide/).click();
+  await openPanel(page, 'PTZ');
+  await captureScreen(page, `${prefix}-ptz-camera`);
 }
 
 test('the console', async ({ page }) => {
