@@ -32,6 +32,13 @@ test('settings', async ({ page }) => {
 
 test('the lock', async ({ page }) => {
   await runDevAction(page, 'Load sample show');
+  for (const name of ['Sources', 'Layouts', 'Mixer', 'Outputs']) {
+    await openShowScreen(page, name);
+    await getButton(page, 'Lock controls').click();
+    await captureScreen(page, `locked-${name.toLowerCase()}`);
+    await page.keyboard.press('Control+L');
+  }
+  await getButton(page, 'Back to Switcher').click();
   await getButton(page, 'Lock controls').click();
   await captureScreen(page, 'locked');
   await getButton(page, 'Unlock controls').click();
