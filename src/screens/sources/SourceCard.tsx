@@ -51,7 +51,9 @@ export function SourceCard({ source }: SourceCardProps): ReactElement {
       >
         <SourcePicture sourceId={source.id}>
           {tally !== 'idle' && <VideoLabel edge="top" tone={tally} label={t(`common.${tally}`)} />}
-          {info && <VideoLabel font="mono" label={formatMediaInfo(info)} />}
+          {info && source.kind !== 'title' && (
+            <VideoLabel font="mono" label={formatMediaInfo(info)} />
+          )}
         </SourcePicture>
         <View style={tw('flex-row items-center gap-3 px-2 pb-1 pt-2.5')}>
           <View style={tw('flex-1 gap-0.5')}>

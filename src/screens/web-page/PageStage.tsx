@@ -15,8 +15,8 @@ import { useAppStore, useRuntime } from '../../hooks/use-runtime';
 import { useTheme } from '../../theme/theme';
 import { WebSourceSheet } from '../sources/web/WebSourceSheet';
 
-/** The page leaves the tally border around it uncovered. */
-const BORDER_INSET = 5;
+/** At the sides. The page keeps its shape, so it is less above and below, yet clears the tally. */
+const BORDER_INSET = 10;
 
 interface PageStageProps {
   source: SourceOfKind<'web'>;

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { createColorSource, createShow } from '../../../../test/factories';
 import { activate, press, renderApp, typeText } from '../../../../test/render-app';
 import { openTestShow } from '../../../../test/test-runtime';
@@ -49,6 +50,16 @@ it('disables the way back from another screen', async () => {
   await press('Sources');
   await press('Lock controls');
   expect(screen.getByRole('button', { name: 'Back to Switcher' })).toBeDisabled();
+});
+
+it('ignores the system’s back action', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderShow();
+  await press('Sources');
+  await press('Lock controls');
+  await act(async () => addListener.mock.calls.forEach(([, listener]) => listener()));
+  expect(screen.getByRole('heading', { name: 'Sources' })).toBeOnTheScreen();
+  expect(screen.getByText('Hold the lock for 2 seconds')).toBeOnTheScreen();
 });
 
 it('hides an open sheet while locked and keeps its text', async () => {
