@@ -41,7 +41,6 @@ export async function loadSampleShow(runtime: AppRuntime): Promise<void> {
   const { library, show, sources } = services;
   await show.closeShow();
   show.openShow(await library.createShow('Sunday'));
-  addSampleAudio(runtime);
 
   await addCamera(runtime, WIDE_SENDER_NAME, 'wide');
   const lecternId = await addCamera(runtime, LECTERN_SENDER_NAME, 'lectern');
@@ -61,6 +60,7 @@ export async function loadSampleShow(runtime: AppRuntime): Promise<void> {
   // The backdrop serves a layout and needs no tile.
   stores.document.getState().editDocument((draft) => draft.multiview.tiles.splice(TILE_COUNT));
   addSampleLayouts(runtime);
+  addSampleAudio(runtime);
 
   stores.switcher.getState().takeToProgram(lecternId);
   stores.switcher.getState().selectPreview(guestsId);

@@ -1,6 +1,6 @@
 import type { ClassValue } from 'clsx';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Animated, Platform, View } from 'react-native';
+import { Animated, Platform, View, type ViewStyle } from 'react-native';
 import { advanceMeter, SILENT_METER } from '../domain/audio/meter-ballistics';
 import { getMeterFraction } from '../domain/audio/meter-scale';
 import { useMeasuredSize } from '../hooks/use-measured-size';
@@ -58,7 +58,7 @@ export function LevelMeter({
   }, [levels, selectPeak, selectIsClipping, values, fullScaleOffset]);
 
   const direction = isVertical ? 'flex-col-reverse' : 'flex-row';
-  const translate = (offset: Animated.Value) => ({
+  const translate = (offset: Animated.Value): Animated.WithAnimatedObject<ViewStyle> => ({
     transform: [isVertical ? { translateY: offset } : { translateX: offset }],
   });
 

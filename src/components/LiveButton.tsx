@@ -6,6 +6,8 @@ import { useTheme } from '../theme/theme';
 import { useControlLock } from './lock/lock-context';
 
 const ACTIVATE_ACTIONS = [{ name: 'activate' }];
+/** The library's 500 ms would ignore a finger that waits on the button for its cue. */
+const MAX_PRESS_DURATION_MS = 60_000;
 
 interface LiveButtonProps extends ViewProps {
   label: string;
@@ -37,6 +39,7 @@ export function LiveButton({
   const gesture = Gesture.Tap()
     .runOnJS(true)
     .enabled(!isLocked)
+    .maxDuration(MAX_PRESS_DURATION_MS)
     .onBegin(() => {
       onTouchDown?.();
       setIsPressed(true);

@@ -41,7 +41,7 @@ test('an empty mixer', async ({ page }) => {
 test('the sample mix', async ({ page }) => {
   await openSampleShow(page);
   await page.getByRole('tab', { name: 'Audio' }).click();
-  await getButton(page, 'Channel 2, USB 2').click();
+  await getButton(page, 'Channel 2, USB 1').click();
   await captureScreen(page, 'mixer-panel');
   await openShowScreen(page, 'Mixer');
   await page.waitForTimeout(LOUDNESS_WINDOW_MS);

@@ -11,6 +11,7 @@ import { useScreenClass } from '../../hooks/use-screen-class';
 import { useTheme } from '../../theme/theme';
 import { ChannelHeading } from './channel/ChannelCards';
 import { ChannelBar } from './channel/ChannelControls';
+import { EqualizerCurve } from './channel/EqualizerCurve';
 import { KnobRow } from './channel/Knob';
 import { MixerNotice } from './MixerNotice';
 import { ChannelSheet } from './sheets/ChannelSheet';
@@ -27,11 +28,13 @@ type Bank = 'channels' | 'groups';
 function SelectedChannel({ index }: { index: number }): ReactElement {
   const { t } = useTranslation();
   const openOverlay = useOpenOverlay();
-  const { isFree } = useChannel(index);
+  const { isLandscape } = useScreenClass();
+  const { channel, isFree } = useChannel(index);
   const EditSheet = isFree ? InputSheet : ChannelSheet;
   return (
     <Card classes="flex-1 justify-between gap-1.5 p-2">
       <ChannelHeading index={index} />
+      {isLandscape && <EqualizerCurve channel={channel} isCompact classes="flex-1" />}
       <ChannelBar
         index={index}
         label={t('mixer.channelSettings', { index })}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { getInputIcon, getInputName } from '../../../components/audio/input-names';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
-import { ListRow } from '../../../components/ListRow';
+import { ListRow, type ListRowProps } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { useOverlayControls } from '../../../components/overlay/overlay-context';
 import { Sheet } from '../../../components/overlay/Sheet';
@@ -20,6 +20,8 @@ import {
 import { useAppStore, useRuntime, useShow } from '../../../hooks/use-runtime';
 import { hasActiveOutput } from '../../../stores/output-store';
 import { useTheme } from '../../../theme/theme';
+
+type ChoiceProps = Pick<ListRowProps, 'role' | 'aria-checked' | 'onPress'>;
 
 export function InputSheet({ index }: { index: number }): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +41,7 @@ export function InputSheet({ index }: { index: number }): ReactElement {
     ...microphoneInputs.map(formatInputRef),
   ];
 
-  function getChoiceProps(inputRef: string | null) {
+  function getChoiceProps(inputRef: string | null): ChoiceProps {
     return {
       role: 'radio',
       'aria-checked': inputRef === currentRef,
@@ -47,7 +49,7 @@ export function InputSheet({ index }: { index: number }): ReactElement {
         closeOverlay();
         mixer.setChannelInput(index, inputRef);
       },
-    } as const;
+    };
   }
 
   function describeInput(inputRef: string | null): string | undefined {
