@@ -88,10 +88,10 @@ export function LensControls({ isOnAir }: Pick<RockerProps, 'isOnAir'>): ReactEl
   const { ptz } = useRuntime().services;
   return (
     <View style={tw('flex-1 justify-center gap-1.5')}>
-      <View style={tw('max-h-15 min-h-11 flex-1 flex-row')}>
+      <View style={tw('max-h-24 min-h-11 flex-1 flex-row')}>
         <Rocker action="zoom" isOnAir={isOnAir} />
       </View>
-      <View style={tw('max-h-15 min-h-11 flex-1 flex-row gap-1.5')}>
+      <View style={tw('max-h-24 min-h-11 flex-1 flex-row gap-1.5')}>
         <Rocker action="focus" isOnAir={isOnAir} />
         <LiveButton
           label={t('ndi.ptz.autoFocus')}

@@ -59,7 +59,7 @@ function PresetButton({ sourceId, slot }: { sourceId: string; slot: number }): R
           <Text font="semibold" maxFontSizeMultiplier={CONSOLE_FONT_SCALE}>
             {slot}
           </Text>
-          <Text numberOfLines={1} allowFontScaling={false} classes="text-xs text-muted">
+          <Text allowFontScaling={false} classes="px-2 text-center text-xs text-muted">
             {t('ndi.ptz.holdToStore')}
           </Text>
         </>
@@ -74,7 +74,7 @@ export function PresetGrid({ sourceId }: { sourceId: string }): ReactElement {
   return (
     <View style={tw('flex-1 justify-center gap-1.5')}>
       {SLOT_ROWS.map((slots) => (
-        <View key={slots[0]} style={tw('max-h-18 min-h-11 flex-1 flex-row gap-1.5')}>
+        <View key={slots[0]} style={tw('max-h-24 min-h-11 flex-1 flex-row gap-1.5')}>
           {slots.map((slot) => (
             <PresetButton key={slot} sourceId={sourceId} slot={slot} />
           ))}

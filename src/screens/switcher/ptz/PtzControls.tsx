@@ -16,9 +16,8 @@ import { PresetGrid } from './PresetGrid';
 
 const MIN_FULL_LAYOUT_HEIGHT = 260;
 const MAX_PAD_WIDTH_FRACTION = 0.42;
-/** The pad's share of the height below the header. The presets take the rest. */
-const PAD_HEIGHT_FRACTION = 0.55;
-const HEADER_HEIGHT = 50;
+/** The header and two rows of presets, with their gaps. */
+const MIN_HEADER_AND_PRESETS_HEIGHT = 152;
 const CAPTION_HEIGHT = 20;
 /** The bus selector and the presets button, with the gap to the pad. */
 const MIN_COMPACT_COLUMN_WIDTH = 192;
@@ -33,7 +32,7 @@ function FullLayout({ camera, size, isOnAir }: LayoutProps): ReactElement {
   const { tw } = useTheme();
   const diameter = Math.min(
     size.width * MAX_PAD_WIDTH_FRACTION,
-    (size.height - HEADER_HEIGHT) * PAD_HEIGHT_FRACTION,
+    size.height - MIN_HEADER_AND_PRESETS_HEIGHT,
   );
   return (
     <>

@@ -1,8 +1,7 @@
 // A PTZ sender for the app's NDI tests. It prints what receivers have sent to it as one JSON object
 // a line, on every change, and stops when its standard input closes.
 
-#include "ndi/sdk/NdiSdkTest.h"
-#include "ndi/sdk/TestCamera.h"
+#include "ndi/sdk/NdiSdk.h"
 
 #ifdef TAKEDECK_HAS_NDI
 
@@ -10,6 +9,9 @@
 #include <unistd.h>
 
 #include <iostream>
+
+#include "ndi/sdk/NdiSdkTest.h"
+#include "ndi/sdk/TestCamera.h"
 
 namespace {
 

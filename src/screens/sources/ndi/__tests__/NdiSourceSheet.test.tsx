@@ -25,9 +25,6 @@ async function openSheet(capabilities: Partial<NdiCapabilities> = {}, isDenied =
   };
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it('adds the chosen sender in the chosen mode', async () => {
   const { reportSenders, getDocument } = await openSheet();
   reportSenders([SENDER_NAME]);
