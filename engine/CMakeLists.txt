@@ -24,14 +24,26 @@ pkg_check_modules(FFMPEG REQUIRED IMPORTED_TARGET libavcodec libavformat libavut
 pkg_check_modules(EBUR128 REQUIRED IMPORTED_TARGET libebur128)
 # FFmpeg reports no link statistics, so the listener for phones calls libsrt itself.
 pkg_check_modules(SRT REQUIRED IMPORTED_TARGET srt)
-pkg_check_modules(GLES REQUIRED IMPORTED_TARGET egl glesv2)
+
+add_library(takedeck-gles INTERFACE)
+if(ANDROID)
+  target_link_libraries(takedeck-gles INTERFACE EGL GLESv3)
+elseif(IOS)
+  target_link_libraries(takedeck-gles INTERFACE "-framework OpenGLES")
+else()
+  pkg_check_modules(GLES REQUIRED IMPORTED_TARGET egl glesv2)
+  target_link_libraries(takedeck-gles INTERFACE PkgConfig::GLES)
+endif()
 
 file(GLOB_RECURSE ENGINE_SOURCES CONFIGURE_DEPENDS src/*.cpp)
 list(FILTER ENGINE_SOURCES EXCLUDE REGEX "/src/ndi/sdk/")
+if(IOS)
+  list(FILTER ENGINE_SOURCES EXCLUDE REGEX "/src/video/Egl")
+endif()
 add_library(takedeck-engine STATIC ${ENGINE_SOURCES})
 target_include_directories(takedeck-engine PUBLIC src)
 target_link_libraries(takedeck-engine PUBLIC
-  PkgConfig::EBUR128 PkgConfig::FFMPEG PkgConfig::GLES PkgConfig::SRT
+  PkgConfig::EBUR128 PkgConfig::FFMPEG PkgConfig::SRT takedeck-gles
   glm::glm nlohmann_json::nlohmann_json Threads::Threads)
 
 # Only this library depends on the NDI settings, so changing them rebuilds nothing else.
@@ -62,6 +74,11 @@ if(NDI_SDK_DIR)
   target_link_libraries(takedeck-ndi-sdk PRIVATE ndi-sdk)
 else()
   message(STATUS "NDI is unavailable: NDI_SDK_DIR is not set")
+endif()
+
+# The device apps link only the libraries above.
+if(ANDROID OR IOS)
+  return()
 endif()
 
 file(GLOB HOST_SOURCES CONFIGURE_DEPENDS host/*.cpp)
