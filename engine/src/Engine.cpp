@@ -11,6 +11,8 @@ constexpr int64_t kNanosecondsPerMicrosecond = 1000;
 constexpr int64_t kLateThresholdUs = 100'000;
 /** A longer delay means that the process was suspended. The missed frames are skipped. */
 constexpr int64_t kSuspensionThresholdUs = 5'000'000;
+/** For a render thread that has stopped. iOS allows five seconds to enter the background. */
+constexpr auto kSuspendTimeout = std::chrono::seconds(4);
 
 }  // namespace
 
@@ -35,6 +37,24 @@ Engine::~Engine() {
 void Engine::sendCommand(std::string commandJson) {
   const std::lock_guard lock(commandMutex_);
   pendingCommands_.push_back(std::move(commandJson));
+}
+
+void Engine::setSuspended(bool isSuspended) {
+  monitors_.setSuspended(isSuspended);
+  std::unique_lock lock(suspensionMutex_);
+  isSuspensionRequested_ = isSuspended;
+  if (isSuspended) {
+    suspensionCondition_.wait_for(lock, kSuspendTimeout, [this] { return isPipelineSuspended_; });
+    lock.unlock();
+    monitors_.waitForEarlierCalls();
+  }
+}
+
+void Engine::applySuspension(Pipeline& pipeline) {
+  const std::lock_guard lock(suspensionMutex_);
+  pipeline.setSuspended(isSuspensionRequested_);
+  isPipelineSuspended_ = isSuspensionRequested_;
+  suspensionCondition_.notify_all();
 }
 
 void Engine::dispatchCommands() {
@@ -62,6 +82,7 @@ void Engine::runRenderLoop() {
       continue;
     }
     dispatchCommands();
+    applySuspension(pipeline);
     try {
       pipeline.processFrame(dueTimeUs, delayUs > kLateThresholdUs);
     } catch (const std::exception& error) {

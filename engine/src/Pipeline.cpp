@@ -64,6 +64,13 @@ void Pipeline::setFormat(const Json& format) {
   format_ = parsedFormat;
 }
 
+void Pipeline::setSuspended(bool isSuspended) {
+  renderer_.setSuspended(isSuspended);
+  if (isSuspended) {
+    outputs_.interruptRecordings();
+  }
+}
+
 void Pipeline::processFrame(int64_t timeUs, bool isLate) {
   const int64_t startTimeUs = context_.options.clock->getTimeUs();
   const FrameTick tick{format_, sampleIndex_, timeUs, isLate};

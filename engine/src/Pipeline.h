@@ -24,6 +24,9 @@ class Pipeline {
   /** Processes the frame that is due at `timeUs`. */
   void processFrame(int64_t timeUs, bool isLate);
 
+  /** See `Engine::setSuspended`. */
+  void setSuspended(bool isSuspended);
+
   int64_t getFrameDurationNs() const { return 1'000'000'000 / format_.frameRate; }
 
   /** The last frame's state and master mix. */

@@ -67,6 +67,9 @@ void Output::runOutput() {
     connection = destination_->open(interruptCallback);
     isOpen_ = true;
     writePackets(*connection);
+    if (isInterrupted_) {
+      lastStatus = {{"status", "failed"}, {"errorCode", "interrupted"}};
+    }
   } catch (const std::exception& error) {
     const bool isStoppedStream = stopDeadlineUs_ != INT64_MAX;
     if (!isStoppedStream) {

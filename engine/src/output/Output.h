@@ -27,6 +27,10 @@ class Output final : public PacketSink {
   /** A file takes packets at once. A stream takes none while it connects, so it has no backlog. */
   bool isReadyForPackets() const { return destination_->isFile() || isOpen_; }
 
+  bool isFile() const { return destination_->isFile(); }
+  /** Makes a clean end count as the failure `interrupted`, since nobody asked for it. */
+  void markInterrupted() { isInterrupted_ = true; }
+
   /** Limits the time that a stream has left to send. The caller must also end the stream. */
   void requestStop();
 
@@ -71,6 +75,7 @@ class Output final : public PacketSink {
   int64_t statsByteCount_ = 0;
 
   std::atomic<bool> isOpen_ = false;
+  std::atomic<bool> isInterrupted_ = false;
   std::atomic<bool> isThreadFinished_ = false;
   std::thread thread_;
 };

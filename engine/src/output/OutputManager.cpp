@@ -50,6 +50,15 @@ bool OutputManager::hasRunningOutput() const {
   });
 }
 
+void OutputManager::interruptRecordings() {
+  for (auto& [runId, run] : runs_) {
+    if (run.output->isFile() && !run.isStopping) {
+      run.output->markInterrupted();
+      stopRun(run);
+    }
+  }
+}
+
 void OutputManager::startOutput(const Json& command) {
   const auto runId = readString(command, "runId");
   if (runs_.contains(runId)) {

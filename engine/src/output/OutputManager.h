@@ -17,6 +17,8 @@ class OutputManager {
   ~OutputManager();
 
   void processFrame(const FrameTick& tick, FeedRenderer& renderer, std::span<const float> samples);
+  /** Completes every recording's file, and reports its run as failed with `interrupted`. */
+  void interruptRecordings();
   /** Whether an output has an encoder, and so depends on the video format. */
   bool hasRunningOutput() const;
 

@@ -1,5 +1,7 @@
 #include "video/FeedRenderer.h"
 
+#include <cstring>
+
 #include "core/PictureScaler.h"
 
 namespace takedeck {
@@ -18,18 +20,40 @@ bool isPassthrough(const RenderPlan& plan, Size frameSize) {
          getColorSpace(picture) == AVCOL_SPC_BT709 && !isFullRange(picture) && !isHdr(picture);
 }
 
+FeedRenderer::Picture createBlackPicture(Size size) {
+  constexpr int kBlackLuma = 16;
+  constexpr int kNeutralChroma = 128;
+  auto picture = allocatePicture(AV_PIX_FMT_NV12, size);
+  const auto rowCount = static_cast<size_t>(size.height);
+  std::memset(picture->data[0], kBlackLuma, picture->linesize[0] * rowCount);
+  std::memset(picture->data[1], kNeutralChroma, picture->linesize[1] * rowCount / 2);
+  return picture;
+}
+
 }  // namespace
 
+void FeedRenderer::setSuspended(bool isSuspended) {
+  if (isSuspended && !isSuspended_) {
+    glFinish();
+  }
+  isSuspended_ = isSuspended;
+}
+
 void FeedRenderer::beginFrame(std::shared_ptr<const SceneSnapshot> snapshot, bool isLate) {
-  snapshot_ = std::move(snapshot);
-  isLate_ = isLate;
-  if (!target_ || target_->getSize() != snapshot_->frameSize) {
-    target_.emplace(AV_PIX_FMT_NV12, snapshot_->frameSize);
+  if (snapshot_ && snapshot_->frameSize != snapshot->frameSize) {
     feeds_.clear();
   }
+  snapshot_ = std::move(snapshot);
+  isLate_ = isLate;
   std::erase_if(feeds_, [](const auto& entry) { return !entry.second.isUsed; });
   for (auto& [feedId, feed] : feeds_) {
     feed.isUsed = false;
+  }
+  if (isSuspended_) {
+    return;
+  }
+  if (!target_ || target_->getSize() != snapshot_->frameSize) {
+    target_.emplace(AV_PIX_FMT_NV12, snapshot_->frameSize);
   }
   compositor_.releaseIdleTextures();
 }
@@ -46,6 +70,12 @@ FeedRenderer::Picture FeedRenderer::renderPlan(const RenderPlan& plan) {
 FeedRenderer::Picture FeedRenderer::renderFeed(const std::string& feedId) {
   auto& feed = feeds_[feedId];
   feed.isUsed = true;
+  if (isSuspended_) {
+    if (!feed.picture) {
+      feed.picture = createBlackPicture(snapshot_->frameSize);
+    }
+    return feed.picture;
+  }
   auto plan = planFeed(*snapshot_, feedId);
   plan.watermark = watermark_.createDrawCall(*snapshot_);
   if (!feed.picture || (!isLate_ && plan != feed.plan)) {

@@ -16,6 +16,9 @@ class FeedRenderer {
   /** With `isLate`, feeds repeat their previous picture. */
   void beginFrame(std::shared_ptr<const SceneSnapshot> snapshot, bool isLate);
 
+  /** While suspended it makes no GL call: feeds repeat their previous picture, or are black. */
+  void setSuspended(bool isSuspended);
+
   /** Returns an NV12 or YUV420P picture of the frame size in BT.709 limited range. It has the
    * watermark if the scene asks for one. */
   Picture renderFeed(const std::string& feedId);
@@ -35,6 +38,7 @@ class FeedRenderer {
   std::optional<GlPicture> target_;
   std::shared_ptr<const SceneSnapshot> snapshot_;
   bool isLate_ = false;
+  bool isSuspended_ = false;
   std::map<std::string, RenderedFeed> feeds_;
 };
 

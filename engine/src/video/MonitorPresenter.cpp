@@ -30,6 +30,7 @@ MonitorPresenter::MonitorPresenter(EngineContext& context) : context_(context) {
 MonitorPresenter::~MonitorPresenter() {
   tasks_.post([this] {
     monitors_.clear();
+    detachedSurfaces_.clear();
     compositor_.reset();
     glContext_.reset();
   });
@@ -38,12 +39,35 @@ MonitorPresenter::~MonitorPresenter() {
 void MonitorPresenter::attachMonitor(int monitorId, std::string feedId,
                                      std::shared_ptr<MonitorSurface> surface) {
   tasks_.post([this, monitorId, monitor = Monitor{std::move(feedId), std::move(surface)}] {
+    removeMonitor(monitorId);
     monitors_[monitorId] = monitor;
   });
 }
 
 void MonitorPresenter::detachMonitor(int monitorId) {
-  tasks_.post([this, monitorId] { monitors_.erase(monitorId); });
+  tasks_.post([this, monitorId] { removeMonitor(monitorId); });
+}
+
+void MonitorPresenter::removeMonitor(int monitorId) {
+  auto node = monitors_.extract(monitorId);
+  if (node && isSuspended_) {
+    detachedSurfaces_.push_back(std::move(node.mapped().surface));
+  }
+}
+
+void MonitorPresenter::setSuspended(bool isSuspended) {
+  tasks_.post([this, isSuspended] {
+    if (isSuspended && !isSuspended_ && glContext_) {
+      glFinish();
+    }
+    isSuspended_ = isSuspended;
+    if (!isSuspended) {
+      detachedSurfaces_.clear();
+      for (auto& [monitorId, monitor] : monitors_) {
+        monitor.presentedPlan.reset();
+      }
+    }
+  });
 }
 
 void MonitorPresenter::waitForEarlierCalls() {
@@ -78,6 +102,9 @@ bool MonitorPresenter::hasPendingFrame() {
 }
 
 void MonitorPresenter::drawSurface(const RenderPlan& plan, MonitorSurface& surface) {
+  if (isSuspended_) {
+    throw std::logic_error("The monitor thread is suspended");
+  }
   if (!compositor_) {
     glContext_ = context_.options.createGlContext();
     compositor_.emplace();
@@ -127,6 +154,9 @@ void MonitorPresenter::presentPendingFrame() {
   {
     const std::lock_guard lock(pendingFrameMutex_);
     std::swap(frame, pendingFrame_);
+  }
+  if (isSuspended_) {
+    return;
   }
   for (auto& [monitorId, monitor] : monitors_) {
     if (isPrimaryFeed(monitor.feedId)) {

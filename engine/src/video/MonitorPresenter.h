@@ -29,6 +29,12 @@ class MonitorPresenter {
   /** May never return while frames arrive faster than they are presented. */
   void waitUntilIdle() const { tasks_.waitUntilIdle(); }
 
+  /**
+   * While suspended it makes no GL call: nothing is presented, thumbnails fail, and detached
+   * surfaces are kept until it resumes.
+   */
+  void setSuspended(bool isSuspended);
+
   /** Called by the render thread once a frame. */
   void submitSnapshot(std::shared_ptr<const SceneSnapshot> snapshot);
 
@@ -52,6 +58,7 @@ class MonitorPresenter {
     bool isRenderThreadOverloaded = false;
   };
 
+  void removeMonitor(int monitorId);
   bool hasPendingFrame();
   void presentPendingFrame();
   void presentTiles(const PendingFrame& frame);
@@ -73,6 +80,8 @@ class MonitorPresenter {
   std::unique_ptr<GlContext> glContext_;
   std::optional<Compositor> compositor_;
   std::map<int, Monitor> monitors_;
+  bool isSuspended_ = false;
+  std::vector<std::shared_ptr<MonitorSurface>> detachedSurfaces_;
   TaskQueue tasks_;
 };
 
