@@ -14,7 +14,7 @@ export type NativeAudioInput = {
 
 /**
  * Owns the app's audio session: `playAndRecord` with `defaultToSpeaker` and `allowBluetoothA2DP`
- * during a capture and `playback` otherwise on iOS; one `AudioRecord` and one `AudioTrack` on
+ * on iOS, where no other category lists inputs; one `AudioRecord` and one `AudioTrack` on
  * Android. After an interruption, a route change or a reset of the media services, it restarts
  * whatever was running. It never asks for a permission.
  */

@@ -47,6 +47,7 @@ export async function createBrowserPlatform(): Promise<PlatformServices> {
     rasterizer: browserRasterizer,
     openSocket: openWebSocket,
     secureStorage: createBrowserStorage('secrets'),
+    thermalState: { isOverheating: () => false },
     WebPageView: BrowserWebPageView,
   };
 }

@@ -16,6 +16,7 @@ import type { Permissions } from './permissions';
 import type { Rasterizer } from './rasterizer';
 import type { OpenSocket } from './socket';
 import type { KeyValueStorage, SecureStorage } from './storage';
+import type { ThermalState } from './thermal-state';
 import type { VideoViewComponent } from './video-view';
 import type { WebPageViewComponent } from './web-page-view';
 
@@ -44,6 +45,7 @@ export interface PlatformServices {
   rasterizer: Rasterizer;
   openSocket: OpenSocket;
   secureStorage: SecureStorage;
+  thermalState: ThermalState;
   VideoView: VideoViewComponent;
   WebPageView: WebPageViewComponent;
 }

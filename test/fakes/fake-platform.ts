@@ -42,6 +42,7 @@ export function createFakePlatform() {
     rasterizer: createFakeRasterizer(fileSystem),
     ...createFakeSockets(),
     secureStorage: createMemoryStorage(),
+    thermalState: { isOverheating: (): boolean => false },
     VideoView: () => null,
     ...createFakeWebPages(),
   };

@@ -43,6 +43,8 @@ export type OutputErrorCode =
   | 'fileExists'
   | 'diskFull'
   | 'writeFailed'
+  /** iOS moved the app to the background. The recording's file is complete. */
+  | 'interrupted'
   | 'encoderFailed';
 
 /**

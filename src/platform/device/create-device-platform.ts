@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'react-native-localize';
-import { apiUrl, proProductId } from '../../../app.json';
+import { proProductId } from '../../../app.json';
 import NativeBilling from '../../../specs/NativeBilling';
 import type { PlatformServices } from '../platform-services';
 import { openWebSocket } from '../socket';
+import { getApiUrl } from './device-api-url';
 import { deviceAudioDevices } from './device-audio-devices';
 import { deviceBattery } from './device-battery';
 import { createDeviceBilling } from './device-billing';
@@ -20,6 +21,7 @@ import { createDeviceNetwork } from './device-network';
 import { devicePermissions } from './device-permissions';
 import { deviceRasterizer } from './device-rasterizer';
 import { deviceSecureStorage } from './device-secure-storage';
+import { deviceThermalState } from './device-thermal-state';
 import { DeviceCameraView } from './DeviceCameraView';
 import { DeviceQrScanner } from './DeviceQrScanner';
 import { DeviceVideoView } from './DeviceVideoView';
@@ -27,7 +29,7 @@ import { DeviceWebPageView } from './DeviceWebPageView';
 
 export function createDevicePlatform(): PlatformServices {
   return {
-    apiUrl,
+    apiUrl: getApiUrl(),
     audioDevices: deviceAudioDevices,
     battery: deviceBattery,
     billing: createDeviceBilling(NativeBilling, proProductId),
@@ -48,6 +50,7 @@ export function createDevicePlatform(): PlatformServices {
     rasterizer: deviceRasterizer,
     openSocket: openWebSocket,
     secureStorage: deviceSecureStorage,
+    thermalState: deviceThermalState,
     VideoView: DeviceVideoView,
     WebPageView: DeviceWebPageView,
   };

@@ -23,10 +23,11 @@ function describeChange(name: string, status: OutputStatus, previous: OutputStat
     : null;
 }
 
-/** Announces drops, recoveries, errors and low storage, and maintains the engine's load warning. */
+/** Announces drops, recoveries, errors, low storage and heat, and maintains the load warning. */
 export function startOutputAlerts({ platform, stores }: ServiceContext): void {
   const { showToast } = stores.toasts.getState();
   let loadReports: EngineStats[] = [];
+  let wasOverheating = false;
 
   stores.outputs.subscribe((state, previous) => {
     for (const { id, name } of stores.document.getState().document?.outputs ?? []) {
@@ -40,8 +41,17 @@ export function startOutputAlerts({ platform, stores }: ServiceContext): void {
     }
   });
 
+  function announceOverheating(): void {
+    const isOverheating = platform.thermalState.isOverheating();
+    if (isOverheating && !wasOverheating) {
+      showToast({ tone: 'warning', message: i18n.t('outputs.alerts.overheating') });
+    }
+    wasOverheating = isOverheating;
+  }
+
   platform.engine.subscribeToEvents((event) => {
     if (event.type === 'engineStats') {
+      announceOverheating();
       loadReports = [...loadReports, event].slice(-LOAD_REPORT_COUNT);
       const wasOverloaded = stores.outputs.getState().isEngineOverloaded;
       if (isEngineOverloaded(loadReports, wasOverloaded) !== wasOverloaded) {

@@ -1,0 +1,6 @@
+import NativeThermalState from '../../../specs/NativeThermalState';
+import type { ThermalState } from '../thermal-state';
+
+export const deviceThermalState: ThermalState = {
+  isOverheating: () => NativeThermalState.isOverheating(),
+};
