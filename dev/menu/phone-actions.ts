@@ -4,7 +4,7 @@ import type { MenuAction } from './menu-actions';
 let phoneCount = 0;
 
 function openPhoneWindow(): void {
-  open(`/?device=phone-${++phoneCount}`, '_blank', 'popup,width=390,height=844');
+  open(`/?device=phone-${++phoneCount}`, '_blank', 'popup,width=844,height=390');
 }
 
 export const PHONE_ACTIONS: MenuAction[] = [

@@ -9,6 +9,8 @@ import { pushedPictures } from './pushed-pictures';
 const WIDTH = 960;
 const HEIGHT = 540;
 const FRAME_INTERVAL_MS = 66;
+/** Where a person stands, as a fraction of the stage's width. */
+const UPRIGHT_SUBJECT_X = 0.33;
 const CANVAS_STYLE = { position: 'absolute', width: '100%', height: '100%' } as const;
 
 /** The dev menu sets it. */
@@ -42,11 +44,12 @@ function CameraView(props: CameraViewProps): ReactElement {
     [canvas.width, canvas.height] = innerWidth > innerHeight ? [WIDTH, HEIGHT] : [HEIGHT, WIDTH];
     const height = canvas.height * 1.04 * ((props.zoom + 2) / 2.5);
     const width = (height * WIDTH) / HEIGHT;
+    const subjectX = width * (canvas.width > canvas.height ? 0.5 : UPRIGHT_SUBJECT_X);
     const swayX = Math.sin(performance.now() / 1200) * 10;
     context.filter = props.isTorchOn ? 'brightness(1.4)' : 'none';
     context.drawImage(
       stage,
-      (canvas.width - width) / 2 + swayX,
+      canvas.width / 2 - subjectX + swayX,
       (canvas.height - height) / 2,
       width,
       height,

@@ -63,6 +63,7 @@ test('a camera without a microphone, and its removal', async ({ page }) => {
   await enterPairingCode(page, phone);
   await getButton(page, 'Accept Wide').click();
   await phone.getByLabel('Tally: Preview').waitFor();
+  await phone.getByText(/No sound is sent/).waitFor();
   await captureScreen(phone, 'phones-camera-no-microphone');
   await getButton(page, 'Close').click();
   await openShowScreen(page, 'Sources');
@@ -91,8 +92,10 @@ test('the operator', async ({ page }) => {
   await openShowScreen(page, 'Sources');
   await captureScreen(page, 'phones-sources');
   await getButton(page, 'More for Wide').click();
+  await expect(page.getByRole('dialog', { name: /Wide/ })).toHaveCSS('opacity', '1');
   await captureScreen(page, 'phones-source-menu');
   await getButton(page, 'Replace device').click();
+  await expect(page.getByRole('dialog', { name: /Wide/ })).toHaveCSS('opacity', '1');
   await captureScreen(page, 'phones-replace');
 });
 
