@@ -25,6 +25,8 @@ export async function createBrowserPlatform(): Promise<PlatformServices> {
     fileSharing: browserFileSharing,
     apiUrl,
     audioDevices: simulatedAudioDevices,
+    // A page cannot ask to keep running in a hidden tab.
+    backgroundExecution: { setOnAir: () => undefined },
     battery: simulatedBattery,
     billing: browserBilling,
     camera: simulatedCamera,

@@ -1,6 +1,7 @@
 import type { DeviceClass } from '../domain/entitlement/gates';
 import type { AppLifecycle } from './app-lifecycle';
 import type { AudioDevices } from './audio-devices';
+import type { BackgroundExecution } from './background-execution';
 import type { Battery } from './battery';
 import type { Billing } from './billing';
 import type { CameraComponents } from './camera';
@@ -25,6 +26,7 @@ export interface PlatformServices {
   /** The Takedeck server's address, without a trailing slash. It is a build setting. */
   apiUrl: string;
   audioDevices: AudioDevices;
+  backgroundExecution: BackgroundExecution;
   battery: Battery;
   billing: Billing;
   camera: CameraComponents;

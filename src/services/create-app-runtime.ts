@@ -25,6 +25,7 @@ import { createShowService, type ShowService } from './library/show-service';
 import { createNdiService, type NdiService } from './ndi/ndi-service';
 import { startNdiSync } from './ndi/ndi-sync';
 import { createPtzService, type PtzService } from './ndi/ptz-service';
+import { startOnAirSync } from './output/on-air-sync';
 import { createOutputService, type OutputService } from './output/output-service';
 import type { ServiceContext } from './service-context';
 import {
@@ -73,6 +74,7 @@ export function createAppRuntime(platform: PlatformServices): AppRuntime {
   startPlayWhenTaken(context);
   startEngineEventHandling(context);
   startTitleSync(context);
+  startOnAirSync(context);
   startKeyboardShortcuts(context);
 
   const layouts = createLayoutService(context);

@@ -1,3 +1,4 @@
+import { createFakeBackgroundExecution } from './fake-background-execution';
 import { createFakeBilling } from '../../dev/stand-ins/fake-billing';
 import type { PlatformServices } from '../../src/platform/platform-services';
 import { createEmitter } from '../../src/utils/emitter';
@@ -23,6 +24,7 @@ export function createFakePlatform() {
     // No server can listen on port 0.
     apiUrl: 'http://127.0.0.1:0',
     audioDevices: createFakeAudioDevices(),
+    backgroundExecution: createFakeBackgroundExecution(),
     battery: { getPercent: async () => 64 },
     billing: createFakeBilling(createMemoryStorage()),
     camera: createFakeCamera(),

@@ -6,6 +6,7 @@ import type { PlatformServices } from '../platform-services';
 import { openWebSocket } from '../socket';
 import { getApiUrl } from './device-api-url';
 import { deviceAudioDevices } from './device-audio-devices';
+import { createDeviceBackgroundExecution } from './device-background-execution';
 import { deviceBattery } from './device-battery';
 import { createDeviceBilling } from './device-billing';
 import { getDeviceClass } from './device-class';
@@ -31,6 +32,7 @@ export function createDevicePlatform(): PlatformServices {
   return {
     apiUrl: getApiUrl(),
     audioDevices: deviceAudioDevices,
+    backgroundExecution: createDeviceBackgroundExecution(),
     battery: deviceBattery,
     billing: createDeviceBilling(NativeBilling, proProductId),
     camera: { CameraView: DeviceCameraView, QrScanner: DeviceQrScanner },

@@ -1,0 +1,4 @@
+export function createFakeBackgroundExecution() {
+  const onAirChanges: boolean[] = [];
+  return { onAirChanges, setOnAir: (isOnAir: boolean) => void onAirChanges.push(isOnAir) };
+}
