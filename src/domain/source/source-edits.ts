@@ -54,6 +54,14 @@ export function isSourceInUse(document: ShowDocument, sourceId: string): boolean
   ].includes(sourceId);
 }
 
+/** Deselects the source as the wipe clip. A video wipe becomes a mix. Mutates `document`. */
+export function releaseWipeClip({ transition }: ShowDocument, sourceId: string): void {
+  if (transition.wipeSourceId === sourceId) {
+    transition.wipeSourceId = null;
+    transition.type = transition.type === 'videoWipe' ? 'mix' : transition.type;
+  }
+}
+
 /** Puts black wherever the source was used, and turns off a key or video wipe. Mutates `document`. */
 export function removeSource(document: ShowDocument, sourceId: string): void {
   const replaceId = (id: string): string => (id === sourceId ? BLACK_SOURCE_ID : id);
@@ -76,10 +84,6 @@ export function removeSource(document: ShowDocument, sourceId: string): void {
     document.dskSourceId = null;
     document.dskOn = false;
   }
-  if (document.transition.wipeSourceId === sourceId) {
-    document.transition.wipeSourceId = null;
-    document.transition.type =
-      document.transition.type === 'videoWipe' ? 'mix' : document.transition.type;
-  }
+  releaseWipeClip(document, sourceId);
   releaseChannels(document.audio, sourceId);
 }

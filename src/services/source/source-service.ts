@@ -1,7 +1,13 @@
 import { assignChannel } from '../../domain/audio/channel-assignment';
 import { createUniqueName, normalizeName } from '../../domain/document/fields';
-import { addSource, findSource, removeSource } from '../../domain/source/source-edits';
+import {
+  addSource,
+  findSource,
+  releaseWipeClip,
+  removeSource,
+} from '../../domain/source/source-edits';
 import { MAX_SOURCE_COUNT, type FileSource, type Source } from '../../domain/source/source-schema';
+import { isWipeClip } from '../../domain/switcher/transition-settings';
 import { i18n } from '../../i18n';
 import type { PickedFile } from '../../platform/media-picker';
 import { hasActiveOutput } from '../../stores/output-store';
@@ -118,6 +124,9 @@ export function createSourceService({ platform, stores }: ServiceContext): Sourc
         if (source) {
           const isOutputRunning = hasActiveOutput(stores.outputs.getState());
           assignChannel(draft, Object.assign(source, fields), { isOutputRunning });
+          if (!isWipeClip(source)) {
+            releaseWipeClip(draft, id);
+          }
         }
       });
       // The engine reopens a source only when its path changes, hence the second edit.

@@ -41,3 +41,14 @@ it('starts no clip when a show opens', async () => {
   const { platform } = await openTestShow(createShow([createMediaSource()]));
   expect(platform.engine.getCommands('controlMedia')).toEqual([]);
 });
+
+it('changes a video wipe to a mix when its clip is replaced by an opaque file', async () => {
+  const clip = createMediaSource({ hasAlpha: true });
+  const { services, getDocument } = await openTestShow(
+    createShow([clip], {
+      transition: { type: 'videoWipe', durationMs: 1000, wipeSourceId: clip.id },
+    }),
+  );
+  await services.sources.replaceFile(clip, pickedFile);
+  expect(getDocument().transition).toMatchObject({ type: 'mix', wipeSourceId: null });
+});
