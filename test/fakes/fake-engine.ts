@@ -17,6 +17,7 @@ export function createFakeEngine() {
   const commands: EngineCommand[] = [];
   const responses = {
     probe: { info: CLIP_INFO } as { info: MediaInfo } | { errorCode: MediaErrorCode },
+    isThumbnailSaved: false,
   };
 
   function getCommands<Type extends EngineCommand['type']>(type: Type) {
@@ -37,7 +38,11 @@ export function createFakeEngine() {
       if (command.type === 'probeMedia') {
         events.emit({ type: 'mediaProbed', requestId: command.requestId, ...responses.probe });
       } else if (command.type === 'captureThumbnail') {
-        events.emit({ type: 'thumbnailCaptured', requestId: command.requestId, isSaved: false });
+        events.emit({
+          type: 'thumbnailCaptured',
+          requestId: command.requestId,
+          isSaved: responses.isThumbnailSaved,
+        });
       }
     },
   };

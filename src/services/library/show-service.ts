@@ -7,6 +7,8 @@ import { deleteUnusedMedia } from './delete-unused-media';
 import type { LibraryService } from './library-service';
 import { getThumbnailPath } from './storage-paths';
 
+const THUMBNAIL_INTERVAL_MS = 60_000;
+
 export interface ShowService {
   /** Does nothing while another show is open. */
   openShow(document: ShowDocument): void;
@@ -21,13 +23,24 @@ export function createShowService(
 ): ShowService {
   const { platform, stores } = context;
 
-  async function updateThumbnail(documentId: string): Promise<void> {
-    if (await captureThumbnail(platform, 'program', getThumbnailPath(documentId))) {
-      library.markThumbnailChanged(documentId);
+  /** A fade to black keeps the earlier thumbnail. */
+  async function updateThumbnail({ id, sources }: ShowDocument): Promise<void> {
+    const hasPicture = sources.length > 0 && !stores.switcher.getState().isFadedToBlack;
+    if (hasPicture && (await captureThumbnail(platform, 'program', getThumbnailPath(id)))) {
+      library.markThumbnailChanged(id);
     }
   }
 
-  const autosave = startAutosave(context, library.saveDocument);
+  /** Also renews an old thumbnail, so that a show that is never closed has one. */
+  async function saveDocument(document: ShowDocument): Promise<void> {
+    await library.saveDocument(document);
+    const thumbnailTimeMs = stores.library.getState().thumbnailTimesMs[document.id] ?? 0;
+    if (Date.now() - thumbnailTimeMs >= THUMBNAIL_INTERVAL_MS) {
+      void updateThumbnail(document);
+    }
+  }
+
+  const autosave = startAutosave(context, saveDocument);
 
   return {
     openShow(document) {
@@ -40,9 +53,7 @@ export function createShowService(
       if (!document) {
         return;
       }
-      if (document.sources.length > 0) {
-        await updateThumbnail(document.id);
-      }
+      await updateThumbnail(document);
       do {
         await autosave.flush();
       } while (stores.document.getState().saveStatus !== 'saved');
