@@ -69,6 +69,6 @@ export function createStores(keyValueStorage: StateStorage): Stores {
     sources: createSourceStore(),
     switcher: createSwitcherStore(document),
     toasts: createToastStore(),
-    webPages: createWebPageStore(),
+    webPages: createWebPageStore(document),
   };
 }

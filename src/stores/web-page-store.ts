@@ -1,4 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { DocumentStore } from './document-store';
+
+type WebPageKey = 'ArrowLeft' | 'ArrowRight';
 
 export type WebPageStatus = 'loading' | 'loaded' | 'failed';
 
@@ -16,19 +19,30 @@ export interface WebPageState {
   reloadCounts: Record<string, number>;
   visibleFrame: WebPageFrame | null;
   /** A new object for each press. */
-  keyPress: { sourceId: string; key: 'ArrowLeft' | 'ArrowRight' } | null;
+  keyPress: { sourceId: string; key: WebPageKey } | null;
+  pressKey(sourceId: string, key: WebPageKey): void;
   reloadPage(sourceId: string): void;
 }
 
-export function createWebPageStore(): StoreApi<WebPageState> {
+/** A page may be on air, so the lock refuses key presses and reloads. */
+export function createWebPageStore(documentStore: DocumentStore): StoreApi<WebPageState> {
+  const { getEditableDocument } = documentStore.getState();
   return createStore<WebPageState>()((set) => ({
     statuses: {},
     reloadCounts: {},
     visibleFrame: null,
     keyPress: null,
-    reloadPage: (sourceId) =>
-      set(({ reloadCounts }) => ({
-        reloadCounts: { ...reloadCounts, [sourceId]: (reloadCounts[sourceId] ?? 0) + 1 },
-      })),
+    pressKey(sourceId, key) {
+      if (getEditableDocument()) {
+        set({ keyPress: { sourceId, key } });
+      }
+    },
+    reloadPage(sourceId) {
+      if (getEditableDocument()) {
+        set(({ reloadCounts }) => ({
+          reloadCounts: { ...reloadCounts, [sourceId]: (reloadCounts[sourceId] ?? 0) + 1 },
+        }));
+      }
+    },
   }));
 }

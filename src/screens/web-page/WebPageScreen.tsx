@@ -72,7 +72,7 @@ export function WebPageScreen({ route }: StackScreenProps<ShowRoutes, 'WebPage'>
                 icon={ChevronLeft}
                 label={t('graphics.web.previous')}
                 disabled={!isLoaded}
-                onPress={() => webPages.setState({ keyPress: { sourceId, key: 'ArrowLeft' } })}
+                onPress={() => webPages.getState().pressKey(sourceId, 'ArrowLeft')}
                 classes="flex-1 px-2"
               />
               <Button
@@ -81,7 +81,7 @@ export function WebPageScreen({ route }: StackScreenProps<ShowRoutes, 'WebPage'>
                 icon={ChevronRight}
                 label={t('graphics.web.next')}
                 disabled={!isLoaded}
-                onPress={() => webPages.setState({ keyPress: { sourceId, key: 'ArrowRight' } })}
+                onPress={() => webPages.getState().pressKey(sourceId, 'ArrowRight')}
                 classes="flex-1 px-2"
               />
             </View>

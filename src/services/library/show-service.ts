@@ -12,7 +12,10 @@ const THUMBNAIL_INTERVAL_MS = 60_000;
 export interface ShowService {
   /** Does nothing while another show is open. */
   openShow(document: ShowDocument): void;
-  /** Saves the show and stops its outputs. If the save fails, it rejects and the show stays open. */
+  /**
+   * Saves the show and stops its outputs. The lock refuses it. If the save fails, it rejects and
+   * the show stays open.
+   */
   closeShow(): Promise<void>;
 }
 
@@ -49,7 +52,7 @@ export function createShowService(
       }
     },
     async closeShow() {
-      const { document } = stores.document.getState();
+      const document = stores.document.getState().getEditableDocument();
       if (!document) {
         return;
       }

@@ -45,3 +45,9 @@ describe('the thumbnail', () => {
     expect(getCaptureCount()).toBe(0);
   });
 });
+
+it('keeps a locked show open', async () => {
+  const { services, getDocument } = await openTestShow(createShow([], { locked: true }));
+  await services.show.closeShow();
+  expect(getDocument()).not.toBeNull();
+});
