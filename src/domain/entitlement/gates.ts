@@ -23,8 +23,11 @@ export type Refusal =
 
 export interface Allowance {
   entitlement: Entitlement;
-  /** The entitlement at the time that the running outputs started; null while none runs. */
-  runEntitlement: Entitlement | null;
+  /**
+   * The entitlement at the time that the running outputs started; null while none runs.
+   * `upgraded` means that they started on Free and Pro has been active since.
+   */
+  runEntitlement: Entitlement | 'upgraded' | null;
   deviceClass: DeviceClass;
 }
 
@@ -70,7 +73,7 @@ export function findEncoderRefusal(
 
 /** A purchase applies at once, while a lapse waits until every output has stopped. */
 export function getShowEntitlement({ entitlement, runEntitlement }: Allowance): Entitlement {
-  return runEntitlement === 'pro' ? 'pro' : entitlement;
+  return runEntitlement === 'pro' || runEntitlement === 'upgraded' ? 'pro' : entitlement;
 }
 
 /**

@@ -12,4 +12,9 @@ export function startAllowanceTracking({ platform, stores }: ServiceContext): vo
       }));
     }
   });
+  stores.account.subscribe(({ entitlement, runEntitlement }) => {
+    if (entitlement === 'pro' && runEntitlement === 'free') {
+      stores.account.setState({ runEntitlement: 'upgraded' });
+    }
+  });
 }

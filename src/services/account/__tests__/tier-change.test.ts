@@ -13,6 +13,7 @@ async function changeTierWhileRecording(from: Entitlement, to: Entitlement) {
   return {
     document,
     getDocument,
+    stores,
     stopRecorder: () => services.outputs.stopOutput(recorderId),
     getPicture: () => ({
       height: platform.engine.getLastCommand('setFormat').format.height,
@@ -43,5 +44,11 @@ it('never edits the document for a lapse', async () => {
 
 it('removes the watermark after a purchase without resizing a running output', async () => {
   const { getPicture } = await changeTierWhileRecording('free', 'pro');
+  expect(getPicture()).toEqual({ height: 720, hasWatermark: false });
+});
+
+it('adds no watermark for a lapse that follows a purchase in the same run', async () => {
+  const { stores, getPicture } = await changeTierWhileRecording('free', 'pro');
+  stores.account.setState({ entitlement: 'free' });
   expect(getPicture()).toEqual({ height: 720, hasWatermark: false });
 });
