@@ -100,10 +100,16 @@ export function createOutputService(context: ServiceContext): OutputService {
   }
 
   /** One at a time, so that an output that is refused takes no encoder from the next. */
-  async function startOutputs(document: ShowDocument, outputs: Output[]): Promise<void> {
+  async function startOutputs(outputIds: string[]): Promise<void> {
     const initialResetCount = resetCount;
     const refusals: string[] = [];
-    for (const output of outputs) {
+    for (const outputId of outputIds) {
+      // The operator may have changed or removed the output while an earlier one was starting.
+      const { document } = stores.document.getState();
+      const output = document?.outputs.find(({ id }) => id === outputId);
+      if (!document || !output) {
+        continue;
+      }
       const message = await supervisor.start(document, output);
       if (resetCount !== initialResetCount) {
         return;
@@ -168,17 +174,10 @@ export function createOutputService(context: ServiceContext): OutputService {
       if (enabledOutputs.length === 0) {
         showToast({ tone: 'warning', message: i18n.t('outputs.alerts.nothingEnabled') });
       }
-      await startOutputs(document, enabledOutputs);
+      await startOutputs(enabledOutputs.map(({ id }) => id));
     },
-    async resumeOutputs(outputIds) {
-      const { document } = stores.document.getState();
-      if (document) {
-        await startOutputs(
-          document,
-          document.outputs.filter(({ id }) => outputIds.includes(id)),
-        );
-      }
-    },
+    resumeOutputs: startOutputs,
+
     retryOutput(outputId) {
       if (getEditableDocument()) {
         supervisor.retry(outputId);

@@ -86,6 +86,22 @@ describe('Go live', () => {
     ]);
   });
 
+  it('skips an output that is removed while an earlier one starts', async () => {
+    const secondRecorder = createRecordOutput('Second');
+    show.outputs.saveOutput(secondRecorder);
+    const start = show.outputs.startEnabledOutputs();
+    await Promise.all([show.outputs.removeOutput(secondRecorder.id), start]);
+    expect(show.getRunCount()).toBe(1);
+  });
+
+  it('uses a matrix source that is chosen while an earlier output starts', async () => {
+    const streamId = await show.addStream({ matrixSource: 'preview' });
+    const start = show.outputs.startEnabledOutputs();
+    show.outputs.setMatrixSource(streamId, 'program');
+    await start;
+    expect(show.engine.getLastCommand('startOutput')?.feed).toBe('program');
+  });
+
   it('starts nothing more after "Stop all"', async () => {
     await show.addStream();
     const start = show.outputs.startEnabledOutputs();
