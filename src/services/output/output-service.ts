@@ -146,7 +146,9 @@ export function createOutputService(context: ServiceContext): OutputService {
         output.latencyMs = findSrtLatencyMs(typedOutput.url) ?? output.latencyMs;
       }
       await writeStreamAddress(platform.secureStorage, document.id, output, address);
-      saveOutput(output);
+      if (getEditableDocument()?.id === document.id) {
+        saveOutput(output);
+      }
     },
     async removeOutput(outputId) {
       const document = getEditableDocument();

@@ -1,3 +1,4 @@
+import { createShow } from '../../../../test/factories';
 import { openOutputShow, type OutputShow } from '../../../../test/open-output-show';
 import { startTestRuntime } from '../../../../test/test-runtime';
 import { BLACK_SOURCE_ID } from '../../../domain/document/fields';
@@ -46,6 +47,14 @@ describe('Start and Stop', () => {
     show.outputs.stopOutput(show.recorderId);
     show.outputs.stopAllOutputs();
     expect(show.getStatus(show.recorderId).state).toBe('live');
+  });
+
+  it('saves no stream into a show that opens while its key is being stored', async () => {
+    const otherShow = createShow();
+    const save = show.addStream();
+    show.stores.document.setState({ document: otherShow });
+    await save;
+    expect(show.getDocument().outputs).toEqual(otherShow.outputs);
   });
 
   it('refuses a 17th output', () => {
