@@ -36,6 +36,7 @@ export async function openSystemShow(environment: NodeJS.ProcessEnv = {}) {
   const { stores, services } = runtime;
   await openNewShow(runtime);
   addCleanup(async () => {
+    stores.document.getState().forceEdit((draft) => (draft.locked = false));
     await services.show.closeShow();
     await host.stop();
   });
