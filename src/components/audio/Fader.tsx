@@ -7,7 +7,8 @@ import { getFaderLevel, getFaderPosition, stepFaderLevel } from '../../domain/au
 import { useMeasuredSize } from '../../hooks/use-measured-size';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
-import { ADJUST_ACTIONS, useDragGesture } from './use-drag-gesture';
+import { getAdjustableProps } from '../adjustable';
+import { useDragGesture } from './use-drag-gesture';
 
 const CAP_LENGTHS = { vertical: 40, horizontal: 24 };
 const MARK_LEVELS_DB = [5, 0, -5, -10, -20, -30, -50];
@@ -71,10 +72,8 @@ export function Fader({
         aria-valuetext={t('mixer.decibels', { level: formatDecibels(levelDb) })}
         aria-disabled={disabled}
         accessibilityHint={disabledReason}
-        accessibilityActions={disabled ? [] : ADJUST_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          onChange(stepFaderLevel(levelDb, nativeEvent.actionName === 'increment' ? 1 : -1))
-        }
+        {...(!disabled &&
+          getAdjustableProps((direction) => onChange(stepFaderLevel(levelDb, direction))))}
         onLayout={onLayout}
         style={tw('flex-1 justify-center', isVertical ? 'flex-row gap-1' : 'h-11 gap-0.5')}
       >

@@ -6,8 +6,6 @@ const ALONG_AXIS_OFFSETS: [number, number] = [-3, 3];
 /** A drag across the axis belongs to the scroll view around the control. */
 const ACROSS_AXIS_OFFSETS: [number, number] = [-10, 10];
 
-export const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-
 interface DragOptions {
   isVertical: boolean;
   disabled: boolean;

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { ADJUST_ACTIONS, useDragGesture } from '../../../components/audio/use-drag-gesture';
+import { getAdjustableProps } from '../../../components/adjustable';
+import { useDragGesture } from '../../../components/audio/use-drag-gesture';
 import { CONSOLE_FONT_SCALE, SectionLabel, Text } from '../../../components/Text';
 import type { AudioChannel } from '../../../domain/audio/audio-schema';
 import { useRuntime } from '../../../hooks/use-runtime';
@@ -61,10 +62,8 @@ export function Knob({ channel, name, isCompact = false, onAdjust }: KnobProps):
         aria-valuetext={formatValue(value)}
         aria-disabled={disabled}
         accessibilityHint={disabled ? t('mixer.needsInput') : undefined}
-        accessibilityActions={disabled ? [] : ADJUST_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          setValue(value + (nativeEvent.actionName === 'increment' ? 1 : -1) / stepsPerUnit)
-        }
+        {...(!disabled &&
+          getAdjustableProps((direction) => setValue(value + direction / stepsPerUnit)))}
         style={tw('items-center justify-center', isCompact ? 'h-11' : 'flex-1 gap-1.5')}
       >
         {!isCompact && <SectionLabel>{control}</SectionLabel>}

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { getAdjustableProps } from '../../../components/adjustable';
 import { Icon } from '../../../components/Icon';
 import { LiveButton } from '../../../components/LiveButton';
 import { useControlLock } from '../../../components/lock/lock-context';
@@ -17,7 +18,6 @@ import { useTheme } from '../../../theme/theme';
 import { clamp } from '../../../utils/clamp';
 import { useDeflectionGesture } from './use-deflection-gesture';
 
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** The icons of the negative and the positive end. */
 const END_ICONS = { zoom: [ZoomOut, ZoomIn], focus: [Mountain, UserRound] } as const;
 
@@ -48,11 +48,9 @@ function Rocker({ action, isOnAir }: RockerProps): ReactElement {
         accessible
         role="slider"
         aria-label={t(`ndi.ptz.${action}`)}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={({ nativeEvent: { actionName } }) => {
-          const direction = actionName === 'increment' ? 1 : -1;
-          ptz.nudgeCamera({ action, speed: getPtzSpeed(direction * NUDGE_DEFLECTION) });
-        }}
+        {...getAdjustableProps((direction) =>
+          ptz.nudgeCamera({ action, speed: getPtzSpeed(direction * NUDGE_DEFLECTION) }),
+        )}
         onLayout={onLayout}
         style={tw(
           'flex-1 flex-row items-center justify-between overflow-hidden rounded-control px-3',
