@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_NAME_LENGTH = 60;
+const MAX_NAME_LENGTH = 60;
 
 /** The built-in black source. It is in no source list, and marks a free multiview tile. */
 export const BLACK_SOURCE_ID = '00000000-0000-0000-0000-000000000000';

@@ -3,6 +3,7 @@ import { i18n } from '../../i18n';
 import type { StoreReceipt } from '../../platform/billing';
 import type { Session } from '../../stores/account-store';
 import { createSerialQueue } from '../../utils/create-serial-queue';
+import { createTimer } from '../../utils/create-timer';
 import { createAccountApi } from '../api/account-api';
 import { hasErrorCode } from '../api/api-client';
 import type { ServiceContext } from '../service-context';
@@ -31,7 +32,7 @@ export function createSubscriptionService(
 ): SubscriptionService {
   const { billing } = platform;
   const enqueue = createSerialQueue();
-  let checkTimer: ReturnType<typeof setInterval> | undefined;
+  const checkTimer = createTimer();
 
   function getSession(): Session {
     const { session } = stores.account.getState();
@@ -131,10 +132,11 @@ export function createSubscriptionService(
 
   stores.account.subscribe(({ session }, previous) => {
     if (session !== previous.session) {
-      if (checkTimer !== undefined) {
-        clearInterval(checkTimer);
+      if (session) {
+        checkTimer.startInterval(checkEntitlement, CHECK_INTERVAL_MS);
+      } else {
+        checkTimer.cancel();
       }
-      checkTimer = session ? setInterval(checkEntitlement, CHECK_INTERVAL_MS) : undefined;
       applyCache();
       void refreshEntitlement();
     }

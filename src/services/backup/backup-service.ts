@@ -1,5 +1,6 @@
 import type { Session } from '../../stores/account-store';
 import { createSerialQueue } from '../../utils/create-serial-queue';
+import { createTimer } from '../../utils/create-timer';
 import type { AccountService } from '../account/account-service';
 import { ApiError, hasErrorCode } from '../api/api-client';
 import { createDocumentApi } from '../api/document-api';
@@ -32,7 +33,7 @@ export function createBackupService(
   let queuedPass: Promise<void> | undefined;
   let isPullRequested = false;
   let failureCount = 0;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  const retryTimer = createTimer();
 
   function scheduleRetry(error: unknown): void {
     if (!(error instanceof ApiError)) {
@@ -41,7 +42,7 @@ export function createBackupService(
     const retryAfterMs = error instanceof ApiError ? (error.retryAfterSeconds ?? 0) * 1000 : 0;
     const backoffMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
     failureCount += 1;
-    retryTimer = setTimeout(synchronize, Math.max(backoffMs, retryAfterMs));
+    retryTimer.startTimeout(synchronize, Math.max(backoffMs, retryAfterMs));
     stores.backup.setState({ isWaiting: true });
   }
 
@@ -52,9 +53,7 @@ export function createBackupService(
 
   async function runPass(): Promise<void> {
     queuedPass = undefined;
-    if (retryTimer !== undefined) {
-      clearTimeout(retryTimer);
-    }
+    retryTimer.cancel();
     const { session } = stores.account.getState();
     if (!session || stores.library.getState().loadStatus !== 'ready') {
       return;

@@ -1,4 +1,5 @@
 import { getReconnectDelayMs, RECONNECT_TIMEOUT_MS } from '../../domain/output/reconnect-schedule';
+import { createTimer } from '../../utils/create-timer';
 
 export interface ReconnectTimers {
   /** Starts the schedule and its timeout from the beginning. */
@@ -12,23 +13,19 @@ export interface ReconnectTimers {
 }
 
 /** A timeout that can also be polled. */
-class Timer {
+class PollableTimer {
   dueAtMs = Infinity;
-  private handle: ReturnType<typeof setTimeout> | null = null;
+  private readonly timer = createTimer();
 
   constructor(private readonly callback: () => void) {}
 
   start(delayMs: number): void {
-    this.cancel();
     this.dueAtMs = Date.now() + delayMs;
-    this.handle = setTimeout(() => this.run(), delayMs);
+    this.timer.startTimeout(() => this.run(), delayMs);
   }
 
   cancel(): void {
-    if (this.handle !== null) {
-      clearTimeout(this.handle);
-    }
-    this.handle = null;
+    this.timer.cancel();
     this.dueAtMs = Infinity;
   }
 
@@ -45,8 +42,8 @@ class Timer {
 }
 
 export function createReconnectTimers(onRetry: () => void, onTimeout: () => void): ReconnectTimers {
-  const retryTimer = new Timer(onRetry);
-  const timeoutTimer = new Timer(onTimeout);
+  const retryTimer = new PollableTimer(onRetry);
+  const timeoutTimer = new PollableTimer(onTimeout);
   let attemptIndex = 0;
 
   return {
