@@ -64,6 +64,7 @@ export function createPhoneService(context: ServiceContext, sources: SourceServi
     acceptPhone(cameraId) {
       const name = findWaitingName(cameraId);
       if (name !== undefined && checkInputGate(stores, 'camera')) {
+        sources.checkSourceLimit();
         issueLink(cameraId);
         sources.addSource({ id: createId(), kind: 'camera', name, cameraDeviceId: cameraId });
       }

@@ -18,6 +18,8 @@ import { importMediaFile, type ImportedFile } from './import-media-file';
 
 /** Refusals are thrown as `UserError`. */
 export interface SourceService {
+  /** Throws if the show cannot take another source. */
+  checkSourceLimit(): void;
   /** Makes the name unique within the show. */
   addSource(source: Source): void;
   /** Resolves to the new source's id. */
@@ -97,6 +99,8 @@ export function createSourceService({ platform, stores }: ServiceContext): Sourc
   }
 
   const service: SourceService = {
+    checkSourceLimit,
+
     addSource(source) {
       checkSourceLimit();
       const isOutputRunning = hasActiveOutput(stores.outputs.getState());

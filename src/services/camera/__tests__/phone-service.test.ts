@@ -2,6 +2,7 @@ import { createColorSource, createShow } from '../../../../test/factories';
 import { flushPromises, openSessionShow } from '../../../../test/phone-factories';
 import { BLACK_SOURCE_ID } from '../../../domain/document/fields';
 import { createRtmpOutput } from '../../../domain/output/output-schema';
+import { getWaitingCameras } from '../../../stores/camera-session-store';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
@@ -61,6 +62,15 @@ describe('acceptance', () => {
     show.services.phones.acceptPhone(show.joinPhone().cameraId);
     expect(show.stores.toasts.getState().toast?.message).toBe('Input limit reached (4)');
     expect(show.getDocument().sources).toHaveLength(4);
+  });
+
+  it('keeps a phone waiting when the source limit refuses it', async () => {
+    const show = await openSessionShow(
+      createShow(Array.from({ length: 64 }, () => createColorSource())),
+    );
+    const { cameraId } = show.joinPhone();
+    expect(() => show.services.phones.acceptPhone(cameraId)).toThrow('up to 64 sources');
+    expect(getWaitingCameras(show.stores.cameraSession.getState())).toHaveLength(1);
   });
 
   it('accepts nothing while the show is locked', async () => {
