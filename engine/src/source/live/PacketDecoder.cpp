@@ -1,5 +1,9 @@
 #include "source/live/PacketDecoder.h"
 
+extern "C" {
+#include <libavutil/hwcontext.h>
+}
+
 #include "core/EngineError.h"
 
 namespace takedeck {
@@ -8,6 +12,19 @@ namespace {
 
 constexpr int kSliceThreadCount = 2;
 constexpr int64_t kMaxPixelCount = 4096 * 4096;
+
+/** Returns a picture in main memory, or null if the hardware decoder has lost it. */
+FfmpegPtr<AVFrame> downloadPicture(FfmpegPtr<AVFrame> picture) {
+  if (picture->hw_frames_ctx == nullptr) {
+    return picture;
+  }
+  FfmpegPtr<AVFrame> copy(av_frame_alloc());
+  if (av_hwframe_transfer_data(copy.get(), picture.get(), 0) < 0) {
+    return nullptr;
+  }
+  av_frame_copy_props(copy.get(), picture.get());
+  return copy;
+}
 
 }  // namespace
 
@@ -26,6 +43,11 @@ PacketDecoder::PacketDecoder(AVCodecID codecId, LiveBuffer& buffer) : buffer_(bu
   // Each frame thread would add a frame of delay.
   context_->thread_type = FF_THREAD_SLICE;
   context_->thread_count = kSliceThreadCount;
+  if (codec->type == AVMEDIA_TYPE_VIDEO) {
+    // This succeeds only on iOS. Without a device, or if it refuses a stream, FFmpeg uses software.
+    av_hwdevice_ctx_create(&context_->hw_device_ctx, AV_HWDEVICE_TYPE_VIDEOTOOLBOX, nullptr,
+                           nullptr, 0);
+  }
   checkFfmpeg(avcodec_open2(context_.get(), codec, nullptr), "avcodec_open2", "cannotDecode");
 }
 
@@ -46,9 +68,9 @@ bool PacketDecoder::decodePacket(const AVPacket& packet) {
     if (context_->codec_type == AVMEDIA_TYPE_AUDIO) {
       buffer_.pushAudio(*frame, audioTimestampUs);
       audioTimestampUs += av_rescale(frame->nb_samples, kMicrosecondsPerSecond, frame->sample_rate);
-    } else {
-      const int64_t timestampUs = frame->pts != AV_NOPTS_VALUE ? frame->pts : packet.pts;
-      buffer_.pushFrame(convertLivePicture(converter_, std::move(frame)), timestampUs);
+    } else if (auto picture = downloadPicture(std::move(frame))) {
+      const int64_t timestampUs = picture->pts != AV_NOPTS_VALUE ? picture->pts : packet.pts;
+      buffer_.pushFrame(convertLivePicture(converter_, std::move(picture)), timestampUs);
     }
   }
 }
