@@ -14,6 +14,7 @@ foreach(AREA protocol source video audio output live ndi)
   target_link_libraries(${AREA}-tests PRIVATE takedeck-test-support)
   add_test(NAME ${AREA} COMMAND ${AREA}-tests --gtest_brief=1)
 endforeach()
+target_sources(output-tests PRIVATE ../react-native/AtomicFile.cpp)
 
 if(NDI_SDK_DIR)
   file(GLOB NDI_SDK_TEST_SOURCES CONFIGURE_DEPENDS ndi/sdk/*.cpp)
