@@ -70,7 +70,7 @@ class RtmpTest : public testing::Test {
   std::future<std::string> receiverOutput;
   RtmpDestination destination{{.url = url, .streamKey = "key"}};
   H264Encoder video{"libx264", kFormat, 100};
-  AudioEncoder audio(AudioCodec::Aac);
+  AudioEncoder audio{AudioCodec::Aac};
   FfmpegPtr<AVIOContext> connection;
   std::optional<Muxer> muxer;
 };
