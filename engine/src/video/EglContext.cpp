@@ -2,8 +2,10 @@
 
 #include <EGL/eglext.h>
 
+#include <algorithm>
 #include <array>
 #include <stdexcept>
+#include <vector>
 
 namespace takedeck {
 
@@ -21,6 +23,28 @@ EGLDisplay openDisplay() {
 }
 #endif
 
+/** EGL lists the deepest colors first, so its first match may have 10 bits a component. */
+EGLConfig chooseConfig(EGLDisplay display) {
+  constexpr std::array<EGLint, 7> kAttributes{EGL_RENDERABLE_TYPE,
+                                              EGL_OPENGL_ES3_BIT,
+                                              EGL_SURFACE_TYPE,
+                                              kSurfaceType,
+                                              EGL_RED_SIZE,
+                                              8,
+                                              EGL_NONE};
+  EGLint configCount = 0;
+  eglChooseConfig(display, kAttributes.data(), nullptr, 0, &configCount);
+  std::vector<EGLConfig> configs(configCount);
+  eglChooseConfig(display, kAttributes.data(), configs.data(), configCount, &configCount);
+  const auto config = std::ranges::find_if(configs, [display](EGLConfig candidate) {
+    EGLint redBitCount = 0;
+    eglGetConfigAttrib(display, candidate, EGL_RED_SIZE, &redBitCount);
+    return redBitCount == 8;
+  });
+  checkEgl(config != configs.end(), "eglChooseConfig");
+  return *config;
+}
+
 }  // namespace
 
 void checkEgl(bool isSuccess, const std::string& operation) {
@@ -31,21 +55,7 @@ void checkEgl(bool isSuccess, const std::string& operation) {
 
 EglContext::EglContext() : display_(openDisplay()) {
   checkEgl(eglInitialize(display_, nullptr, nullptr) == EGL_TRUE, "eglInitialize");
-
-  constexpr std::array<EGLint, 11> kConfigAttributes{EGL_RENDERABLE_TYPE,
-                                                     EGL_OPENGL_ES3_BIT,
-                                                     EGL_SURFACE_TYPE,
-                                                     kSurfaceType,
-                                                     EGL_RED_SIZE,
-                                                     8,
-                                                     EGL_GREEN_SIZE,
-                                                     8,
-                                                     EGL_BLUE_SIZE,
-                                                     8,
-                                                     EGL_NONE};
-  EGLint configCount = 0;
-  eglChooseConfig(display_, kConfigAttributes.data(), &config_, 1, &configCount);
-  checkEgl(configCount == 1, "eglChooseConfig");
+  config_ = chooseConfig(display_);
 
   constexpr std::array<EGLint, 3> kContextAttributes{EGL_CONTEXT_CLIENT_VERSION, 3, EGL_NONE};
   context_ = eglCreateContext(display_, config_, EGL_NO_CONTEXT, kContextAttributes.data());
