@@ -1,5 +1,5 @@
 <?xml version="1.0" encoding="utf-8"?>
-<!-- Web sources and a self-hosted server may be plain http, at addresses that cannot be listed. -->
+<!-- Web sources and a pairing link's server may be plain http, at addresses that cannot be listed. -->
 <network-security-config>
     <base-config cleartextTrafficPermitted="true">
         <trust-anchors>
