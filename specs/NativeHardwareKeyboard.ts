@@ -21,7 +21,7 @@ export interface Spec extends TurboModule {
   /**
    * Replaces the list. A matching press is consumed, so that it activates no focused view, and
    * emits `onKeyPress` on key down. Nothing matches while a text input has focus.
-   * iOS: `pressesBegan`. Android: `dispatchKeyEvent` of the activity and of its dialogs.
+   * iOS: `pressesBegan`. Android: `dispatchKeyEvent`, and in a dialog the keys that no view handles.
    */
   setCombinations(combinations: KeyCombination[]): void;
   readonly onKeyPress: CodegenTypes.EventEmitter<KeyPress>;
