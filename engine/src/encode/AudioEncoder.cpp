@@ -1,5 +1,7 @@
 #include "encode/AudioEncoder.h"
 
+#include "audio/AudioMixer.h"
+
 namespace takedeck {
 
 AudioEncoder::AudioEncoder(AudioCodec codec)
@@ -48,7 +50,8 @@ std::vector<EncodedPacket> AudioEncoder::encodeSamples(std::span<const float> sa
   std::vector<EncodedPacket> packets;
   for (; std::ssize(pendingSamples_) >= frameSize * kAudioChannelCount; frameIndex += frameSize) {
     const auto frame = takeFrame(frameSize);
-    frame->pts = frameIndex;
+    // The mix is later than the pictures by the mixer's latency.
+    frame->pts = frameIndex - AudioMixer::kLatencySampleCount;
     for (auto& packet : session_.encodeFrame(frame.get())) {
       packets.push_back({StreamKind::Audio, sampleIndex, std::move(packet)});
     }

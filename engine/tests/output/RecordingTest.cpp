@@ -89,6 +89,24 @@ TEST_F(RecordingTest, WritesEveryFrame) {
   EXPECT_EQ(probeStreams()[0]["nb_read_frames"], "75");
 }
 
+TEST_F(RecordingTest, CompensatesForTheLatencyOfTheMixer) {
+  const auto clipPath =
+      media.generateFile("step.mov",
+                         "-f lavfi -i color=s=64x36:d=1 "
+                         "-f lavfi -i 'aevalsrc=gte(n\\,24000)/2:s=48000:d=1' -c:a pcm_s16le");
+  engine.showSources({createMediaSource("clip", clipPath)});
+  engine.sendCommand(createUnityMixCommand("clip"));
+  engine.sendCommand(createMediaCommand("clip", "play"));
+  engine.sendCommand(createRecordCommand("run", path));
+  engine.advanceFrames(30);
+  stopRecording("run");
+  const auto metadata =
+      runProgram("ffmpeg -v error -i " + path +
+                 " -af aresample=async=1:min_hard_comp=0.001,silencedetect=n=0.2:d=0.1,"
+                 "ametadata=print:key=lavfi.silence_end:file=- -f null -");
+  EXPECT_NEAR(std::stod(metadata.substr(metadata.rfind('=') + 1)), 0.5, 0.001);
+}
+
 TEST_F(RecordingTest, JoinsARunningEncoderWithoutLosingAFrame) {
   engine.sendCommand(createRecordCommand("first", media.getPath("first.mp4")));
   engine.advanceFrames(10);
