@@ -1,4 +1,9 @@
-add_compile_options(-O1)
+if(TAKEDECK_SANITIZERS)
+  # In a unity build GCC takes each test file for a header.
+  add_compile_options(-Wno-subobject-linkage)
+else()
+  add_compile_options(-O1)
+endif()
 
 file(GLOB SUPPORT_SOURCES CONFIGURE_DEPENDS support/*.cpp)
 add_library(takedeck-test-support STATIC ${SUPPORT_SOURCES})
@@ -8,7 +13,7 @@ target_compile_definitions(takedeck-test-support PUBLIC
   FIXTURE_DIRECTORY="${CMAKE_CURRENT_SOURCE_DIR}/fixtures")
 
 # One executable per area, so that a change rebuilds and reruns only its own tests.
-foreach(AREA protocol source video audio output live ndi)
+foreach(AREA protocol source video audio output live ndi concurrency)
   file(GLOB AREA_SOURCES CONFIGURE_DEPENDS ${AREA}/*.cpp)
   add_executable(${AREA}-tests ${AREA_SOURCES})
   target_link_libraries(${AREA}-tests PRIVATE takedeck-test-support)
@@ -26,3 +31,8 @@ if(NDI_SDK_DIR)
   add_executable(ndi-test-camera ndi/sdk/camera/main.cpp ndi/sdk/TestCamera.cpp)
   target_link_libraries(ndi-test-camera PRIVATE takedeck-test-support ndi-sdk)
 endif()
+
+# These benchmarks build their commands as the tests do.
+foreach(BENCHMARK_NAME cut-latency pipeline-cpu soak)
+  target_link_libraries(${BENCHMARK_NAME} PRIVATE takedeck-test-support)
+endforeach()

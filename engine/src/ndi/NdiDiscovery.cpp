@@ -6,7 +6,7 @@ namespace takedeck {
 
 namespace {
 
-constexpr int kPollTimeoutMs = 100;
+constexpr int kDiscoveryTimeoutMs = 100;
 
 }  // namespace
 
@@ -28,7 +28,7 @@ void NdiDiscovery::findSenders() {
   const auto finder = runtime_->createFinder();
   std::vector<std::string> reportedNames;
   while (!isStopping_) {
-    auto names = finder->waitForSenderNames(kPollTimeoutMs);
+    auto names = finder->waitForSenderNames(kDiscoveryTimeoutMs);
     std::ranges::sort(names);
     if (isReportRequested_.exchange(false) || names != reportedNames) {
       reportedNames = names;

@@ -7,7 +7,7 @@ namespace takedeck {
 namespace {
 
 /** A sender that is further behind skips pictures, and from the second count on also sound. */
-constexpr size_t kMaxPendingPictureCount = 3;
+constexpr size_t kMaxUnsentPictureCount = 3;
 constexpr size_t kMaxPendingFrameCount = 60;
 
 }  // namespace
@@ -52,7 +52,7 @@ void NdiOutput::submitFrame(std::shared_ptr<const AVFrame> picture, std::span<co
   if (pendingCount > kMaxPendingFrameCount) {
     return;
   }
-  if (pendingCount > kMaxPendingPictureCount) {
+  if (pendingCount > kMaxUnsentPictureCount) {
     picture.reset();
   }
   postTask([this, picture = std::move(picture),

@@ -7,7 +7,7 @@ namespace takedeck {
 namespace {
 
 /** Bilinear sampling reproduces a linear gradient, so a small picture is enough. */
-constexpr Size kPictureSize{256, 144};
+constexpr Size kGradientSize{256, 144};
 
 glm::vec3 parseColor(const std::string& text) {
   if (text.size() != 7 || text[0] != '#' ||
@@ -19,15 +19,15 @@ glm::vec3 parseColor(const std::string& text) {
 }
 
 VideoFramePtr drawGradient(glm::vec3 startColor, glm::vec3 endColor, float angleDegrees) {
-  const glm::vec2 size(kPictureSize.width, kPictureSize.height);
+  const glm::vec2 size(kGradientSize.width, kGradientSize.height);
   const glm::vec2 direction(glm::sin(glm::radians(angleDegrees)),
                             -glm::cos(glm::radians(angleDegrees)));
   const float gradientLength = glm::dot(size, glm::abs(direction));
 
-  auto picture = allocatePicture(AV_PIX_FMT_RGBA, kPictureSize);
-  for (int y = 0; y < kPictureSize.height; ++y) {
+  auto picture = allocatePicture(AV_PIX_FMT_RGBA, kGradientSize);
+  for (int y = 0; y < kGradientSize.height; ++y) {
     auto* row = reinterpret_cast<glm::u8vec4*>(picture->data[0] + y * picture->linesize[0]);
-    for (int x = 0; x < kPictureSize.width; ++x) {
+    for (int x = 0; x < kGradientSize.width; ++x) {
       const glm::vec2 offset = glm::vec2(x, y) + 0.5F - size / 2.0F;
       const float position = 0.5F + glm::dot(offset, direction) / gradientLength;
       row[x] = glm::u8vec4(glm::round(glm::mix(startColor, endColor, position)), 255);

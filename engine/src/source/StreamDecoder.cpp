@@ -16,7 +16,7 @@ constexpr int kMaxPictureSide = 16'384;
 constexpr int kDecoderThreadCount = 2;
 /** Sound that outlasts the picture by less than this is the audio encoder's padding. */
 constexpr int64_t kMaxAudioPaddingUs = 100'000;
-constexpr AVRational kMicrosecondTimeBase{1, kMicrosecondsPerSecond};
+constexpr AVRational kPositionTimeBase{1, kMicrosecondsPerSecond};
 
 /** Tells a container that is cut short from a file that is no media at all. */
 bool hasKnownSignature(const std::string& url) {
@@ -52,7 +52,7 @@ int64_t findStartTimeUs(AVFormatContext& demuxer) {
     return 0;
   }
   const AVStream& stream = *demuxer.streams[index];
-  return av_rescale_q(stream.start_time, stream.time_base, kMicrosecondTimeBase);
+  return av_rescale_q(stream.start_time, stream.time_base, kPositionTimeBase);
 }
 
 }  // namespace
@@ -174,16 +174,16 @@ int64_t StreamDecoder::getDurationUs() const {
     return fileDurationUs;
   }
   const int64_t streamDurationUs =
-      av_rescale_q(stream_->duration, stream_->time_base, kMicrosecondTimeBase);
+      av_rescale_q(stream_->duration, stream_->time_base, kPositionTimeBase);
   return fileDurationUs - streamDurationUs < kMaxAudioPaddingUs ? streamDurationUs : fileDurationUs;
 }
 
 int64_t StreamDecoder::convertToUs(int64_t timestamp) const {
-  return av_rescale_q(timestamp, stream_->time_base, kMicrosecondTimeBase) - startTimeUs_;
+  return av_rescale_q(timestamp, stream_->time_base, kPositionTimeBase) - startTimeUs_;
 }
 
 int64_t StreamDecoder::convertToTimestamp(int64_t positionUs) const {
-  return av_rescale_q(positionUs + startTimeUs_, kMicrosecondTimeBase, stream_->time_base);
+  return av_rescale_q(positionUs + startTimeUs_, kPositionTimeBase, stream_->time_base);
 }
 
 int64_t StreamDecoder::getPositionUs(const AVFrame& frame) const {

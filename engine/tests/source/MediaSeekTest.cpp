@@ -12,12 +12,12 @@ int64_t getFrameTimeUs(int frameIndex) {
   return frameIndex * kMicrosecondsPerSecond / 30;
 }
 
-struct ClipFormat {
+struct SeekFormat {
   std::string fileName;
   std::string arguments;
 };
 
-void PrintTo(const ClipFormat& format, std::ostream* stream) {
+void PrintTo(const SeekFormat& format, std::ostream* stream) {
   *stream << format.fileName;
 }
 
@@ -25,7 +25,7 @@ void PrintTo(const ClipFormat& format, std::ostream* stream) {
 
 class MediaSeekTest : public testing::Test {
  protected:
-  void openClip(const ClipFormat& format = {"clip.mp4", kLongGop}) {
+  void openClip(const SeekFormat& format = {"clip.mp4", kLongGop}) {
     const auto path =
         media.generateFile(format.fileName, "-f lavfi -i \"" + getNumberedClipFilter(kFrameCount) +
                                                 "\" " + format.arguments);
@@ -66,7 +66,7 @@ class MediaSeekTest : public testing::Test {
   EngineHarness engine;
 };
 
-class ContainerSeekTest : public MediaSeekTest, public testing::WithParamInterface<ClipFormat> {};
+class ContainerSeekTest : public MediaSeekTest, public testing::WithParamInterface<SeekFormat> {};
 
 TEST_P(ContainerSeekTest, M2SeeksToAFrameAndStepsBack) {
   openClip(GetParam());
@@ -84,10 +84,10 @@ TEST_P(ContainerSeekTest, StepsBackwardThroughEveryFrame) {
 
 INSTANTIATE_TEST_SUITE_P(
     Formats, ContainerSeekTest,
-    testing::Values(ClipFormat{"h264.mp4", kLongGop}, ClipFormat{"h264.mkv", kLongGop},
-                    ClipFormat{"h264.ts", kLongGop},
-                    ClipFormat{"open-gop.mp4", "-c:v libx265 -x265-params keyint=50:log-level=0"},
-                    ClipFormat{"prores.mov", "-c:v prores"}));
+    testing::Values(SeekFormat{"h264.mp4", kLongGop}, SeekFormat{"h264.mkv", kLongGop},
+                    SeekFormat{"h264.ts", kLongGop},
+                    SeekFormat{"open-gop.mp4", "-c:v libx265 -x265-params keyint=50:log-level=0"},
+                    SeekFormat{"prores.mov", "-c:v prores"}));
 
 TEST_F(MediaSeekTest, M2StepsByFramesAtAVariableFrameRate) {
   // Frames from 100 are three times as long, so frame 137 starts at 100 + 37 * 3 periods.

@@ -13,7 +13,7 @@ namespace takedeck {
 
 namespace {
 
-constexpr int kMaxPictureSide = 4096;
+constexpr int kMaxPushedSide = 4096;
 
 AVPixelFormat getPixelFormat(PushedPicture::Format format) {
   switch (format) {
@@ -28,7 +28,7 @@ AVPixelFormat getPixelFormat(PushedPicture::Format format) {
 }
 
 /** Maps upright to stored coordinates. Both have y down. */
-glm::mat2 getOrientation(const PushedPicture& picture) {
+glm::mat2 getPushedOrientation(const PushedPicture& picture) {
   if (picture.rotationDegrees < 0 || picture.rotationDegrees > 270 ||
       picture.rotationDegrees % 90 != 0) {
     throw std::invalid_argument("rotationDegrees must be 0, 90, 180 or 270, received " +
@@ -45,7 +45,7 @@ glm::mat2 getOrientation(const PushedPicture& picture) {
 /** Returns a frame that points to the caller's memory. */
 FfmpegPtr<AVFrame> wrapPlanes(const PushedPicture& picture) {
   const auto [width, height] = picture.size;
-  if (std::min(width, height) < 1 || std::max(width, height) > kMaxPictureSide) {
+  if (std::min(width, height) < 1 || std::max(width, height) > kMaxPushedSide) {
     throw std::invalid_argument("width and height must be between 1 and 4096, received " +
                                 std::to_string(width) + "x" + std::to_string(height));
   }
@@ -74,7 +74,7 @@ FfmpegPtr<AVFrame> wrapPlanes(const PushedPicture& picture) {
 
 VideoFramePtr copyPushedPicture(const PushedPicture& picture) {
   auto frame = std::make_shared<VideoFrame>();
-  frame->orientation = getOrientation(picture);
+  frame->orientation = getPushedOrientation(picture);
   const auto view = wrapPlanes(picture);
   if (picture.format == PushedPicture::Format::Bgra) {
     frame->picture = PictureScaler().convert(*view, AV_PIX_FMT_RGBA, picture.size);

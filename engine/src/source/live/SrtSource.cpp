@@ -6,9 +6,9 @@ namespace takedeck {
 
 namespace {
 
-constexpr size_t kMinPassphraseLength = 10;
-constexpr size_t kMaxPassphraseLength = 79;
-constexpr int kMaxPort = 65'535;
+constexpr size_t kMinListenerPassphraseLength = 10;
+constexpr size_t kMaxListenerPassphraseLength = 79;
+constexpr int kMaxListenerPort = 65'535;
 constexpr int kMinLatencyMs = 20;
 constexpr int kMaxLatencyMs = 8'000;
 constexpr int64_t kMaxAudioLagMs = 100;
@@ -19,17 +19,17 @@ constexpr int64_t kListenRetryDelayUs = 250'000;
 constexpr int kToleratedListenFailureCount = 8;
 constexpr int64_t kStatsIntervalUs = 1'000'000;
 /** After this time a caller has given the connection up. */
-constexpr int64_t kSuspensionThresholdUs = 5'000'000;
+constexpr int64_t kMaxPollIntervalUs = 5'000'000;
 /** libsrt closes a UDP socket up to this long after its last use, and would otherwise reuse it. */
 constexpr int64_t kSocketReleaseDelayUs = 2'000'000;
 
 SrtListenerSettings parseSettings(const Json& descriptor) {
   SrtListenerSettings settings{readString(descriptor, "bindAddress"),
-                               readNumber(descriptor, "port", 0, kMaxPort),
+                               readNumber(descriptor, "port", 0, kMaxListenerPort),
                                readString(descriptor, "passphrase"),
                                readNumber(descriptor, "latencyMs", kMinLatencyMs, kMaxLatencyMs)};
   const size_t length = settings.passphrase.size();
-  if (length < kMinPassphraseLength || length > kMaxPassphraseLength) {
+  if (length < kMinListenerPassphraseLength || length > kMaxListenerPassphraseLength) {
     throw std::invalid_argument("passphrase must have 10 to 79 bytes, received " +
                                 std::to_string(length));
   }
@@ -136,7 +136,7 @@ void SrtSource::reportStats(SrtSocket& connection) {
 }
 
 bool SrtSource::hasBeenSuspended() const {
-  return clock_.getTimeUs() - heartbeatTimeUs_ > kSuspensionThresholdUs;
+  return clock_.getTimeUs() - heartbeatTimeUs_ > kMaxPollIntervalUs;
 }
 
 void SrtSource::sleepFor(int64_t durationUs) const {
