@@ -2,7 +2,7 @@ export const NDI_URL = 'https://ndi.video';
 
 /** The main components that ship in the app. Each `url` leads to its source and licence text. */
 export const THIRD_PARTY_SOFTWARE = [
-  { name: 'FFmpeg', license: 'LGPL 2.1', url: 'https://ffmpeg.org/legal.html' },
+  { name: 'FFmpeg', license: 'LGPL 3', url: 'https://ffmpeg.org/legal.html' },
   { name: 'SRT', license: 'MPL 2.0', url: 'https://github.com/Haivision/srt' },
   { name: 'OpenSSL', license: 'Apache 2.0', url: 'https://github.com/openssl/openssl' },
   { name: 'libvpx', license: 'BSD 3-Clause', url: 'https://github.com/webmproject/libvpx' },

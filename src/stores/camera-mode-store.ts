@@ -1,5 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { CameraSettings, LinkQuality, SessionEndReason } from '../domain/camera/camera-session';
+import type {
+  CameraSettings,
+  LinkQuality,
+  SessionEndReason,
+} from '../domain/camera/camera-session';
 import type { Tally } from '../domain/switcher/tally';
 
 /** `publicAddress`: the switcher asked for video at an address outside the private ranges. */

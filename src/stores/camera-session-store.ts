@@ -20,7 +20,11 @@ export interface CameraSessionState {
 }
 
 /** Returns the phones that have entered the code and await the operator's answer. */
-export function getWaitingCameras({ isOnline, cameras, links }: CameraSessionState): SessionCamera[] {
+export function getWaitingCameras({
+  isOnline,
+  cameras,
+  links,
+}: CameraSessionState): SessionCamera[] {
   return Object.values(cameras).filter(
     ({ cameraId, isAccepted }) => isOnline && !isAccepted && !(cameraId in links),
   );

@@ -16,7 +16,8 @@ export function DeviceQrScanner({ onScan, onUnavailable }: QrScannerProps): Reac
   const isActive = useCameraActivity();
   const output = useBarcodeScannerOutput({
     barcodeFormats: BARCODE_FORMATS,
-    onBarcodeScanned: (barcodes) => barcodes.forEach(({ rawValue }) => rawValue && onScan(rawValue)),
+    onBarcodeScanned: (barcodes) =>
+      barcodes.forEach(({ rawValue }) => rawValue && onScan(rawValue)),
     onError: console.warn,
   });
 

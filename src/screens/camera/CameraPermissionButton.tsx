@@ -5,7 +5,10 @@ import { OpenSettingsButton } from '../../components/OpenSettingsButton';
 import type { PermissionState } from './use-permission';
 
 /** Prompts while the system still allows it, and leads to Settings after that. */
-export function CameraPermissionButton({ status, requestPermission }: PermissionState): ReactElement {
+export function CameraPermissionButton({
+  status,
+  requestPermission,
+}: PermissionState): ReactElement {
   const { t } = useTranslation();
   return status === 'denied' ? (
     <OpenSettingsButton variant="primary" />

@@ -43,7 +43,8 @@ export function startListenerSync({ platform, stores }: ServiceContext): void {
 
   function replaceBlockedPort(sourceId: string): void {
     const { links } = stores.cameraSession.getState();
-    const cameraId = getPhoneSources(stores).find(({ id }) => id === sourceId)?.cameraDeviceId ?? '';
+    const cameraId =
+      getPhoneSources(stores).find(({ id }) => id === sourceId)?.cameraDeviceId ?? '';
     const link = links[cameraId];
     if (link && stores.sources.getState().statuses[sourceId]?.status === 'error') {
       stores.cameraSession.setState({

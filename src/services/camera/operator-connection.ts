@@ -18,7 +18,11 @@ export interface OperatorConnection {
   sendMessage(message: OperatorMessage): void;
 }
 
-function updateCamera(cameras: Cameras, cameraId: string, changes: Partial<SessionCamera>): Cameras {
+function updateCamera(
+  cameras: Cameras,
+  cameraId: string,
+  changes: Partial<SessionCamera>,
+): Cameras {
   const camera = cameras[cameraId];
   return camera ? { ...cameras, [cameraId]: { ...camera, ...changes } } : cameras;
 }

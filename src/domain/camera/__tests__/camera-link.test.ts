@@ -15,6 +15,11 @@ it.each([
   ['fair', 2, 0],
   ['poor', 2, 1],
 ])('rates a link %s at %d percent loss and %d dropped', (expected, lossPercent, droppedCount) => {
-  const stats = { bitrateKbps: 4000, roundTripMs: 5, lossPercent, droppedPacketCount: droppedCount };
+  const stats = {
+    bitrateKbps: 4000,
+    roundTripMs: 5,
+    lossPercent,
+    droppedPacketCount: droppedCount,
+  };
   expect(rateReceivedLink(stats)).toBe(expected);
 });

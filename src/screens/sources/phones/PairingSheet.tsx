@@ -56,7 +56,10 @@ export function PairingSheet(): ReactElement {
   );
 
   return (
-    <PairingFrame title={t('phones.pairing.title')} footer={!(isPhone && isLandscape) && doneButton}>
+    <PairingFrame
+      title={t('phones.pairing.title')}
+      footer={!(isPhone && isLandscape) && doneButton}
+    >
       <SectionLabel>
         {t('phones.pairing.slots', { count: phoneSources.length, limit: MAX_INPUT_COUNT_PER_KIND })}
       </SectionLabel>

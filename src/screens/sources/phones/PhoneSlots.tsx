@@ -66,7 +66,10 @@ interface WaitingSlotProps {
   onAccept(cameraId: string): void;
 }
 
-export function WaitingSlot({ camera: { cameraId, name }, onAccept }: WaitingSlotProps): ReactElement {
+export function WaitingSlot({
+  camera: { cameraId, name },
+  onAccept,
+}: WaitingSlotProps): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { phones } = useRuntime().services;

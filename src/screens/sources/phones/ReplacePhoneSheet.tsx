@@ -49,7 +49,11 @@ export function ReplacePhoneSheet({ source }: { source: PhoneSource }): ReactEle
         <SectionLabel>{t('phones.pairing.newDevice')}</SectionLabel>
       </View>
       {isSessionFull && (
-        <Notice tone="warning" message={t('phones.pairing.sessionFull')} action={disconnectButton} />
+        <Notice
+          tone="warning"
+          message={t('phones.pairing.sessionFull')}
+          action={disconnectButton}
+        />
       )}
       {waitingCameras.map((camera) => (
         <WaitingSlot key={camera.cameraId} camera={camera} onAccept={replacePhone} />

@@ -10,7 +10,10 @@ const CODE = { code: '482137', name: 'Stage' };
 
 function connect(openSocket: OpenSocket, serverUrl: string, credentials: SessionCredentials) {
   const listeners = { onEvent: jest.fn(), onInterrupted: jest.fn(), onEnded: jest.fn() };
-  return { ...listeners, ...openSessionSocket(openSocket, { serverUrl, credentials, ...listeners }) };
+  return {
+    ...listeners,
+    ...openSessionSocket(openSocket, { serverUrl, credentials, ...listeners }),
+  };
 }
 
 describe('with the echo server', () => {
