@@ -33,10 +33,10 @@
         android:supportsRtl="false"
         android:theme="@style/Theme.Takedeck">
 
-        <!-- Plugging in a keyboard or a display must not recreate the activity during a show. -->
+        <!-- A new keyboard, display or mobile network must not recreate the activity during a show. -->
         <activity
             android:name=".MainActivity"
-            android:configChanges="colorMode|density|keyboard|keyboardHidden|navigation|orientation|screenLayout|screenSize|smallestScreenSize|touchscreen|uiMode"
+            android:configChanges="colorMode|density|keyboard|keyboardHidden|mcc|mnc|navigation|orientation|screenLayout|screenSize|smallestScreenSize|touchscreen|uiMode"
             android:exported="true"
             android:launchMode="singleTask"
             android:theme="@style/Theme.Takedeck.Launch"
