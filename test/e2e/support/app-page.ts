@@ -1,4 +1,11 @@
-import { test as baseTest, expect, type Page } from '@playwright/test';
+import { test as baseTest, expect, type ConsoleMessage, type Page } from '@playwright/test';
+
+function isFault(message: ConsoleMessage) {
+  // The browser logs every refused request, such as a wrong sign-in code, by itself.
+  const isRefusedRequest = /^(Failed to load resource|WebSocket connection)/.test(message.text());
+  const isUnknownClassName = message.text().includes('unknown or invalid utility');
+  return (message.type() === 'error' && !isRefusedRequest) || isUnknownClassName;
+}
 
 /** `page` starts on a fresh install, and the test fails on an uncaught error or a logged one. */
 export const test = baseTest.extend({
@@ -7,11 +14,7 @@ export const test = baseTest.extend({
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.message));
     page.on('console', (message) => {
-      // The browser logs every refused request, such as a wrong sign-in code, by itself.
-      if (
-        message.type() === 'error' &&
-        !/^(Failed to load resource|WebSocket connection)/.test(message.text())
-      ) {
+      if (isFault(message)) {
         errors.push(message.text());
       }
     });
