@@ -36,6 +36,7 @@ export async function createBrowserPlatform(): Promise<PlatformServices> {
     keyboard: browserKeyboard,
     keyValueStorage: createBrowserStorage('values'),
     languageTag: navigator.language,
+    legalUrls: { terms: 'https://example.com/terms', privacy: 'https://example.com/privacy' },
     lifecycle: {
       subscribeToForeground(listener) {
         const notify = (): void => listener(!document.hidden);

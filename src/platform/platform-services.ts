@@ -40,6 +40,8 @@ export interface PlatformServices {
   keyValueStorage: KeyValueStorage;
   /** The user's preferred language, as a BCP 47 tag. */
   languageTag: string;
+  /** The addresses of the terms of use and the privacy policy. They are build settings. */
+  legalUrls: { terms: string; privacy: string };
   lifecycle: AppLifecycle;
   mediaPicker: MediaPicker;
   permissions: Permissions;

@@ -37,6 +37,7 @@ export function createFakePlatform() {
     keyboard: createFakeKeyboard(),
     keyValueStorage: createMemoryStorage(),
     languageTag: 'en',
+    legalUrls: { terms: 'https://example.com/terms', privacy: 'https://example.com/privacy' },
     lifecycle: { subscribeToForeground: foreground.subscribe, setForeground: foreground.emit },
     mediaPicker: { pickFile: async () => ({ name: 'Intro.mp4', uri: 'file:///picked/Intro.mp4' }) },
     permissions: createFakePermissions(),

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'react-native-localize';
 import { proProductId } from '../../../app.json';
 import NativeBilling from '../../../specs/NativeBilling';
+import NativeBuildSettings from '../../../specs/NativeBuildSettings';
 import type { PlatformServices } from '../platform-services';
 import { openWebSocket } from '../socket';
 import { getApiUrl } from './device-api-url';
@@ -45,6 +46,10 @@ export function createDevicePlatform(): PlatformServices {
     keyboard: deviceKeyboard,
     keyValueStorage: AsyncStorage,
     languageTag: getLocales()[0]?.languageTag ?? 'en',
+    legalUrls: {
+      terms: NativeBuildSettings.getTermsUrl(),
+      privacy: NativeBuildSettings.getPrivacyUrl(),
+    },
     lifecycle: deviceLifecycle,
     mediaPicker: deviceMediaPicker,
     permissions: devicePermissions,

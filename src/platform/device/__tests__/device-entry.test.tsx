@@ -44,7 +44,11 @@ Object.assign(NativeModules, {
     stopMonitor: jest.fn(),
   },
   NativeBilling: {},
-  NativeBuildSettings: { getApiUrl: () => 'http://127.0.0.1:0' },
+  NativeBuildSettings: {
+    getApiUrl: () => 'http://127.0.0.1:0',
+    getTermsUrl: () => 'https://example.com/terms',
+    getPrivacyUrl: () => 'https://example.com/privacy',
+  },
   NativeExternalDisplay: {
     isAttached: () => false,
     onAttachmentChange: subscribe,
