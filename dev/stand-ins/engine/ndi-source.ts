@@ -11,6 +11,7 @@ import { createCanvasContext, type StandInContext } from './stand-in-context';
 import type { Picture, StandInSource } from './stand-in-source';
 
 const SIZE = { width: 960, height: 540 };
+const FRAME_RATE = 30;
 /** The scenes move slowly, and drawing one costs more than everything else in a frame. */
 const SCENE_INTERVAL_MS = 125;
 const TONE_GAIN = 0.03;
@@ -59,7 +60,8 @@ export function openNdiSource(
   function setStatus(nextStatus: LiveStatus): void {
     status = nextStatus;
     tone.gain.value = status === 'live' ? TONE_GAIN : 0;
-    emitEvent({ type: 'liveStatus', sourceId, status });
+    const info = status === 'connecting' ? undefined : { ...SIZE, frameRate: FRAME_RATE };
+    emitEvent({ type: 'liveStatus', sourceId, status, info });
     if (head && status === 'live') {
       emitEvent({ type: 'ptzSupport', sourceId, isSupported: true });
     }

@@ -16,7 +16,10 @@ export function openPushedSource(
   function setStatus(nextStatus: LiveStatus): void {
     if (nextStatus !== status) {
       status = nextStatus;
-      emitEvent({ type: 'liveStatus', sourceId: id, status });
+      const info = picture
+        ? { width: picture.width, height: picture.height, frameRate: 0 }
+        : undefined;
+      emitEvent({ type: 'liveStatus', sourceId: id, status, info });
     }
   }
 

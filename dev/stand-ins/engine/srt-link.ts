@@ -8,6 +8,7 @@ import type { Picture, StandInSource } from './stand-in-source';
 
 const WIDTH = 640;
 const HEIGHT = 360;
+const PICTURE_INFO = { width: WIDTH, height: HEIGHT, frameRate: 0 };
 const REQUEST_INTERVAL_MS = 60;
 const STATS_INTERVAL_MS = 1000;
 
@@ -54,7 +55,8 @@ export function openSrtSource(
   function setStatus(nextStatus: LiveStatus): void {
     if (nextStatus !== status) {
       status = nextStatus;
-      emitEvent({ type: 'liveStatus', sourceId, status });
+      const info = status === 'connecting' ? undefined : PICTURE_INFO;
+      emitEvent({ type: 'liveStatus', sourceId, status, info });
     }
   }
 

@@ -16,6 +16,8 @@ struct VideoFrame {
   /** Width divided by height of the upright picture. */
   float aspectRatio = 1.0F;
   bool hasAlpha = false;
+  /** The upright size in square pixels, before any reduction of `picture`. */
+  Size displaySize;
 };
 
 using VideoFramePtr = std::shared_ptr<const VideoFrame>;

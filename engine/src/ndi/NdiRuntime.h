@@ -37,6 +37,8 @@ struct NdiFrame {
   std::vector<uint8_t> packet;
   /** Older senders have none. */
   std::optional<int64_t> timestampUs;
+  /** For a picture that is not compressed. */
+  AVRational frameRate{0, 1};
 };
 
 class NdiFinder {

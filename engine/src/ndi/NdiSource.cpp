@@ -178,6 +178,7 @@ bool NdiSource::receivePicture(VideoConnection& connection, int timeoutMs) {
 bool NdiSource::decodePicture(VideoConnection& connection, NdiFrame frame) {
   const int64_t timestampUs = getTimestampUs(frame);
   if (frame.decoded) {
+    getBuffer()->setFrameRate(frame.frameRate);
     getBuffer()->pushFrame(convertLivePicture(converter_, std::move(frame.decoded)), timestampUs);
     return true;
   }

@@ -2,6 +2,7 @@
 
 #include <algorithm>
 #include <array>
+#include <cmath>
 #include <glm/glm.hpp>
 
 namespace takedeck {
@@ -121,6 +122,8 @@ VideoFramePtr FrameConverter::convert(FfmpegPtr<AVFrame> picture, const AVStream
   const bool areAxesSwapped = frame->orientation[0][0] == 0.0F;
   const float storedAspectRatio = getStoredAspectRatio(*picture, stream);
   frame->aspectRatio = areAxesSwapped ? 1.0F / storedAspectRatio : storedAspectRatio;
+  const int height = areAxesSwapped ? picture->width : picture->height;
+  frame->displaySize = {static_cast<int>(std::lround(height * frame->aspectRatio)), height};
   if (hasAlphaChannel(*picture)) {
     convertAlphaPicture(*picture, *frame);
   } else {

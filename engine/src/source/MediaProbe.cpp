@@ -1,7 +1,5 @@
 #include "source/MediaProbe.h"
 
-#include <cmath>
-
 #include "core/EngineError.h"
 #include "source/FrameConverter.h"
 #include "source/StreamDecoder.h"
@@ -47,16 +45,13 @@ MediaInfo probeMedia(const std::string& path, MediaKind kind) {
     throw EngineError("damagedFile", "Cannot decode " + path);
   }
 
-  const Size storedSize{picture->width, picture->height};
   // A clip's later frames may be transparent although its first is opaque, unless a palette rules
   // that out.
   const bool mayGainAlpha =
       kind == MediaKind::Clip && hasAlphaChannel(*picture) && picture->format != AV_PIX_FMT_PAL8;
   MediaInfo info{.firstFrame = FrameConverter().convert(std::move(picture), decoder.getStream())};
   info.hasAlpha = mayGainAlpha || info.firstFrame->hasAlpha;
-  const int height =
-      info.firstFrame->orientation[0][0] == 0.0F ? storedSize.width : storedSize.height;
-  info.displaySize = {static_cast<int>(std::lround(height * info.firstFrame->aspectRatio)), height};
+  info.displaySize = info.firstFrame->displaySize;
   if (kind == MediaKind::Clip) {
     readClipTiming(decoder, info);
   }

@@ -36,6 +36,12 @@ class PacketDecoderTest : public testing::Test {
     return pictureCount;
   }
 
+  double readFrameRate() {
+    LiveBuffer::Period period;
+    buffer_.readPeriod({}, period);
+    return period.frameRate;
+  }
+
  private:
   static constexpr Size kSize{64, 36};
 
@@ -44,6 +50,12 @@ class PacketDecoderTest : public testing::Test {
   FfmpegPtr<AVFrame> picture_ = allocatePicture(AV_PIX_FMT_NV12, kSize);
   int64_t frameIndex_ = 0;
 };
+
+TEST_F(PacketDecoderTest, ReadsTheFrameRateThatTheStreamDeclares) {
+  auto decoder = createDecoder("none");
+  countDecodedPictures(decoder, 1);
+  EXPECT_EQ(readFrameRate(), 30);
+}
 
 TEST_F(PacketDecoderTest, HandsTheStreamToMediaCodecWithoutLosingAPicture) {
   auto decoder = createDecoder("h264");

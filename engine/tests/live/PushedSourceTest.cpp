@@ -123,6 +123,17 @@ TEST_F(PushedSourceTest, I3FitsACameraThatTurnsToPortrait) {
   EXPECT_THAT(engine.readProgramColor(0.37), isNearColor(kRed));
 }
 
+TEST_F(PushedSourceTest, ReportsTheUprightSizeWheneverItChanges) {
+  engine.showSources({createCameraSource("input")});
+  pushHalves(kOpaqueRed, kOpaqueRed, {.size = {64, 36}});
+  pushHalves(kOpaqueRed, kOpaqueRed, {.size = {64, 36}});
+  pushHalves(kOpaqueRed, kOpaqueRed, {.size = {64, 36}, .rotationDegrees = 90});
+  const auto events = engine.getEvents("liveStatus");
+  ASSERT_EQ(events.size(), 2);
+  EXPECT_EQ(events[0]["info"], Json({{"width", 64}, {"height", 36}, {"frameRate", 0}}));
+  EXPECT_EQ(events[1]["info"], Json({{"width", 36}, {"height", 64}, {"frameRate", 0}}));
+}
+
 TEST_F(PushedSourceTest, IsLostHalfASecondAfterItsLastPicture) {
   engine.showSources({createCameraSource("input")});
   engine.advanceFrames();

@@ -59,6 +59,20 @@ export type LiveSourceDescriptor =
 /** `connecting` lasts until the first picture. The engine reconnects a lost source by itself. */
 export type LiveStatus = 'connecting' | 'live' | 'lost';
 
+/** A live source's last picture as received, which for an NDI `proxy` is the reduced one. */
+export interface LivePictureInfo {
+  /** Upright display size, after rotation and pixel aspect ratio. */
+  width: number;
+  height: number;
+  /** The rate that the sender declares, or 0 if it declares none. */
+  frameRate: number;
+}
+
+/** `info` is absent until the first picture. */
+export type LiveStatusEvent = { type: 'liveStatus'; sourceId: string; info?: LivePictureInfo } & (
+  { status: LiveStatus } | { status: 'error'; errorCode: LiveErrorCode }
+);
+
 export type LiveErrorCode =
   /** The SRT port is in use or the address is not this device's. The engine keeps trying. */
   | 'listenFailed'
@@ -78,9 +92,8 @@ export interface LinkStats {
 }
 
 export type LiveEvent =
-  /** Sent on every change, for `pushed`, `srt` and `ndi` sources. */
-  | { type: 'liveStatus'; sourceId: string; status: LiveStatus }
-  | { type: 'liveStatus'; sourceId: string; status: 'error'; errorCode: LiveErrorCode }
+  /** Sent when `status` or `info` changes, for `pushed`, `srt` and `ndi` sources. */
+  | LiveStatusEvent
   /** The port is open, so the phone can be told to call. */
   | { type: 'srtListening'; sourceId: string; port: number }
   /** Once a second while a caller is connected. */

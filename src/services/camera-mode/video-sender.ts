@@ -80,8 +80,12 @@ export function startVideoSender({ platform, stores }: ServiceContext): void {
 
   function handleEvent(event: EngineEvent): void {
     if (event.type === 'liveStatus' && event.sourceId === CAMERA_SOURCE.id) {
+      // `live` is repeated when the phone is turned, which must not interrupt the connection.
+      const wasLive = hasPictures;
       hasPictures = event.status === 'live';
-      restartSending();
+      if (!wasLive || !hasPictures) {
+        restartSending();
+      }
     } else if (event.type === 'outputStats' && event.runId === run?.runId) {
       setLinkQuality(rateSentLink(event));
     } else if (event.type === 'outputStatus' && event.runId === run?.runId) {

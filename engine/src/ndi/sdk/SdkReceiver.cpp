@@ -199,7 +199,8 @@ class SdkReceiver final : public NdiReceiver {
     if (captureFrame(&captured->video, nullptr, timeoutMs) != NDIlib_frame_type_video) {
       return std::nullopt;
     }
-    NdiFrame frame{.timestampUs = convertTimestamp(video.timestamp)};
+    NdiFrame frame{.timestampUs = convertTimestamp(video.timestamp),
+                   .frameRate = {video.frame_rate_N, video.frame_rate_D}};
     if (getPixelFormat(video) == AV_PIX_FMT_NONE) {
       // For a compressed picture this field holds the size.
       frame.packet.assign(video.p_data, video.p_data + video.line_stride_in_bytes);

@@ -49,6 +49,11 @@ void LiveBuffer::pushUntimedFrame(VideoFramePtr frame) {
   dueFrame_ = std::move(frame);
 }
 
+void LiveBuffer::setFrameRate(AVRational frameRate) {
+  const std::lock_guard lock(mutex_);
+  frameRate_ = frameRate.num > 0 && frameRate.den > 0 ? av_q2d(frameRate) : 0;
+}
+
 void LiveBuffer::pushAudio(const AVFrame& block, int64_t timestampUs) {
   const std::lock_guard lock(mutex_);
   const int64_t timeUs = clock_->getTimeUs();
@@ -83,6 +88,7 @@ void LiveBuffer::readPeriod(const FrameTick& tick, Period& period) {
     takeOldestFrame();
   }
   period.frame = std::exchange(dueFrame_, nullptr);
+  period.frameRate = frameRate_;
   if (audioOffsetUs_) {
     period.samples.resize(tick.getSampleCount() * kAudioChannelCount);
     audio_.readSamples(tick.timeUs, period.samples);

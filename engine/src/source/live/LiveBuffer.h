@@ -25,6 +25,8 @@ class LiveBuffer {
     VideoFramePtr frame;
     /** Empty until the input has had sound. */
     std::vector<float> samples;
+    /** The rate that the sender declares, or 0. */
+    double frameRate = 0;
   };
 
   struct Depth {
@@ -39,6 +41,8 @@ class LiveBuffer {
   void pushFrame(VideoFramePtr frame, int64_t timestampUs);
   /** Queues a picture for the next period, whatever its time. */
   void pushUntimedFrame(VideoFramePtr frame);
+  /** `frameRate` is what the sender declares. A value with a zero in it means unknown. */
+  void setFrameRate(AVRational frameRate);
   /** `block` may have any rate, sample format and layout, and these may change. */
   void pushAudio(const AVFrame& block, int64_t timestampUs);
 
@@ -66,6 +70,7 @@ class LiveBuffer {
   OffsetEstimator audioEstimator_;
   std::deque<TimedFrame> frames_;
   VideoFramePtr dueFrame_;
+  double frameRate_ = 0;
   int64_t videoOffsetUs_ = 0;
   LiveAudioQueue audio_;
   /** The offset at which sound really plays, which trails the estimate. */

@@ -35,6 +35,7 @@ void LiveSource::advance(const FrameTick& tick) {
   if (period_.frame) {
     frame_ = period_.frame;
     lastFrameTimeUs_ = tick.timeUs;
+    info_ = PictureInfo{frame_->displaySize, period_.frameRate};
     isHoldingFrame_ = true;
   } else if (isHoldingFrame_ && signalLoss_ &&
              tick.timeUs - *lastFrameTimeUs_ >= signalLoss_->holdUs) {
@@ -51,12 +52,19 @@ void LiveSource::reportStatus(int64_t timeUs) {
   const auto errorCode = isLive ? std::nullopt : getErrorCode();
   const char* inactiveStatus = lastFrameTimeUs_ ? "lost" : "connecting";
   const std::string state = isLive ? "live" : errorCode.value_or(inactiveStatus);
-  if (state == reportedState_) {
+  if (state == reportedState_ && info_ == reportedInfo_) {
     return;
   }
   reportedState_ = state;
-  emitEvent("liveStatus",
-            errorCode ? Json{{"status", "error"}, {"errorCode", state}} : Json{{"status", state}});
+  reportedInfo_ = info_;
+  Json event =
+      errorCode ? Json{{"status", "error"}, {"errorCode", state}} : Json{{"status", state}};
+  if (info_) {
+    event["info"] = {{"width", info_->size.width},
+                     {"height", info_->size.height},
+                     {"frameRate", info_->frameRate}};
+  }
+  emitEvent("liveStatus", std::move(event));
 }
 
 }  // namespace takedeck

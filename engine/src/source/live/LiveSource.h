@@ -31,6 +31,13 @@ class LiveSource : public Source {
   virtual std::optional<std::string> getErrorCode() const { return std::nullopt; }
 
  private:
+  struct PictureInfo {
+    Size size;
+    double frameRate = 0;
+
+    bool operator==(const PictureInfo&) const = default;
+  };
+
   void reportStatus(int64_t timeUs);
 
   const std::optional<SignalLossPolicy> signalLoss_;
@@ -39,8 +46,11 @@ class LiveSource : public Source {
   VideoFramePtr frame_;
   bool isHoldingFrame_ = false;
   std::optional<int64_t> lastFrameTimeUs_;
+  /** Describes the last picture. */
+  std::optional<PictureInfo> info_;
   /** The reported status, or error code. */
   std::string reportedState_;
+  std::optional<PictureInfo> reportedInfo_;
 };
 
 }  // namespace takedeck

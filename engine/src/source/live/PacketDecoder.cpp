@@ -131,6 +131,7 @@ bool PacketDecoder::decodePacket(const AVPacket& packet) {
       audioTimestampUs += av_rescale(frame->nb_samples, kMicrosecondsPerSecond, frame->sample_rate);
     } else if (auto picture = downloadPicture(std::move(frame))) {
       const int64_t timestampUs = picture->pts != AV_NOPTS_VALUE ? picture->pts : packet.pts;
+      buffer_.setFrameRate(context_->framerate);
       buffer_.pushFrame(convertLivePicture(converter_, std::move(picture)), timestampUs);
     }
   }

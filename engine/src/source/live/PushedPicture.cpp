@@ -87,9 +87,10 @@ VideoFramePtr copyPushedPicture(const PushedPicture& picture) {
     frame->picture->colorspace = picture.colorSpace;
     frame->picture->color_range = picture.isFullRange ? AVCOL_RANGE_JPEG : AVCOL_RANGE_MPEG;
   }
-  const float storedRatio =
-      static_cast<float>(picture.size.width) / static_cast<float>(picture.size.height);
-  frame->aspectRatio = picture.rotationDegrees % 180 == 0 ? storedRatio : 1 / storedRatio;
+  const auto [width, height] = picture.size;
+  frame->displaySize = picture.rotationDegrees % 180 == 0 ? picture.size : Size{height, width};
+  frame->aspectRatio =
+      static_cast<float>(frame->displaySize.width) / static_cast<float>(frame->displaySize.height);
   return frame;
 }
 
