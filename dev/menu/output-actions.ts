@@ -1,7 +1,11 @@
 import { simulatedDisplayAttachment } from '../stand-ins/browser-external-display';
 import { simulatedOnline } from '../stand-ins/browser-network';
 import { simulatedFreeByteCount } from '../stand-ins/simulated-disk';
-import { simulatedCongestion, simulatedOverload } from '../stand-ins/simulated-health';
+import {
+  simulatedCongestion,
+  simulatedOverheating,
+  simulatedOverload,
+} from '../stand-ins/simulated-health';
 import type { MenuAction } from './menu-actions';
 
 export const OUTPUT_MENU_SECTIONS: Record<string, MenuAction[]> = {
@@ -14,6 +18,8 @@ export const OUTPUT_MENU_SECTIONS: Record<string, MenuAction[]> = {
   Load: [
     { label: 'Overload engine', run: () => simulatedOverload.setValue(true) },
     { label: 'Normal load', run: () => simulatedOverload.setValue(false) },
+    { label: 'Overheat device', run: () => simulatedOverheating.setValue(true) },
+    { label: 'Normal temperature', run: () => simulatedOverheating.setValue(false) },
   ],
   Disk: [
     { label: '800 MB free', run: () => simulatedFreeByteCount.setValue(800e6) },

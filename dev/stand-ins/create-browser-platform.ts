@@ -16,6 +16,7 @@ import { connectRealEngine } from './connect-real-engine';
 import { createStandInEngine } from './engine/create-stand-in-engine';
 import { simulatedAudioDevices } from './simulated-audio-devices';
 import { simulatedBattery, simulatedCamera } from './simulated-camera';
+import { simulatedOverheating } from './simulated-health';
 import { standInPermissions } from './stand-in-permissions';
 
 export async function createBrowserPlatform(): Promise<PlatformServices> {
@@ -50,7 +51,7 @@ export async function createBrowserPlatform(): Promise<PlatformServices> {
     rasterizer: browserRasterizer,
     openSocket: openWebSocket,
     secureStorage: createBrowserStorage('secrets'),
-    thermalState: { isOverheating: () => false },
+    thermalState: { isOverheating: simulatedOverheating.getValue },
     WebPageView: BrowserWebPageView,
   };
 }

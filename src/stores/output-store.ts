@@ -22,6 +22,7 @@ export interface OutputState {
   /** Why outputs of a kind cannot start now, as text for the operator. */
   unavailableReasons: Partial<Record<OutputKind, string | null>>;
   isEngineOverloaded: boolean;
+  isOverheating: boolean;
   /** Null until it has been read. */
   freeByteCount: number | null;
   /** Newest first. Null until they have been read. */
@@ -58,6 +59,7 @@ export function createOutputStore(): StoreApi<OutputState> {
     health: {},
     unavailableReasons: {},
     isEngineOverloaded: false,
+    isOverheating: false,
     freeByteCount: null,
     recordings: null,
     openRecordingNames: [],

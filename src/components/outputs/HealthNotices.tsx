@@ -5,8 +5,9 @@ import { useAppStore, useShow } from '../../hooks/use-runtime';
 import { listHealthWarnings } from '../../services/output/output-summary';
 import type { OutputState } from '../../stores/output-store';
 import { Notice } from '../Notice';
+import { DeviceWarningCard } from './DeviceWarningCard';
 
-/** Explains low storage, a slow link and an overloaded device, while they last. */
+/** Explains low storage, a slow link, heat and load, while they last. */
 export function HealthNotices(): ReactElement {
   const { t } = useTranslation();
   const outputs = useShow((document) => document.outputs);
@@ -16,9 +17,13 @@ export function HealthNotices(): ReactElement {
   );
   return (
     <>
-      {warnings.map((warning) => (
-        <Notice key={warning} tone="warning" message={t(`outputs.alerts.${warning}`)} />
-      ))}
+      {warnings.map((warning) =>
+        warning === 'overheating' || warning === 'overloaded' ? (
+          <DeviceWarningCard key={warning} warning={warning} />
+        ) : (
+          <Notice key={warning} tone="warning" message={t(`outputs.alerts.${warning}`)} />
+        ),
+      )}
     </>
   );
 }

@@ -1,5 +1,3 @@
-import type { EngineStats } from '../../domain/engine/protocol';
-import { isEngineOverloaded, LOAD_REPORT_COUNT } from '../../domain/output/engine-load';
 import type { OutputStatus } from '../../domain/output/output-status';
 import { i18n } from '../../i18n';
 import { getOutputStatus } from '../../stores/output-store';
@@ -23,11 +21,9 @@ function describeChange(name: string, status: OutputStatus, previous: OutputStat
     : null;
 }
 
-/** Announces drops, recoveries, errors, low storage and heat, and maintains the load warning. */
-export function startOutputAlerts({ platform, stores }: ServiceContext): void {
+/** Announces drops, recoveries, errors and low storage. */
+export function startOutputAlerts({ stores }: ServiceContext): void {
   const { showToast } = stores.toasts.getState();
-  let loadReports: EngineStats[] = [];
-  let wasOverheating = false;
 
   stores.outputs.subscribe((state, previous) => {
     for (const { id, name } of stores.document.getState().document?.outputs ?? []) {
@@ -38,25 +34,6 @@ export function startOutputAlerts({ platform, stores }: ServiceContext): void {
     }
     if (isRecordingOnLowSpace(state) && !isRecordingOnLowSpace(previous)) {
       showToast({ tone: 'warning', message: i18n.t('outputs.alerts.lowSpace') });
-    }
-  });
-
-  function announceOverheating(): void {
-    const isOverheating = platform.thermalState.isOverheating();
-    if (isOverheating && !wasOverheating) {
-      showToast({ tone: 'warning', message: i18n.t('outputs.alerts.overheating') });
-    }
-    wasOverheating = isOverheating;
-  }
-
-  platform.engine.subscribeToEvents((event) => {
-    if (event.type === 'engineStats') {
-      announceOverheating();
-      loadReports = [...loadReports, event].slice(-LOAD_REPORT_COUNT);
-      const wasOverloaded = stores.outputs.getState().isEngineOverloaded;
-      if (isEngineOverloaded(loadReports, wasOverloaded) !== wasOverloaded) {
-        stores.outputs.setState({ isEngineOverloaded: !wasOverloaded });
-      }
     }
   });
 }

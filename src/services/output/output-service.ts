@@ -11,6 +11,7 @@ import { getActiveOutputIds } from '../../stores/output-store';
 import { deleteDocumentSecrets } from '../document-secrets';
 import type { ServiceContext } from '../service-context';
 import { UserError } from '../user-error';
+import { startDeviceWarnings } from './device-warnings';
 import { createDrivers } from './drivers/create-drivers';
 import { trackRunningOutputs } from './interrupted-show';
 import { startOutputAlerts } from './output-alerts';
@@ -62,6 +63,7 @@ export function createOutputService(context: ServiceContext): OutputService {
   /** Incremented by "Stop all", which also cancels the starts that "Go live" has yet to make. */
   let resetCount = 0;
   startOutputAlerts(context);
+  startDeviceWarnings(context);
   trackRunningOutputs(context);
 
   function isActive(outputId: string): boolean {

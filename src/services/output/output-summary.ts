@@ -8,7 +8,8 @@ import {
 } from '../../domain/output/output-status';
 import { getOutputStatus, type OutputState } from '../../stores/output-store';
 
-export type HealthWarning = 'lowSpace' | 'congested' | 'overloaded';
+export type DeviceWarning = 'overheating' | 'overloaded';
+export type HealthWarning = 'lowSpace' | 'congested' | DeviceWarning;
 export type OutputAlert = 'failed' | 'dropped' | 'notStarted' | HealthWarning;
 
 /** What the top bar shows. */
@@ -66,6 +67,10 @@ export function listHealthWarnings(
   }
   if (getLiveStreamHealth(outputs, state).some(({ congestion }) => isCongested(congestion))) {
     warnings.push('congested');
+  }
+  // Heat comes first, because it causes load.
+  if (state.isOverheating) {
+    warnings.push('overheating');
   }
   if (state.isEngineOverloaded) {
     warnings.push('overloaded');

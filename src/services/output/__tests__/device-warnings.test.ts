@@ -27,3 +27,8 @@ it('warns again after the device has cooled down', () => {
   reportThermalStates(true, false, true);
   expect(toastMessages).toHaveLength(2);
 });
+
+it('announces an overload once while it lasts', () => {
+  [0.2, 0.2, 0.2, 0.2].forEach(show.reportLoad);
+  expect(toastMessages).toEqual([expect.stringContaining('can’t keep up')]);
+});
