@@ -2,7 +2,7 @@ import type { EngineCommand, EngineEvent } from '../../src/domain/engine/protoco
 import type { MediaErrorCode, MediaInfo } from '../../src/domain/engine/source-protocol';
 import { createEmitter } from '../../src/utils/emitter';
 
-const CLIP_INFO: MediaInfo = {
+export const CLIP_INFO: MediaInfo = {
   width: 1280,
   height: 720,
   frameRate: 30,

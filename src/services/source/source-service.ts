@@ -1,4 +1,4 @@
-import { assignChannel } from '../../domain/audio/channel-assignment';
+import { assignChannel, hasSound, releaseChannels } from '../../domain/audio/channel-assignment';
 import { createUniqueName, normalizeName } from '../../domain/document/fields';
 import {
   addSource,
@@ -24,7 +24,7 @@ export interface SourceService {
   addSource(source: Source): void;
   /** Resolves to the new source's id. */
   addFileSource(kind: FileSource['kind'], file: PickedFile): Promise<string>;
-  /** Keeps the source's layers, tile and audio channel. */
+  /** Keeps the source's layers and tile, and its audio channel unless the file is silent. */
   replaceFile(source: FileSource, file: PickedFile): Promise<void>;
   updateSource<Type extends Source>(source: Type, changes: Partial<Type>): void;
   removeSource(sourceId: string): void;
@@ -128,6 +128,9 @@ export function createSourceService({ platform, stores }: ServiceContext): Sourc
         if (source) {
           const isOutputRunning = hasActiveOutput(stores.outputs.getState());
           assignChannel(draft, Object.assign(source, fields), { isOutputRunning });
+          if (!hasSound(source)) {
+            releaseChannels(draft.audio, id);
+          }
           if (!isWipeClip(source)) {
             releaseWipeClip(draft, id);
           }

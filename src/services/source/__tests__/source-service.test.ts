@@ -1,4 +1,5 @@
 import { createColorSource, createMediaSource, createShow } from '../../../../test/factories';
+import { CLIP_INFO } from '../../../../test/fakes/fake-engine';
 import { openTestShow } from '../../../../test/test-runtime';
 
 const pickedFile = { name: 'Été  2026.MOV', uri: 'file:///picked' };
@@ -51,4 +52,12 @@ it('changes a video wipe to a mix when its clip is replaced by an opaque file', 
   );
   await services.sources.replaceFile(clip, pickedFile);
   expect(getDocument().transition).toMatchObject({ type: 'mix', wipeSourceId: null });
+});
+
+it('frees the audio channel of a clip that is replaced by a silent file', async () => {
+  const clip = createMediaSource({ hasAudio: true });
+  const { platform, services, getDocument } = await openTestShow(createShow([clip]));
+  platform.engine.responses.probe = { info: { ...CLIP_INFO, hasAudio: false } };
+  await services.sources.replaceFile(clip, pickedFile);
+  expect(getDocument().audio.channels[0].inputRef).toBeNull();
 });
