@@ -14,11 +14,20 @@ export async function press(name: string | RegExp, role = 'button') {
   await act(async () => fireEvent.press(control));
 }
 
+export function runAccessibilityAction(role: string, name: string | RegExp, actionName: string) {
+  fireEvent(screen.getByRole(role, { name }), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+}
+
 /** Activates a touch-down control, as a screen reader does. */
 export function activate(name: string | RegExp) {
-  fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', {
-    nativeEvent: { actionName: 'activate' },
-  });
+  runAccessibilityAction('button', name, 'activate');
+}
+
+/** Moves a fader, knob or dial by one step, as a screen reader does. */
+export function adjust(name: string, actionName: 'increment' | 'decrement') {
+  runAccessibilityAction('adjustable', name, actionName);
 }
 
 export function typeText(label: string, text: string) {

@@ -66,14 +66,13 @@ export function Fader({
   return (
     <GestureDetector gesture={gesture} touchAction={isVertical ? 'pan-x' : 'pan-y'}>
       <View
-        accessible
-        role="slider"
         aria-label={t('mixer.fader', { owner })}
         aria-valuetext={t('mixer.decibels', { level: formatDecibels(levelDb) })}
         aria-disabled={disabled}
         accessibilityHint={disabledReason}
-        {...(!disabled &&
-          getAdjustableProps((direction) => onChange(stepFaderLevel(levelDb, direction))))}
+        {...getAdjustableProps(
+          (direction) => !disabled && onChange(stepFaderLevel(levelDb, direction)),
+        )}
         onLayout={onLayout}
         style={tw('flex-1 justify-center', isVertical ? 'flex-row gap-1' : 'h-11 gap-0.5')}
       >

@@ -1,7 +1,14 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createColorSource, createShow } from '../../../../test/factories';
 import { createTestLayer, createTestLayout } from '../../../../test/layout-factories';
-import { activate, press, renderApp, typeText } from '../../../../test/render-app';
+import {
+  activate,
+  adjust,
+  press,
+  renderApp,
+  runAccessibilityAction,
+  typeText,
+} from '../../../../test/render-app';
 import { openTestShow } from '../../../../test/test-runtime';
 
 const sources = [createColorSource({ name: 'Red' }), createColorSource({ name: 'Blue' })];
@@ -12,12 +19,6 @@ async function renderSwitcher() {
   const runtime = await openTestShow(createShow(sources, { layouts: [layout] }));
   await renderApp(runtime);
   return { ...runtime, getSavedLayer: () => runtime.getDocument().layouts[0].layers[0] };
-}
-
-function runAccessibilityAction(role: string, name: string, actionName: string) {
-  fireEvent(screen.getByRole(role, { name }), 'accessibilityAction', {
-    nativeEvent: { actionName },
-  });
 }
 
 async function renderEditor() {
@@ -48,7 +49,7 @@ it('scales the selected layer with the control wheel', async () => {
   const { stores, getSavedLayer } = await renderSwitcher();
   activate('Inset');
   act(() => stores.selection.getState().selectLayer(layer.id));
-  runAccessibilityAction('slider', 'Layer size', 'increment');
+  adjust('Layer size', 'increment');
   expect(getSavedLayer()).toMatchObject({ w: 0.505, h: 0.505 });
 });
 

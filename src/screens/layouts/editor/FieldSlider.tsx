@@ -58,8 +58,6 @@ export function FieldSlider({ layer, field }: FieldSliderProps): ReactElement {
   return (
     <GestureDetector gesture={gesture}>
       <View
-        accessible
-        role="slider"
         aria-label={t('layouts.editor.slider', { label: t(`layouts.fields.${field}`) })}
         aria-valuemin={min}
         aria-valuemax={max}

@@ -32,8 +32,6 @@ export function ReorderGrip({ label, onDrag, onMove }: ReorderGripProps): ReactE
   return (
     <GestureDetector gesture={gesture}>
       <View
-        accessible
-        role="slider"
         aria-label={label}
         {...getAdjustableProps(onMove)}
         style={tw('w-11 items-center justify-center self-stretch')}

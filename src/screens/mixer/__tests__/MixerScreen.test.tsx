@@ -1,6 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createMixedShow, getUsbRef } from '../../../../test/audio-factories';
-import { press, renderApp, typeText } from '../../../../test/render-app';
+import {
+  adjust,
+  press,
+  renderApp,
+  runAccessibilityAction,
+  typeText,
+} from '../../../../test/render-app';
 import { openTestShow } from '../../../../test/test-runtime';
 import * as channelHooks from '../../../components/audio/use-channel';
 
@@ -9,12 +15,6 @@ async function renderMixer(document = createMixedShow({}, {})) {
   await renderApp(runtime);
   await press('Mixer');
   return { ...runtime, getChannel: () => runtime.getDocument().audio.channels[0] };
-}
-
-function runAccessibilityAction(role: string, name: string, actionName: string) {
-  fireEvent(screen.getByRole(role, { name }), 'accessibilityAction', {
-    nativeEvent: { actionName },
-  });
 }
 
 /** Every strip calls `useChannel` once in each render. */
@@ -40,13 +40,13 @@ it('shows a second of levels without re-rendering a strip', async () => {
 it('re-renders only the strip whose fader moves', async () => {
   await renderMixer();
   const getRenderedChannels = recordRenderedChannels();
-  runAccessibilityAction('slider', 'Channel 2 fader', 'decrement');
+  adjust('Channel 2 fader', 'decrement');
   expect(getRenderedChannels()).toEqual([2]);
 });
 
 it('lets a screen reader turn a knob', async () => {
   const { getChannel } = await renderMixer();
-  runAccessibilityAction('slider', 'Pan', 'decrement');
+  adjust('Pan', 'decrement');
   expect(getChannel().pan).toBe(-0.05);
 });
 

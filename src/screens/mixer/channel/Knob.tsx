@@ -56,14 +56,13 @@ export function Knob({ channel, name, isCompact = false, onAdjust }: KnobProps):
   return (
     <GestureDetector gesture={Gesture.Race(drag, doubleTap)} touchAction="pan-x">
       <View
-        accessible
-        role="slider"
         aria-label={isCompact ? t('mixer.stripKnob', { index, control }) : control}
         aria-valuetext={formatValue(value)}
         aria-disabled={disabled}
         accessibilityHint={disabled ? t('mixer.needsInput') : undefined}
-        {...(!disabled &&
-          getAdjustableProps((direction) => setValue(value + direction / stepsPerUnit)))}
+        {...getAdjustableProps(
+          (direction) => !disabled && setValue(value + direction / stepsPerUnit),
+        )}
         style={tw('items-center justify-center', isCompact ? 'h-11' : 'flex-1 gap-1.5')}
       >
         {!isCompact && <SectionLabel>{control}</SectionLabel>}

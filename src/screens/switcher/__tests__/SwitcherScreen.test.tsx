@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createColorSource, createMediaSource, createShow } from '../../../../test/factories';
-import { activate, press, renderApp, typeText } from '../../../../test/render-app';
+import { activate, adjust, press, renderApp, typeText } from '../../../../test/render-app';
 import { openTestShow } from '../../../../test/test-runtime';
 
 async function renderSwitcher() {
@@ -38,7 +38,7 @@ it('re-renders only the T-bar while it is dragged', async () => {
   // The first move starts the transition, which changes the tally.
   act(() => moveTBar(0.1));
   const views = screen.UNSAFE_root.findAll(({ type }) => typeof type === 'string');
-  const tBarViews = screen.getByRole('slider', { name: 'T-bar' }).findAll(() => true);
+  const tBarViews = screen.getByRole('adjustable', { name: 'T-bar' }).findAll(() => true);
   const propsBefore = views.map(({ props }) => props);
 
   [0.2, 0.5, 0.9].forEach((position) => act(() => moveTBar(position)));
@@ -93,16 +93,14 @@ it('cuts to black from All sources', async () => {
 
 it('sets the duration with the wheel while nothing else is selected', async () => {
   const { getDocument } = await renderSwitcher();
-  fireEvent(screen.getByRole('slider', { name: 'Transition duration' }), 'accessibilityAction', {
-    nativeEvent: { actionName: 'increment' },
-  });
+  adjust('Transition duration', 'increment');
   expect(getDocument().transition.durationMs).toBe(1100);
 });
 
 it('gives the wheel to a clip on Preview', async () => {
   await renderSwitcher();
   activate('Intro');
-  expect(screen.getByRole('slider', { name: 'Jog wheel' })).toBeOnTheScreen();
+  expect(screen.getByRole('adjustable', { name: 'Jog wheel' })).toBeOnTheScreen();
 });
 
 it('runs the action that is assigned to a wheel button', async () => {

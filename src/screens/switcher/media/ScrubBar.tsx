@@ -40,8 +40,6 @@ export function ScrubBar({ clipId }: { clipId: string }): ReactElement {
   return (
     <GestureDetector gesture={gesture}>
       <View
-        accessible
-        role="slider"
         aria-label={t('switcher.media.position')}
         aria-valuetext={timecode}
         {...getAdjustableProps((direction) =>

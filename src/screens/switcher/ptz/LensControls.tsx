@@ -45,8 +45,6 @@ function Rocker({ action, isOnAir }: RockerProps): ReactElement {
   return (
     <GestureDetector gesture={gesture}>
       <View
-        accessible
-        role="slider"
         aria-label={t(`ndi.ptz.${action}`)}
         {...getAdjustableProps((direction) =>
           ptz.nudgeCamera({ action, speed: getPtzSpeed(direction * NUDGE_DEFLECTION) }),

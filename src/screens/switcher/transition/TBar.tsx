@@ -87,8 +87,6 @@ export function TBar({ isVertical, classes }: TBarProps): ReactElement {
   return (
     <GestureDetector gesture={gesture}>
       <View
-        accessible
-        role="slider"
         aria-label={t('switcher.tBar')}
         aria-valuemin={0}
         aria-valuemax={100}

@@ -56,8 +56,6 @@ export function WheelDial({
   return (
     <GestureDetector gesture={gesture}>
       <View
-        accessible
-        role="slider"
         aria-label={label}
         aria-valuetext={value}
         {...getAdjustableProps((stepCount) => {

@@ -1,6 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { createMixedShow } from '../../../../../test/audio-factories';
-import { press, renderApp } from '../../../../../test/render-app';
+import { adjust, press, renderApp } from '../../../../../test/render-app';
 import { openTestShow } from '../../../../../test/test-runtime';
 
 it('gives a tapped channel’s fader to the control wheel', async () => {
@@ -9,9 +8,7 @@ it('gives a tapped channel’s fader to the control wheel', async () => {
   await press('Audio', 'tab');
   await press('Channel 2, Mic');
 
-  fireEvent(screen.getByRole('slider', { name: 'Channel 2 level' }), 'accessibilityAction', {
-    nativeEvent: { actionName: 'decrement' },
-  });
+  adjust('Channel 2 level', 'decrement');
 
   expect(runtime.getDocument().audio.channels[1].faderDb).toBe(-0.5);
 });

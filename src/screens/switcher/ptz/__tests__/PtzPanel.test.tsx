@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createColorSource, createNdiSource, createShow } from '../../../../../test/factories';
-import { press, renderApp } from '../../../../../test/render-app';
+import { adjust, press, renderApp } from '../../../../../test/render-app';
 import { openTestShow } from '../../../../../test/test-runtime';
 
 /** Opens the panel with a live sender on Preview. */
@@ -38,9 +38,7 @@ it('stops the camera when another panel opens', async () => {
 it('zooms with the control wheel, and stops on release', async () => {
   const { engine } = await openPanel({ hasPtz: true });
 
-  fireEvent(screen.getByRole('slider', { name: 'Zoom' }), 'accessibilityAction', {
-    nativeEvent: { actionName: 'increment' },
-  });
+  adjust('Zoom', 'increment');
 
   expect(engine.getCommands('controlPtz')).toMatchObject([{ speed: 0.15 }, { action: 'stop' }]);
 });
