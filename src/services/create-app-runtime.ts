@@ -6,6 +6,7 @@ import {
   createSubscriptionService,
   type SubscriptionService,
 } from './account/subscription-service';
+import { createTokenRevoker } from './account/token-revoker';
 import { startAllowanceTracking } from './account/track-allowance';
 import { startKeyboardShortcuts } from './actions/keyboard-shortcuts';
 import { createMixerService, type MixerService } from './audio/mixer-service';
@@ -79,7 +80,8 @@ export function createAppRuntime(platform: PlatformServices): AppRuntime {
 
   const layouts = createLayoutService(context);
   const ledger = createBackupLedger(context);
-  const library = createLibraryService(context, ledger);
+  const revoker = createTokenRevoker(context);
+  const library = createLibraryService(context, ledger, revoker);
   const localNetwork = createLocalNetworkService(context);
   const mixer = createMixerService(context);
   const outputs = createOutputService(context);
@@ -88,7 +90,7 @@ export function createAppRuntime(platform: PlatformServices): AppRuntime {
   const phones = createPhoneService(context, sources);
   const ndi = createNdiService(context, sources);
   const cameraMode = createCameraModeService(context, localNetwork);
-  const account = createAccountService(context);
+  const account = createAccountService(context, revoker);
   const subscription = createSubscriptionService(context, account);
   const backup = createBackupService(context, { account, ledger, library });
   void account.loadSession();

@@ -1,8 +1,16 @@
 import type { SecureStorage } from '../platform/storage';
 
+const KEY_ROOT = 'show';
+
 /** Returns the secure-storage key of a secret that belongs to a show. */
 export function getSecretKey(documentId: string, ...pathSegments: string[]): string {
-  return ['show', documentId, ...pathSegments].join('/');
+  return [KEY_ROOT, documentId, ...pathSegments].join('/');
+}
+
+/** Returns the `documentId` of a key from `getSecretKey`, and null for any other key. */
+export function getSecretOwnerId(key: string): string | null {
+  const [root, documentId] = key.split('/');
+  return root === KEY_ROOT && documentId ? documentId : null;
 }
 
 async function findSecretKeys(storage: SecureStorage, prefix: string): Promise<string[]> {

@@ -3,8 +3,10 @@ import type { ShowDocument } from '../domain/document/document-schema';
 import type { DocumentErrorCode } from '../domain/document/parse-document';
 
 export interface UnreadableFile {
-  fileName: string;
-  errorCode: DocumentErrorCode;
+  /** The file's name without its extension. */
+  documentId: string;
+  /** `readFailed` is an I/O error, so the content may be intact. */
+  errorCode: DocumentErrorCode | 'readFailed';
 }
 
 export interface LibraryState {

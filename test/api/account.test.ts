@@ -1,12 +1,22 @@
 import { createAccountApi } from '../../src/services/api/account-api';
+import { hasErrorCode } from '../../src/services/api/api-client';
 import { waitUntil } from '../wait-until';
-import { receiveSignInCode } from './support/api-server';
+import { getServerUrl, receiveSignInCode } from './support/api-server';
 import { createEmail, getBackedUpNames, startDevice, startSignedInDevice } from './support/device';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 function shiftClock(dayCount: number) {
   jest.setSystemTime(Date.now() + dayCount * DAY_MS);
+}
+
+function isRevoked(token: string) {
+  return createAccountApi(getServerUrl()!, token)
+    .getAccount()
+    .then(
+      () => false,
+      (error) => hasErrorCode(error, 'unauthorized'),
+    );
 }
 
 async function startProDevice() {
@@ -58,10 +68,29 @@ describe('sign-in', () => {
   });
 
   it('revokes the token on sign-out', async () => {
-    const { account, link, stores } = await startSignedInDevice();
-    const api = createAccountApi(link.url, stores.account.getState().session!.token);
+    const { account, stores } = await startSignedInDevice();
+    const { token } = stores.account.getState().session!;
     await account.signOut();
-    await expect(api.getAccount()).rejects.toMatchObject({ code: 'unauthorized' });
+    await waitUntil(() => isRevoked(token));
+  });
+
+  it('revokes the token of an offline sign-out at the next launch', async () => {
+    const device = await startSignedInDevice();
+    const { token } = device.stores.account.getState().session!;
+    device.link.state = 'offline';
+    await device.account.signOut();
+    await device.restart();
+    await waitUntil(() => isRevoked(token));
+  });
+
+  it('removes the token of an offline sign-out from the device when the network returns', async () => {
+    const { account, link, platform } = await startSignedInDevice();
+    link.state = 'offline';
+    platform.network.setOnline(false);
+    await account.signOut();
+    link.state = 'online';
+    platform.network.setOnline(true);
+    await waitUntil(() => platform.secureStorage.values.size === 0);
   });
 
   it('stays signed out and Free after an offline sign-out and a restart', async () => {
@@ -146,6 +175,32 @@ describe('subscription', () => {
   it('says when there is nothing to restore', async () => {
     const { subscription } = await startSignedInDevice();
     await expect(subscription.restorePurchase()).rejects.toThrow('no active Takedeck subscription');
+  });
+
+  it('picks up a refund within an hour', async () => {
+    const device = await startProDevice();
+    await device.platform.billing.setAnswer('free');
+    jest.advanceTimersByTime(62 * 60_000);
+    await waitUntil(() => device.getEntitlement() === 'free');
+  });
+
+  it('picks up a refund when the app returns to the foreground', async () => {
+    const device = await startProDevice();
+    await device.platform.billing.setAnswer('free');
+    jest.advanceTimersByTime(5 * 60_000);
+    device.platform.lifecycle.setForeground(true);
+    await waitUntil(() => device.getEntitlement() === 'free');
+  });
+
+  it('picks up the approval of a pending purchase within 2 minutes', async () => {
+    const device = await startSignedInDevice();
+    const { billing } = device.platform;
+    const approvePurchase = billing.purchase;
+    billing.purchase = async () => 'pending';
+    await device.subscription.purchasePro();
+    await approvePurchase('');
+    jest.advanceTimersByTime(2 * 60_000);
+    await waitUntil(() => device.getEntitlement() === 'pro');
   });
 
   it('picks up a renewal at launch', async () => {

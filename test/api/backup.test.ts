@@ -1,4 +1,4 @@
-import { getThumbnailPath } from '../../src/services/library/storage-paths';
+import { getDocumentPath, getThumbnailPath } from '../../src/services/library/storage-paths';
 import { createShow } from '../factories';
 import { waitUntil } from '../wait-until';
 import { createEmail, getBackedUpNames, startDevice, startSignedInDevice } from './support/device';
@@ -60,12 +60,36 @@ describe('backup', () => {
     await device.backup.synchronize();
     expect([largeShow, smallShow].map(device.getStatus)).toEqual(['payloadTooLarge', 'backedUp']);
   });
+});
 
-  it('keeps the backup of a show whose file became unreadable', async () => {
+describe('an unreadable show file', () => {
+  async function restartWithFile(text: string) {
     const { device, show } = await startWithBackedUpShow();
-    device.platform.fileSystem.files.set(`shows/${show.id}.json`, '{');
-    await (await device.restart()).backup.synchronize();
-    expect(await getBackedUpNames(device.email)).toEqual(['Sunday']);
+    device.platform.fileSystem.files.set(getDocumentPath(show.id), text);
+    const restarted = await device.restart();
+    await restarted.backup.synchronize();
+    return { device: restarted, email: device.email };
+  }
+
+  it('keeps its backup', async () => {
+    const { email } = await restartWithFile('{');
+    expect(await getBackedUpNames(email)).toEqual(['Sunday']);
+  });
+
+  it('is restored from its backup if it is damaged', async () => {
+    const { device } = await restartWithFile('{');
+    expect(device.getShowNames()).toEqual(['Sunday']);
+    expect(device.stores.library.getState().unreadableFiles).toEqual([]);
+  });
+
+  it('is kept beside the restored show', async () => {
+    const { device } = await restartWithFile('{"damaged');
+    expect([...device.platform.fileSystem.files.values()]).toContain('{"damaged');
+  });
+
+  it('is not replaced if a newer version of the app wrote it', async () => {
+    const { device } = await restartWithFile('{"formatVersion":2}');
+    expect(device.getShowNames()).toEqual([]);
   });
 });
 

@@ -1,3 +1,4 @@
+import { createApiClient, hasErrorCode } from '../../src/services/api/api-client';
 import { createShow } from '../factories';
 import { openTestShow } from '../test-runtime';
 import { waitUntil } from '../wait-until';
@@ -28,4 +29,21 @@ it('creates a new session if the stored one has expired', async () => {
 
   expect(await show.services.phones.requestPairingCode()).toMatch(/^\d{6}$/);
   expect(show.getToken()).not.toBe('expired-token');
+});
+
+it('ends the session when its show is deleted', async () => {
+  const { services, stores, getToken } = show;
+  await services.phones.requestPairingCode();
+  const client = createApiClient(getServerUrl()!, getToken()!);
+  const { id } = stores.document.getState().document!;
+  await services.show.closeShow();
+
+  await services.library.deleteShow(id);
+
+  await waitUntil(() =>
+    client.post('/sessions/current/code').then(
+      () => false,
+      (error) => hasErrorCode(error, 'unauthorized'),
+    ),
+  );
 });

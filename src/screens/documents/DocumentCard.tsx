@@ -31,19 +31,27 @@ export const DocumentCard = memo(function DocumentCardContent({
 }: DocumentCardProps): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
-  const { platform, services } = useRuntime();
+  const { platform, services, stores } = useRuntime();
   const openOverlay = useOpenOverlay();
   const thumbnailTimeMs = useAppStore('library', (state) => state.thumbnailTimesMs[document.id]);
   // The query makes the image cache load a replaced file.
   const thumbnailUri = `${platform.fileSystem.getUri(getThumbnailPath(document.id))}?time=${thumbnailTimeMs}`;
   const details = `${formatUpdatedTime(Date.parse(document.updatedAt), nowMs)} · ${t('documents.sourceCount', { count: document.sources.length })}`;
 
+  /** Another device's save or deletion may have arrived since the last render. */
+  function openShow(): void {
+    const currentDocument = stores.library.getState().documents[document.id];
+    if (currentDocument) {
+      services.show.openShow(currentDocument);
+    }
+  }
+
   return (
     <Card>
       <Touchable
         aria-label={t('documents.open', { name: document.name })}
         accessibilityHint={details}
-        onPress={() => services.show.openShow(document)}
+        onPress={openShow}
         classes="p-2"
       >
         <View

@@ -80,7 +80,9 @@ export function DocumentsScreen(): ReactElement {
               </View>
             )}
             <ResumeShowNotice />
-            <UnreadableFilesNotice />
+            <UnreadableFilesNotice errorCode="readFailed" />
+            <UnreadableFilesNotice errorCode="damaged" />
+            <UnreadableFilesNotice errorCode="newerVersion" />
             <RestoreNotice hasShows={hasShows} />
           </View>
         }

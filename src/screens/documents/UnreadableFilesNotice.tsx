@@ -1,27 +1,46 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { useAppStore } from '../../hooks/use-runtime';
+import { Confirmation } from '../../components/overlay/Confirmation';
+import { useOpenOverlay } from '../../components/overlay/overlay-context';
+import { useAppStore, useRuntime } from '../../hooks/use-runtime';
+import type { UnreadableFile } from '../../stores/library-store';
 
-const ERROR_CODES = ['damaged', 'newerVersion'] as const;
-
-export function UnreadableFilesNotice(): ReactElement {
+/** Reports the show files that failed with `errorCode`, with the next step. */
+export function UnreadableFilesNotice({
+  errorCode,
+}: Pick<UnreadableFile, 'errorCode'>): ReactElement | null {
   const { t } = useTranslation();
-  const unreadableFiles = useAppStore('library', (state) => state.unreadableFiles);
+  const { library } = useRuntime().services;
+  const openOverlay = useOpenOverlay();
+  const count = useAppStore(
+    'library',
+    ({ unreadableFiles }) => unreadableFiles.filter((file) => file.errorCode === errorCode).length,
+  );
+  if (count === 0) {
+    return null;
+  }
+
+  const deleteConfirmation = (
+    <Confirmation
+      title={t('documents.deleteDamaged.title', { count })}
+      message={t('documents.deleteDamaged.message')}
+      confirmLabel={t('common.delete')}
+      onConfirm={library.deleteDamagedFiles}
+    />
+  );
+  const action = {
+    damaged: { label: t('common.delete'), onPress: () => openOverlay(deleteConfirmation) },
+    readFailed: { label: t('common.retry'), onPress: library.loadLibrary },
+    newerVersion: undefined,
+  }[errorCode];
+
   return (
-    <>
-      {ERROR_CODES.map((errorCode) => {
-        const count = unreadableFiles.filter((file) => file.errorCode === errorCode).length;
-        return (
-          count > 0 && (
-            <Notice
-              key={errorCode}
-              tone="warning"
-              message={t(`documents.unreadable.${errorCode}`, { count })}
-            />
-          )
-        );
-      })}
-    </>
+    <Notice
+      tone="warning"
+      message={t(`documents.unreadable.${errorCode}`, { count })}
+      action={action && <Button {...action} variant="ghost" classes="-mr-3 shrink-0 px-3" />}
+    />
   );
 }

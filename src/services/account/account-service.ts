@@ -8,6 +8,7 @@ import { ApiError, hasErrorCode } from '../api/api-client';
 import type { ServiceContext } from '../service-context';
 import { UserError } from '../user-error';
 import { createAccountStorage } from './account-storage';
+import type { TokenRevoker } from './token-revoker';
 
 export interface AccountService {
   /** Resumes the stored session with its cached entitlement. It needs no network. */
@@ -15,7 +16,7 @@ export interface AccountService {
   /** Mails a sign-in code, and returns the address in its clean form. */
   requestCode(typedEmail: string): Promise<string>;
   signIn(email: string, typedCode: string): Promise<void>;
-  /** Works offline. The shows stay on the device. */
+  /** The shows stay on the device. Offline, the token is revoked later. */
   signOut(): Promise<void>;
   deleteAccount(): Promise<void>;
   /** Signs out because the server no longer accepts the token of `session`. */
@@ -40,7 +41,10 @@ function convertSignInError(error: unknown): never {
   throw new UserError(i18n.t('account.errors.cannotSignIn'));
 }
 
-export function createAccountService({ platform, stores }: ServiceContext): AccountService {
+export function createAccountService(
+  { platform, stores }: ServiceContext,
+  revoker: TokenRevoker,
+): AccountService {
   const storage = createAccountStorage(platform.secureStorage);
   const anonymousApi = createAccountApi(platform.apiUrl);
 
@@ -60,7 +64,7 @@ export function createAccountService({ platform, stores }: ServiceContext): Acco
     return storage.writeAccount(null);
   }
 
-  const service: AccountService = {
+  return {
     async loadSession() {
       const account = await storage.readAccount().catch(console.warn);
       if (account) {
@@ -95,11 +99,10 @@ export function createAccountService({ platform, stores }: ServiceContext): Acco
     async signOut() {
       const { session } = stores.account.getState();
       if (session) {
-        // Offline, the token stays valid on the server until it expires, but no device holds it.
-        const revocation = createAccountApi(platform.apiUrl, session.token)
-          .signOut()
-          .catch(() => undefined);
-        await Promise.all([clearSession(), revocation]);
+        await Promise.all([
+          clearSession(),
+          revoker.revokeToken({ kind: 'account', token: session.token }),
+        ]);
       }
     },
 
@@ -127,5 +130,4 @@ export function createAccountService({ platform, stores }: ServiceContext): Acco
       }
     },
   };
-  return service;
 }

@@ -11,7 +11,10 @@ import { UserError } from '../user-error';
 import type { AccountService } from './account-service';
 
 const CHECK_INTERVAL_MS = 2 * 60 * 1000;
-const REFRESH_INTERVAL_MS = 60 * 60 * 1000;
+const MAX_AGE_MS = 60 * 60 * 1000;
+
+/** The user may be returning from the store, where they changed the subscription. */
+const MAX_AGE_ON_RETURN_MS = 5 * 60 * 1000;
 
 export interface SubscriptionService {
   /** Asks the server for the tier. A failure keeps the cached one and is retried later. */
@@ -33,6 +36,8 @@ export function createSubscriptionService(
   const { billing } = platform;
   const enqueue = createSerialQueue();
   const checkTimer = createTimer();
+  /** The session whose purchase awaits approval or payment. */
+  let pendingPurchaseSession: Session | null = null;
 
   function getSession(): Session {
     const { session } = stores.account.getState();
@@ -120,12 +125,19 @@ export function createSubscriptionService(
     }
   }
 
-  function checkEntitlement(): void {
+  /** Asks the server unless its last answer is younger than `maxAgeMs` and still applies. */
+  function checkEntitlement(maxAgeMs: number): void {
     applyCache();
-    const { cachedEntitlement: cache, entitlement, hasRefreshFailed } = stores.account.getState();
+    const {
+      cachedEntitlement: cache,
+      entitlement,
+      hasRefreshFailed,
+      session,
+    } = stores.account.getState();
     const isFresh =
-      cache?.entitlement === entitlement && Date.now() - cache.verifiedAtMs < REFRESH_INTERVAL_MS;
-    if (hasRefreshFailed || !isFresh) {
+      cache?.entitlement === entitlement && Date.now() - cache.verifiedAtMs < maxAgeMs;
+    const isPurchasePending = session === pendingPurchaseSession && entitlement === 'free';
+    if (hasRefreshFailed || !isFresh || isPurchasePending) {
       void refreshEntitlement();
     }
   }
@@ -133,7 +145,7 @@ export function createSubscriptionService(
   stores.account.subscribe(({ session }, previous) => {
     if (session !== previous.session) {
       if (session) {
-        checkTimer.startInterval(checkEntitlement, CHECK_INTERVAL_MS);
+        checkTimer.startInterval(() => checkEntitlement(MAX_AGE_MS), CHECK_INTERVAL_MS);
       } else {
         checkTimer.cancel();
       }
@@ -141,9 +153,9 @@ export function createSubscriptionService(
       void refreshEntitlement();
     }
   });
-  platform.network.subscribeToOnline((isOnline) => isOnline && checkEntitlement());
+  platform.network.subscribeToOnline((isOnline) => isOnline && checkEntitlement(MAX_AGE_MS));
   platform.lifecycle.subscribeToForeground((isForeground) =>
-    isForeground ? checkEntitlement() : applyCache(),
+    isForeground ? checkEntitlement(MAX_AGE_ON_RETURN_MS) : applyCache(),
   );
 
   return {
@@ -161,6 +173,7 @@ export function createSubscriptionService(
         throw new UserError(i18n.t('subscription.errors.serverUnreachable'));
       }
       const outcome = await billing.purchase(session.userId).catch(throwStoreUnreachable);
+      pendingPurchaseSession = outcome === 'pending' ? session : null;
       if (outcome === 'refused') {
         throw new UserError(i18n.t('subscription.errors.refused'));
       }

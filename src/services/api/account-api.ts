@@ -3,7 +3,6 @@ import { createApiClient, type ApiSchemas } from './api-client';
 export interface AccountApi {
   requestCode(body: ApiSchemas['SignInRequest']): Promise<void>;
   verifyCode(body: ApiSchemas['SignInVerification']): Promise<ApiSchemas['Credentials']>;
-  signOut(): Promise<void>;
   getAccount(): Promise<ApiSchemas['Account']>;
   deleteAccount(): Promise<void>;
   verifyReceipt(body: ApiSchemas['Receipt']): Promise<ApiSchemas['Entitlement']>;
@@ -15,7 +14,6 @@ export function createAccountApi(apiUrl: string, token?: string): AccountApi {
   return {
     requestCode: async (body) => void (await client.post('/auth/request', body)),
     verifyCode: async (body) => (await client.post('/auth/verify', body)).data,
-    signOut: async () => void (await client.post('/auth/sign-out')),
     getAccount: async () => (await client.get('/account')).data,
     deleteAccount: async () => void (await client.delete('/account')),
     verifyReceipt: async (body) => (await client.post('/entitlement/verify', body)).data,

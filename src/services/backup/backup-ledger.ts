@@ -6,6 +6,7 @@ import {
 import { createSerialQueue } from '../../utils/create-serial-queue';
 import { forEachConcurrently } from '../../utils/for-each-concurrently';
 import { omitKey } from '../../utils/omit-key';
+import { parseJson } from '../../utils/parse-json';
 import type { ServiceContext } from '../service-context';
 
 const RECORD_DIRECTORY = 'backups';
@@ -29,11 +30,7 @@ function getRecordPath(documentId: string): string {
 }
 
 function parseRecord(text: string): BackupRecord {
-  try {
-    return backupRecordSchema.parse(JSON.parse(text));
-  } catch {
-    return createBackupRecord(UNKNOWN_OWNER);
-  }
+  return backupRecordSchema.safeParse(parseJson(text)).data ?? createBackupRecord(UNKNOWN_OWNER);
 }
 
 export function createBackupLedger({ platform, stores }: ServiceContext): BackupLedger {

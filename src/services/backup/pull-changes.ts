@@ -52,7 +52,9 @@ async function applySummary(
   const isExcluded =
     record.ownerEmail !== session.email ||
     (record.isDeleted && !document) ||
-    unreadableFiles.some(({ fileName }) => fileName === `${id}.json`);
+    unreadableFiles.some(
+      ({ documentId, errorCode }) => documentId === id && errorCode !== 'damaged',
+    );
   // Local edits meet the other version when they are uploaded.
   if (
     isExcluded ||
@@ -67,7 +69,7 @@ async function applySummary(
   }
 }
 
-/** Restores missing shows, and applies other devices' saves and deletions to unedited ones. */
+/** Restores missing and damaged shows, and applies other devices' saves and deletions to unedited ones. */
 export async function pullChanges(context: SyncContext): Promise<void> {
   const summaries = await context.api.listDocuments();
   context.stores.backup.setState({ unreadableBackupCount: 0 });

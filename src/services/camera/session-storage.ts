@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { cameraLinkSchema } from '../../domain/camera/camera-link';
+import type { SecureStorage } from '../../platform/storage';
 import { createSerialQueue } from '../../utils/create-serial-queue';
 import { parseJson } from '../../utils/parse-json';
 import { getSecretKey } from '../document-secrets';
@@ -9,8 +10,17 @@ const storedSessionSchema = z
   .object({ operatorToken: z.string().nullable(), links: z.record(z.string(), cameraLinkSchema) })
   .catch({ operatorToken: null, links: {} });
 
-function getSessionKey(documentId: string): string {
+export function getSessionKey(documentId: string): string {
   return getSecretKey(documentId, 'camera-session');
+}
+
+/** Returns an empty session if there is none or it cannot be read, so the phones pair again. */
+export async function readStoredSession(
+  storage: SecureStorage,
+  documentId: string,
+): Promise<z.infer<typeof storedSessionSchema>> {
+  const text = await storage.getItem(getSessionKey(documentId)).catch(console.warn);
+  return storedSessionSchema.parse(parseJson(text ?? null));
 }
 
 /** Loads the operator token and the phones' links when a show opens, and saves their changes. */
@@ -19,15 +29,9 @@ export function startSessionStorage({ platform, stores }: ServiceContext): void 
   const getDocumentId = (): string | undefined => stores.document.getState().document?.id;
 
   async function loadSession(documentId: string): Promise<void> {
-    // If it cannot be read, the phones pair again.
-    const text = await platform.secureStorage
-      .getItem(getSessionKey(documentId))
-      .catch(console.warn);
+    const session = await readStoredSession(platform.secureStorage, documentId);
     if (getDocumentId() === documentId) {
-      stores.cameraSession.setState({
-        ...storedSessionSchema.parse(parseJson(text ?? null)),
-        isLoaded: true,
-      });
+      stores.cameraSession.setState({ ...session, isLoaded: true });
     }
   }
 

@@ -4,13 +4,15 @@ import { createUniqueName, fitName } from '../../domain/document/fields';
 import { i18n } from '../../i18n';
 import { createSerialQueue } from '../../utils/create-serial-queue';
 import { omitKey } from '../../utils/omit-key';
+import type { TokenRevoker } from '../account/token-revoker';
 import type { BackupLedger } from '../backup/backup-ledger';
-import { copyDocumentSecrets, deleteDocumentSecrets } from '../document-secrets';
+import { copyDocumentSecrets } from '../document-secrets';
 import type { ServiceContext } from '../service-context';
 import { UserError } from '../user-error';
 import { deleteUnusedMedia } from './delete-unused-media';
+import { deleteUnusedSecrets } from './delete-unused-secrets';
 import { readLibrary } from './read-library';
-import { getDocumentPath, getThumbnailPath } from './storage-paths';
+import { getDamagedCopyPath, getDocumentPath, getThumbnailPath } from './storage-paths';
 
 /** The shows on this device. The library store changes only after the disk has. */
 export interface LibraryService {
@@ -21,8 +23,13 @@ export interface LibraryService {
   renameShow(documentId: string, name: string): Promise<void>;
   duplicateShow(document: ShowDocument): Promise<void>;
   deleteShow(documentId: string): Promise<void>;
+  /** Deletes the show files that are reported as damaged. Their backups stay. */
+  deleteDamagedFiles(): Promise<void>;
+  /** Deletes the media and secrets that no show uses. It never rejects. */
+  deleteUnusedData(): Promise<void>;
   /**
    * Stores another device's `document` in place of `expected`, which is absent for a new show.
+   * A damaged file in its place is kept under another name.
    * Returns false, with nothing changed, if the show is open or no longer equals `expected`.
    */
   applyRemoteSave(document: ShowDocument, expected?: ShowDocument): Promise<boolean>;
@@ -42,6 +49,7 @@ function createUpdatedAt(previousUpdatedAt: string | undefined): string {
 export function createLibraryService(
   context: ServiceContext,
   ledger: BackupLedger,
+  revoker: TokenRevoker,
 ): LibraryService {
   const { fileSystem, secureStorage } = context.platform;
   const { library, preferences } = context.stores;
@@ -61,7 +69,10 @@ export function createLibraryService(
       .catch(() => {
         throw new UserError(i18n.t('errors.saveFailed', { name: document.name }));
       });
-    library.setState(({ documents }) => ({ documents: { ...documents, [document.id]: document } }));
+    library.setState(({ documents, unreadableFiles }) => ({
+      documents: { ...documents, [document.id]: document },
+      unreadableFiles: unreadableFiles.filter(({ documentId }) => documentId !== document.id),
+    }));
   }
 
   function writeEdit(document: ShowDocument): Promise<void> {
@@ -70,14 +81,39 @@ export function createLibraryService(
   }
 
   async function deleteDocument(documentId: string): Promise<void> {
-    await deleteDocumentSecrets(secureStorage, documentId);
     await fileSystem.deleteFile(getDocumentPath(documentId));
-    library.setState(({ documents, thumbnailTimesMs }) => ({
+    library.setState(({ documents, unreadableFiles }) => ({
       documents: omitKey(documents, documentId),
+      unreadableFiles: unreadableFiles.filter((file) => file.documentId !== documentId),
+    }));
+  }
+
+  async function deleteThumbnail(documentId: string): Promise<void> {
+    library.setState(({ thumbnailTimesMs }) => ({
       thumbnailTimesMs: omitKey(thumbnailTimesMs, documentId),
     }));
     await fileSystem.deleteFile(getThumbnailPath(documentId));
-    await deleteUnusedMedia(context);
+  }
+
+  /** What a failure leaves behind is deleted by the next call, at the latest at launch. */
+  async function deleteUnusedData(): Promise<void> {
+    await deleteUnusedMedia(context).catch(console.warn);
+    await deleteUnusedSecrets(context, revoker).catch(console.warn);
+  }
+
+  async function restoreDocument(document: ShowDocument): Promise<void> {
+    const { id, name } = document;
+    const isDamaged = library
+      .getState()
+      .unreadableFiles.some(({ documentId }) => documentId === id);
+    if (isDamaged) {
+      await fileSystem.copyFile(getDocumentPath(id), getDamagedCopyPath(id, Date.now()));
+    }
+    await writeDocument(document);
+    if (isDamaged) {
+      const message = i18n.t('backup.damagedRestored', { name });
+      context.stores.toasts.getState().showToast({ tone: 'warning', message });
+    }
   }
 
   /** If the operator opens the show while `applyChange` runs, the version they opened is kept. */
@@ -108,7 +144,7 @@ export function createLibraryService(
           library.setState({ loadStatus: 'failed' });
           return;
         }
-        await deleteUnusedMedia(context).catch(console.warn);
+        await deleteUnusedData();
       }),
 
     saveDocument: (document) => enqueue(() => writeEdit(document)),
@@ -149,13 +185,37 @@ export function createLibraryService(
         // A full disk must not prevent the deletion that would free it.
         await ledger.updateRecord(documentId, { isDeleted: true }).catch(console.warn);
         await deleteDocument(documentId);
+        await deleteThumbnail(documentId);
+        await deleteUnusedData();
       }),
 
-    applyRemoteSave: (document, expected) =>
-      applyRemoteChange(document.id, expected, () => writeDocument(document)),
+    deleteDamagedFiles: () =>
+      enqueue(async () => {
+        for (const { documentId, errorCode } of library.getState().unreadableFiles) {
+          if (errorCode === 'damaged') {
+            await deleteDocument(documentId);
+            await deleteThumbnail(documentId);
+          }
+        }
+        await deleteUnusedData();
+      }),
 
-    applyRemoteDeletion: (expected) =>
-      applyRemoteChange(expected.id, expected, () => deleteDocument(expected.id)),
+    deleteUnusedData,
+
+    applyRemoteSave: (document, expected) =>
+      applyRemoteChange(document.id, expected, () => restoreDocument(document)),
+
+    async applyRemoteDeletion(expected) {
+      const isDeleted = await applyRemoteChange(expected.id, expected, () =>
+        deleteDocument(expected.id),
+      );
+      // Only the document can be written back, so the rest waits until the deletion is certain.
+      if (isDeleted) {
+        await deleteThumbnail(expected.id);
+        await deleteUnusedData();
+      }
+      return isDeleted;
+    },
 
     markThumbnailChanged(documentId) {
       library.setState(({ thumbnailTimesMs }) => ({

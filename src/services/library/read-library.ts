@@ -3,17 +3,24 @@ import { MEDIA_DIRECTORY } from '../../domain/source/source-schema';
 import type { FileSystem } from '../../platform/file-system';
 import type { LibraryState } from '../../stores/library-store';
 import { forEachConcurrently } from '../../utils/for-each-concurrently';
+import { parseJson } from '../../utils/parse-json';
 import { getDocumentPath, SHOW_DIRECTORY, THUMBNAIL_DIRECTORY } from './storage-paths';
 
-async function readDocumentFile(fileSystem: FileSystem, path: string): Promise<ParsedDocument> {
-  try {
-    const result = parseDocument(JSON.parse(await fileSystem.readText(path)));
-    // Saving would write such a show to another file, and could overwrite the original there.
-    const isMisnamed = 'document' in result && getDocumentPath(result.document.id) !== path;
-    return isMisnamed ? { errorCode: 'damaged' } : result;
-  } catch {
-    return { errorCode: 'damaged' };
+async function readDocumentFile(
+  fileSystem: FileSystem,
+  documentId: string,
+): Promise<ParsedDocument | { errorCode: 'readFailed' }> {
+  const path = getDocumentPath(documentId);
+  const text = await fileSystem.readText(path).catch(() => null);
+  if (text === null) {
+    // A file whose bytes can be read failed as text because it is not UTF-8.
+    const base64 = await fileSystem.readBase64(path).catch(() => null);
+    return { errorCode: base64 === null ? 'readFailed' : 'damaged' };
   }
+  const result = parseDocument(parseJson(text));
+  // Saving would write such a show to another file, and could overwrite the original there.
+  const isMisnamed = 'document' in result && result.document.id !== documentId;
+  return isMisnamed ? { errorCode: 'damaged' } : result;
 }
 
 /** Reads every show. A file that cannot be read is reported and left as it is. */
@@ -32,11 +39,12 @@ export async function readLibrary(fileSystem: FileSystem): Promise<LibraryState>
     name.endsWith('.json'),
   );
   await forEachConcurrently(showFiles, async ({ name }) => {
-    const result = await readDocumentFile(fileSystem, `${SHOW_DIRECTORY}/${name}`);
+    const documentId = name.replace(/\.json$/, '');
+    const result = await readDocumentFile(fileSystem, documentId);
     if ('document' in result) {
-      library.documents[result.document.id] = result.document;
+      library.documents[documentId] = result.document;
     } else {
-      library.unreadableFiles.push({ fileName: name, errorCode: result.errorCode });
+      library.unreadableFiles.push({ documentId, errorCode: result.errorCode });
     }
   });
   for (const { name, modifiedAtMs } of await fileSystem.listFiles(THUMBNAIL_DIRECTORY)) {

@@ -3,7 +3,6 @@ import { captureThumbnail } from '../engine/capture-thumbnail';
 import type { OutputService } from '../output/output-service';
 import type { ServiceContext } from '../service-context';
 import { startAutosave } from './autosave';
-import { deleteUnusedMedia } from './delete-unused-media';
 import type { LibraryService } from './library-service';
 import { getThumbnailPath } from './storage-paths';
 
@@ -62,7 +61,7 @@ export function createShowService(
       } while (stores.document.getState().saveStatus !== 'saved');
       outputs.resetOutputs();
       stores.document.setState({ document: null });
-      await deleteUnusedMedia(context).catch(console.warn);
+      await library.deleteUnusedData();
     },
   };
 }

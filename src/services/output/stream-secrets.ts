@@ -8,7 +8,7 @@ import type { SecureStorage } from '../../platform/storage';
 import { getSecretKey } from '../document-secrets';
 
 /** The host is part of the name, so a changed host never receives the old key. */
-function getStorageKey(documentId: string, output: StreamOutput): string {
+export function getStreamAddressKey(documentId: string, output: StreamOutput): string {
   return getSecretKey(documentId, 'output', output.id, getStreamHost(output.url), 'address');
 }
 
@@ -18,7 +18,7 @@ export async function readStreamAddress(
   documentId: string,
   output: StreamOutput,
 ): Promise<StreamAddress> {
-  const addressJson = await storage.getItem(getStorageKey(documentId, output));
+  const addressJson = await storage.getItem(getStreamAddressKey(documentId, output));
   if (addressJson === null) {
     return { url: output.url, streamKey: '', passphrase: '' };
   }
@@ -33,5 +33,5 @@ export function writeStreamAddress(
   output: StreamOutput,
   address: StreamAddress,
 ): Promise<void> {
-  return storage.setItem(getStorageKey(documentId, output), JSON.stringify(address));
+  return storage.setItem(getStreamAddressKey(documentId, output), JSON.stringify(address));
 }
