@@ -1,6 +1,7 @@
 #include "NativeMediaEngine.h"
 
 #include "CurrentEngine.h"
+#include "source/live/InterfaceAddresses.h"
 
 namespace facebook::react {
 
@@ -26,6 +27,11 @@ NativeMediaEngine::~NativeMediaEngine() {
 
 void NativeMediaEngine::sendCommand(jsi::Runtime& /*runtime*/, std::string commandJson) {
   engine_->sendCommand(std::move(commandJson));
+}
+
+std::map<std::string, std::string> NativeMediaEngine::getInterfaceAddresses(
+    jsi::Runtime& /*runtime*/) {
+  return takedeck::listInterfaceAddresses();
 }
 
 }  // namespace facebook::react

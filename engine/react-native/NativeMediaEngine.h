@@ -2,6 +2,7 @@
 
 #include <TakedeckSpecsJSI.h>
 
+#include <map>
 #include <memory>
 #include <mutex>
 #include <string>
@@ -18,6 +19,7 @@ class NativeMediaEngine : public NativeMediaEngineCxxSpec<NativeMediaEngine> {
   ~NativeMediaEngine() override;
 
   void sendCommand(jsi::Runtime& runtime, std::string commandJson);
+  std::map<std::string, std::string> getInterfaceAddresses(jsi::Runtime& runtime);
 
  private:
   /** A push in progress keeps the engine, and so its listener, alive longer than this module. */

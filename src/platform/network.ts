@@ -3,7 +3,7 @@ export interface Network {
   isOnline(): boolean;
   /** Calls `listener` after each change. Returns a function that ends the subscription. */
   subscribeToOnline(listener: (isOnline: boolean) => void): () => void;
-  /** Returns the IPv4 address on Wi-Fi or Ethernet, at which phones reach this device, or null. */
+  /** Returns the private IPv4 address for phones: on Wi-Fi, a hotspot or Ethernet. Else null. */
   getLocalAddress(): string | null;
   subscribeToLocalAddress(listener: (address: string | null) => void): () => void;
 }

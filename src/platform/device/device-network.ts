@@ -1,23 +1,32 @@
-import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import NetInfo from '@react-native-community/netinfo';
+import NativeMediaEngine from '../../../specs/NativeMediaEngine';
 import { createObservableValue } from '../../utils/observable-value';
 import type { Network } from '../network';
+import { chooseLocalAddress } from './choose-local-address';
 
-function getLocalAddress({ details }: NetInfoState): string | null {
-  const address = details && 'ipAddress' in details ? details.ipAddress : null;
-  // NetInfo reports 0.0.0.0 for an interface that has no address yet.
-  return typeof address === 'string' && address !== '0.0.0.0' ? address : null;
-}
+/** NetInfo describes only the default route, so it reports no change of a hotspot or second LAN. */
+const ADDRESS_POLL_INTERVAL_MS = 2000;
 
 export function createDeviceNetwork(): Network {
-  // Without this, NetInfo polls a third-party host.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
   const isOnline = createObservableValue(true);
   const localAddress = createObservableValue<string | null>(null);
-  NetInfo.addEventListener((state) => {
+  let hasDefaultRoute = true;
+
+  function updateState(): void {
+    localAddress.setValue(chooseLocalAddress(NativeMediaEngine.getInterfaceAddresses()));
+    isOnline.setValue(hasDefaultRoute || localAddress.getValue() !== null);
+  }
+
+  // Without this, NetInfo polls a third-party host.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  NetInfo.addEventListener(({ type }) => {
     // `isConnected` is false for the type `unknown` too, which may be a working interface.
-    isOnline.setValue(state.type !== 'none');
-    localAddress.setValue(getLocalAddress(state));
+    hasDefaultRoute = type !== 'none';
+    updateState();
   });
+  setInterval(updateState, ADDRESS_POLL_INTERVAL_MS);
+  updateState();
+
   return {
     isOnline: isOnline.getValue,
     subscribeToOnline: isOnline.subscribe,

@@ -55,7 +55,11 @@ Object.assign(NativeModules, {
     setFeed: jest.fn(),
   },
   NativeHardwareKeyboard: {},
-  NativeMediaEngine: { onEvent: subscribe, sendCommand: jest.fn() },
+  NativeMediaEngine: {
+    onEvent: subscribe,
+    sendCommand: jest.fn(),
+    getInterfaceAddresses: () => ({}),
+  },
   NativeThermalState: {},
 });
 
