@@ -1,5 +1,6 @@
 #include "AtomicFile.h"
 
+#include <fcntl.h>
 #include <unistd.h>
 
 #include <cerrno>
@@ -9,13 +10,26 @@
 
 namespace takedeck {
 
+namespace {
+
+bool syncFile(int fileDescriptor) {
+#ifdef __APPLE__
+  // After fsync, the drive may still write the rename before the content.
+  return fcntl(fileDescriptor, F_FULLFSYNC) == 0;
+#else
+  return fsync(fileDescriptor) == 0;
+#endif
+}
+
+}  // namespace
+
 void writeFileAtomically(const std::string& path, std::string_view content) {
   const std::string temporaryPath = path + ".tmp";
   const std::unique_ptr<FILE, int (*)(FILE*)> file(std::fopen(temporaryPath.c_str(), "wb"),
                                                    &std::fclose);
   const bool isReplaced =
       file && std::fwrite(content.data(), 1, content.size(), file.get()) == content.size() &&
-      std::fflush(file.get()) == 0 && fsync(fileno(file.get())) == 0 &&
+      std::fflush(file.get()) == 0 && syncFile(fileno(file.get())) &&
       std::rename(temporaryPath.c_str(), path.c_str()) == 0;
   if (!isReplaced) {
     const int errorNumber = errno;
