@@ -1,51 +1,47 @@
 import type { HttpServer } from 'vite';
 import { WebSocketServer, type WebSocket } from 'ws';
-import { startHostEngine } from '../engine/host-engine';
-import { PUSH_HEADER_BYTE_COUNT, type PushHeader } from '../push-message';
+import { startHostEngine, type HostEngine } from '../engine/host-engine';
+import { PUSH_HEADER_BYTE_COUNT, type PushHeader, type RelayCommand } from '../relay-protocol';
+import { relayMonitors } from './monitor-relay';
+import { startSimulatedCapture } from './simulated-capture';
 import { relayWebPage } from './web-page-relay';
 
-const PICTURE_HEADER_BYTE_COUNT = 12;
-const MAX_BUFFERED_BYTE_COUNT = 8_000_000;
-
-/** Returns the length of the first picture in `bytes`, or Infinity if its header is incomplete. */
-function getPictureByteCount(bytes: Buffer): number {
-  return bytes.length < PICTURE_HEADER_BYTE_COUNT
-    ? Infinity
-    : PICTURE_HEADER_BYTE_COUNT + bytes.readInt32LE(4) * bytes.readInt32LE(8) * 4;
+function pushPicture(engine: HostEngine, message: Buffer): void {
+  const { sourceId, ...size }: PushHeader = JSON.parse(
+    message.toString('utf8', 0, PUSH_HEADER_BYTE_COUNT),
+  );
+  engine.pushPicture(sourceId, {
+    format: 'rgba',
+    ...size,
+    pixels: message.subarray(PUSH_HEADER_BYTE_COUNT),
+    timestampUs: Date.now() * 1000,
+  });
 }
 
 function relayEngine(socket: WebSocket): void {
   const engine = startHostEngine();
-  engine.subscribeToEvents((event) => socket.send(JSON.stringify(event)));
-  socket.on('message', (data: Buffer, isBinary) => {
-    if (!isBinary) {
-      engine.sendLine(data.toString());
-      return;
-    }
-    const { sourceId, ...size }: PushHeader = JSON.parse(
-      data.toString('utf8', 0, PUSH_HEADER_BYTE_COUNT),
-    );
-    const pixels = data.subarray(PUSH_HEADER_BYTE_COUNT);
-    engine.pushPicture(sourceId, {
-      format: 'rgba',
-      ...size,
-      pixels,
-      timestampUs: Date.now() * 1000,
-    });
-  });
-  socket.on('close', engine.stop);
+  const monitors = relayMonitors(engine.monitorStream, (message) => socket.send(message));
+  let stopCapture: (() => void) | null = null;
 
-  let pendingBytes = Buffer.alloc(0);
-  engine.monitorStream.on('data', (chunk: Buffer) => {
-    pendingBytes = Buffer.concat([pendingBytes, chunk]);
-    while (pendingBytes.length >= getPictureByteCount(pendingBytes)) {
-      const byteCount = getPictureByteCount(pendingBytes);
-      socket.send(pendingBytes.subarray(0, byteCount), () => engine.monitorStream.resume());
-      pendingBytes = pendingBytes.subarray(byteCount);
+  function runCommand(line: string): void {
+    const command: RelayCommand = JSON.parse(line);
+    if (command.type === 'simulateCapture') {
+      stopCapture?.();
+      stopCapture = command.device && startSimulatedCapture(engine, command.device);
+    } else if (command.type === 'acknowledgePicture') {
+      monitors.acknowledgePicture(command.monitorId);
+    } else {
+      engine.sendLine(line);
     }
-    if (socket.bufferedAmount > MAX_BUFFERED_BYTE_COUNT) {
-      engine.monitorStream.pause();
-    }
+  }
+
+  engine.subscribeToEvents((event) => socket.send(JSON.stringify(event)));
+  socket.on('message', (data: Buffer, isBinary) =>
+    isBinary ? pushPicture(engine, data) : runCommand(data.toString()),
+  );
+  socket.on('close', () => {
+    stopCapture?.();
+    void engine.stop();
   });
 }
 

@@ -1,11 +1,10 @@
 import type { EngineEvent } from '../../src/domain/engine/protocol';
 import type { PlatformServices } from '../../src/platform/platform-services';
 import { createEmitter } from '../../src/utils/emitter';
+import { MONITOR_HEADER_BYTE_COUNT, type RelayCommand } from '../relay-protocol';
 import { createCanvasView } from './create-canvas-view';
-import { encodePushedPicture } from './encode-pushed-picture';
-import { pushedPictures } from './pushed-pictures';
-
-const PICTURE_HEADER_BYTE_COUNT = 12;
+import { relayPushedPictures } from './relay-pushed-pictures';
+import { capturedDeviceId, simulatedAudioDevices } from './simulated-audio-devices';
 
 /** Reaches the real engine's Linux host through the preview server. */
 export async function connectRealEngine(): Promise<Pick<PlatformServices, 'engine' | 'VideoView'>> {
@@ -16,9 +15,15 @@ export async function connectRealEngine(): Promise<Pick<PlatformServices, 'engin
   const events = createEmitter<EngineEvent>();
   const monitors = new Map<number, CanvasRenderingContext2D>();
   let nextMonitorId = 0;
-  const sendCommand = (command: object): void => socket.send(JSON.stringify(command));
+  const sendCommand = (command: RelayCommand): void => socket.send(JSON.stringify(command));
 
-  pushedPictures.subscribe((picture) => socket.send(encodePushedPicture(picture)));
+  relayPushedPictures(socket);
+  capturedDeviceId.subscribe((deviceId) =>
+    sendCommand({
+      type: 'simulateCapture',
+      device: simulatedAudioDevices.getInputs().find(({ id }) => id === deviceId) ?? null,
+    }),
+  );
 
   socket.onmessage = ({ data }: MessageEvent<string | ArrayBuffer>) => {
     if (typeof data === 'string') {
@@ -29,10 +34,11 @@ export async function connectRealEngine(): Promise<Pick<PlatformServices, 'engin
     monitors
       .get(monitorId)
       ?.putImageData(
-        new ImageData(new Uint8ClampedArray(data, PICTURE_HEADER_BYTE_COUNT), width),
+        new ImageData(new Uint8ClampedArray(data, MONITOR_HEADER_BYTE_COUNT), width),
         0,
         0,
       );
+    requestAnimationFrame(() => sendCommand({ type: 'acknowledgePicture', monitorId }));
   };
 
   const VideoView = createCanvasView((feed, context) => {

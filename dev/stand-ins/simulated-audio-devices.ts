@@ -23,7 +23,7 @@ export function getChannelTone(channelIndex: number): Tone {
   return { frequencyHz: 220 + 110 * channelIndex, amplitude: 0.25 };
 }
 
-/** The stand-in engine generates the tones and plays the monitor bus itself. */
+/** Whichever engine runs is given the tones of `capturedDeviceId`. Only the stand-in engine plays the monitor bus. */
 export const simulatedAudioDevices: AudioDevices = {
   getInputs: inputs.getValue,
   subscribeToInputs: inputs.subscribe,

@@ -8,6 +8,8 @@ import { pushedPictures } from './pushed-pictures';
 
 const WIDTH = 960;
 const HEIGHT = 540;
+/** The link carries a smaller picture than the viewfinder, so that one computer can run four phones. */
+const PUSH_SCALE = 2 / 3;
 const FRAME_INTERVAL_MS = 66;
 /** Where a person stands, as a fraction of the stage's width. */
 const UPRIGHT_SUBJECT_X = 0.33;
@@ -18,11 +20,18 @@ export const simulatedCameraInterruption = createObservableValue(false);
 
 export const simulatedBattery: Battery = { getPercent: async () => 64 };
 
-/** A worker's timer keeps its rate while the tab is hidden. Returns a function that stops it. */
+/**
+ * A worker's timer keeps its rate while the tab is hidden. It waits for `listener`, so that a slow
+ * tab skips frames. Returns a function that stops it.
+ */
 function startFrameTimer(listener: () => void): () => void {
-  const script = `setInterval(() => postMessage(null), ${FRAME_INTERVAL_MS})`;
+  const script = `onmessage = () => setTimeout(() => postMessage(null), ${FRAME_INTERVAL_MS})`;
   const worker = new Worker(`data:text/javascript,${script}`);
-  worker.onmessage = listener;
+  worker.onmessage = () => {
+    listener();
+    worker.postMessage(null);
+  };
+  worker.postMessage(null);
   return () => worker.terminate();
 }
 
@@ -54,7 +63,7 @@ function CameraView(props: CameraViewProps): ReactElement {
       width,
       height,
     );
-    void createImageBitmap(context.canvas).then((image) =>
+    void createImageBitmap(canvas, { resizeWidth: canvas.width * PUSH_SCALE }).then((image) =>
       pushedPictures.emit({ sourceId, image }),
     );
   });
