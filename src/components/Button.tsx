@@ -3,7 +3,8 @@ import { ActivityIndicator } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/theme';
 import { Icon, type IconComponent } from './Icon';
-import { Text } from './Text';
+import { CONSOLE_FONT_SCALE, Text } from './Text';
+import { useFontScale } from './text-system';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const VARIANTS = {
@@ -36,6 +37,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { container, color } = VARIANTS[variant];
+  const canWrap = useFontScale() > CONSOLE_FONT_SCALE && label.includes(' ');
   const isLarge = size === 'large';
   return (
     <Touchable
@@ -57,8 +59,8 @@ export function Button({
       )}
       <Text
         font="semibold"
-        numberOfLines={1}
-        classes={['shrink', `text-${color}`, isLarge && 'text-base']}
+        numberOfLines={canWrap ? 2 : 1}
+        classes={['shrink text-center', `text-${color}`, isLarge && 'text-base']}
       >
         {label}
       </Text>

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { useTheme } from '../theme/theme';
 import { CODE_LENGTH, parseCode } from '../utils/parse-code';
-import { CONSOLE_FONT_SCALE, Text } from './Text';
+import { CONSOLE_FONT_SCALE, Text, TextInput } from './Text';
 
 /** UIKit delivers no touches to a view whose opacity is 0.01 or less. */
 const HIDDEN_INPUT_OPACITY = 0.02;
@@ -28,7 +28,7 @@ export function CodeInput({
   onChange,
   onComplete,
 }: CodeInputProps): ReactElement {
-  const { tw, scheme } = useTheme();
+  const { tw } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = isFocused ? Math.min(value.length, CODE_LENGTH - 1) : null;
   const idleBorder = errorMessage ? 'border-danger' : 'border-border';
@@ -70,10 +70,8 @@ export function CodeInput({
           value={value}
           autoFocus={autoFocus}
           caretHidden
-          disableFullscreenUI
           inputMode="numeric"
           autoComplete="one-time-code"
-          keyboardAppearance={scheme}
           onChangeText={changeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

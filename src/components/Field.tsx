@@ -3,11 +3,11 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { View, type TextInputProps } from 'react-native';
 import { FONT_FAMILIES, useTheme } from '../theme/theme';
 import { IconButton } from './Button';
 import { Icon, type IconComponent } from './Icon';
-import { Text } from './Text';
+import { Text, TextInput } from './Text';
 
 /** For addresses, keys and codes. */
 export const VERBATIM_INPUT: TextInputProps = {
@@ -37,7 +37,7 @@ export function Field({
   ...props
 }: FieldProps): ReactElement {
   const { t } = useTranslation();
-  const { tw, colors, scheme } = useTheme();
+  const { tw } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const idleBorder = isFocused ? 'border-accent' : 'border-border';
@@ -60,9 +60,6 @@ export function Field({
         <TextInput
           aria-label={label}
           placeholder={icon ? label : undefined}
-          placeholderTextColor={colors.muted}
-          keyboardAppearance={scheme}
-          disableFullscreenUI
           secureTextEntry={isSecret && !isRevealed}
           {...props}
           onFocus={(event) => {
@@ -74,7 +71,7 @@ export function Field({
             props.onBlur?.(event);
           }}
           style={[
-            tw('min-w-0 flex-1 px-3 text-[16px] text-text', icon ? 'min-h-[42px]' : 'min-h-[46px]'),
+            tw('min-w-0 flex-1 px-3 text-[16px] text-text', icon ? 'min-h-11' : 'min-h-[46px]'),
             { fontFamily: FONT_FAMILIES.regular, outlineWidth: 0, outlineStyle: 'solid' },
           ]}
         />

@@ -6,7 +6,8 @@ import { PAGE_GRADIENT } from '../theme/colors';
 import { useTheme } from '../theme/theme';
 import { Gradient } from './Gradient';
 import { Icon, type IconComponent } from './Icon';
-import { Text } from './Text';
+import { CONSOLE_FONT_SCALE, Text } from './Text';
+import { MaxFontScaleContext } from './text-system';
 
 const TAB_BAR_CLEARANCE = 96;
 
@@ -45,28 +46,35 @@ export function HomePage({
     <View style={tw('flex-1 bg-background')}>
       <Gradient colors={PAGE_GRADIENT} angleDegrees={135} />
       <SafeAreaView edges={['top', 'left', 'right']} style={tw('flex-1')}>
-        <View
-          style={tw('flex-row items-center gap-3', isPhone ? phonePadding : 'px-12 pt-11 pb-5')}
-        >
-          {!isPhone && (
-            <View
-              style={tw('h-11 w-11 items-center justify-center rounded-control bg-accent-fill')}
-            >
-              <Icon icon={icon} color="on-fill" size={22} />
-            </View>
-          )}
-          <View style={tw('flex-1')}>
-            <Text role="heading" font="semibold" numberOfLines={1} classes="text-xl tracking-tight">
-              {title}
-            </Text>
-            {subtitle && (
-              <Text numberOfLines={1} classes="text-muted">
-                {subtitle}
-              </Text>
+        <MaxFontScaleContext value={CONSOLE_FONT_SCALE}>
+          <View
+            style={tw('flex-row items-center gap-3', isPhone ? phonePadding : 'px-12 pt-11 pb-5')}
+          >
+            {!isPhone && (
+              <View
+                style={tw('h-11 w-11 items-center justify-center rounded-control bg-accent-fill')}
+              >
+                <Icon icon={icon} color="on-fill" size={22} />
+              </View>
             )}
+            <View style={tw('flex-1')}>
+              <Text
+                role="heading"
+                font="semibold"
+                numberOfLines={1}
+                classes="text-xl tracking-tight"
+              >
+                {title}
+              </Text>
+              {subtitle && (
+                <Text numberOfLines={1} classes="text-muted">
+                  {subtitle}
+                </Text>
+              )}
+            </View>
+            {actions}
           </View>
-          {actions}
-        </View>
+        </MaxFontScaleContext>
         {children}
       </SafeAreaView>
     </View>

@@ -1,9 +1,8 @@
 import type { ClassValue } from 'clsx';
-import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useContext, type ReactElement } from 'react';
+import type { TextInputProps, TextProps as NativeTextProps } from 'react-native';
 import { FONT_FAMILIES, useTheme } from '../theme/theme';
-
-const MAX_FONT_SCALE = 1.6;
+import { MaxFontScaleContext, TextSystemContext } from './text-system';
 
 /** For text on the console, which never scrolls. */
 export const CONSOLE_FONT_SCALE = 1.15;
@@ -16,11 +15,29 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ font = 'regular', classes, style, ...props }: TextProps): ReactElement {
   const { tw } = useTheme();
+  const system = useContext(TextSystemContext);
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
-    <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+    <system.Text
+      maxFontSizeMultiplier={maxFontScale}
       {...props}
       style={[tw('text-sm text-text'), tw(classes), { fontFamily: FONT_FAMILIES[font] }, style]}
+    />
+  );
+}
+
+/** A bare input with the app's font limit and keyboard. Forms use `Field`. */
+export function TextInput(props: TextInputProps): ReactElement {
+  const { colors, scheme } = useTheme();
+  const system = useContext(TextSystemContext);
+  const maxFontScale = useContext(MaxFontScaleContext);
+  return (
+    <system.TextInput
+      disableFullscreenUI
+      maxFontSizeMultiplier={maxFontScale}
+      keyboardAppearance={scheme}
+      placeholderTextColor={colors.muted}
+      {...props}
     />
   );
 }

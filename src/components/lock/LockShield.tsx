@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useTheme } from '../../theme/theme';
+import { Backdrop } from '../Backdrop';
 import { useShowLock } from './use-show-lock';
 
 /** While the show is locked, keeps every touch from its children and says how to unlock. */
@@ -16,14 +17,7 @@ export function LockShield({ children }: { children: ReactNode }): ReactElement 
       >
         {children}
       </View>
-      {isLocked && (
-        <Pressable
-          accessible={false}
-          focusable={false}
-          onPress={showUnlockHint}
-          style={tw('absolute inset-0')}
-        />
-      )}
+      {isLocked && <Backdrop onPress={showUnlockHint} />}
     </View>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScreenClass } from '../../hooks/use-screen-class';
 import { ThemeProvider, useTheme } from '../../theme/theme';
+import { Backdrop } from '../Backdrop';
 import { LockButton } from './LockButton';
 import { useShowLock } from './use-show-lock';
 
@@ -20,12 +21,7 @@ export function SheetLock({ children }: { children: ReactNode }): ReactElement {
       <View style={tw('flex-1', isLocked && 'hidden')}>{children}</View>
       {isLocked && (
         <ThemeProvider scheme="dark">
-          <Pressable
-            accessible={false}
-            focusable={false}
-            onPress={showUnlockHint}
-            style={tw('absolute inset-0')}
-          />
+          <Backdrop onPress={showUnlockHint} />
           <View style={[tw('absolute', isPhone ? 'mr-2.5 mt-1' : 'mr-3 mt-2'), { top, right }]}>
             <LockButton />
           </View>

@@ -1,12 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntrance } from '../../hooks/use-entrance';
 import { useScreenClass } from '../../hooks/use-screen-class';
 import { useSuspendedShortcuts } from '../../hooks/use-suspended-shortcuts';
 import { useTheme } from '../../theme/theme';
+import { Backdrop } from '../Backdrop';
 import { IconButton } from '../Button';
 import { Text } from '../Text';
 import { useOverlayControls } from './overlay-context';
@@ -50,12 +51,7 @@ export function Sheet({
           { paddingTop: insets.top + EDGE_MARGIN },
         ]}
       >
-        <Pressable
-          accessible={false}
-          focusable={false}
-          onPress={dismiss}
-          style={tw('absolute inset-0')}
-        />
+        <Backdrop onPress={dismiss} />
         <Animated.View
           role="dialog"
           aria-label={title}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useMeasuredSize } from '../../hooks/use-measured-size';
 import { useAppStore, useShow } from '../../hooks/use-runtime';
@@ -13,7 +13,7 @@ import { GoLiveButton, StopAllButton } from '../outputs/OutputButtons';
 import { OutputStatusSheet } from '../outputs/OutputStatusSheet';
 import { AlertPill, BitratePill, PhasePill, RecordingPill } from '../outputs/SummaryPills';
 import { useOpenOverlay } from '../overlay/overlay-context';
-import { CONSOLE_FONT_SCALE } from '../Text';
+import { useFontScale } from '../text-system';
 
 /**
  * The top bar's "Go live" button, or the outputs' status. It takes the width that the rest of the
@@ -23,7 +23,7 @@ export function OutputSummary(): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { isPhone, isLandscape } = useScreenClass();
-  const textScale = Math.min(useWindowDimensions().fontScale, CONSOLE_FONT_SCALE);
+  const textScale = useFontScale();
   const [{ width }, onLayout] = useMeasuredSize();
   const openOverlay = useOpenOverlay();
   const outputs = useShow((document) => document.outputs);

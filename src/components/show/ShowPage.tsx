@@ -15,6 +15,8 @@ import { LockContext } from '../lock/lock-context';
 import { LockButton } from '../lock/LockButton';
 import { LockShield } from '../lock/LockShield';
 import { useShowLock } from '../lock/use-show-lock';
+import { CONSOLE_FONT_SCALE } from '../Text';
+import { MaxFontScaleContext } from '../text-system';
 import { OutputSummary } from './OutputSummary';
 import { ShowNavigation } from './ShowNavigation';
 import { ShowTitle } from './ShowTitle';
@@ -40,19 +42,21 @@ export function ShowPage({ title, children }: ShowPageProps): ReactElement {
   return (
     <SafeAreaView style={tw('flex-1 bg-background')}>
       <LockContext value={isLocked ? 'locked' : 'unlocked'}>
-        <View
-          style={tw('flex-row items-center', isPhone ? 'h-13 gap-1.5 px-2.5' : 'h-15 gap-2 px-3')}
-        >
-          <IconButton
-            icon={ChevronLeft}
-            label={t(title ? 'show.backToSwitcher' : 'show.leave')}
-            onPress={title ? () => navigation.popTo('Switcher') : leaveShow}
-          />
-          <ShowTitle title={title} />
-          <OutputSummary />
-          <ShowNavigation />
-          <LockButton />
-        </View>
+        <MaxFontScaleContext value={CONSOLE_FONT_SCALE}>
+          <View
+            style={tw('flex-row items-center', isPhone ? 'h-13 gap-1.5 px-2.5' : 'h-15 gap-2 px-3')}
+          >
+            <IconButton
+              icon={ChevronLeft}
+              label={t(title ? 'show.backToSwitcher' : 'show.leave')}
+              onPress={title ? () => navigation.popTo('Switcher') : leaveShow}
+            />
+            <ShowTitle title={title} />
+            <OutputSummary />
+            <ShowNavigation />
+            <LockButton />
+          </View>
+        </MaxFontScaleContext>
         {hasInputs && <LocalNetworkNotice classes="mx-3 mb-2" />}
         <LockShield>{children}</LockShield>
       </LockContext>

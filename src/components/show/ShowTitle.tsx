@@ -6,7 +6,7 @@ import { getShowVideoSettings } from '../../domain/entitlement/gates';
 import { useAppStore, useShow } from '../../hooks/use-runtime';
 import { useScreenClass } from '../../hooks/use-screen-class';
 import { useTheme } from '../../theme/theme';
-import { CONSOLE_FONT_SCALE, Text } from '../Text';
+import { Text } from '../Text';
 
 interface ShowTitleProps {
   /** The screen's name. The Switcher has none and shows the show's. */
@@ -27,20 +27,10 @@ export function ShowTitle({ title }: ShowTitleProps): ReactElement {
 
   return (
     <View style={tw(isPhone ? 'flex-1' : 'min-w-24 max-w-52 shrink')}>
-      <Text
-        role="heading"
-        font="semibold"
-        numberOfLines={1}
-        maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
-        classes="text-base"
-      >
+      <Text role="heading" font="semibold" numberOfLines={1} classes="text-base">
         {title ?? showName}
       </Text>
-      <Text
-        numberOfLines={1}
-        maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
-        classes={['text-xs', hasSaveFailed ? 'text-danger' : 'text-muted']}
-      >
+      <Text numberOfLines={1} classes={['text-xs', hasSaveFailed ? 'text-danger' : 'text-muted']}>
         {title && !hasSaveFailed ? showName : `${format} · ${t(`show.saveStatus.${saveStatus}`)}`}
       </Text>
     </View>

@@ -1,6 +1,6 @@
 import { test as baseTest, expect, type ConsoleMessage, type Page } from '@playwright/test';
 
-function isFault(message: ConsoleMessage) {
+export function isConsoleFault(message: ConsoleMessage) {
   // The browser logs every refused request, such as a wrong sign-in code, by itself.
   const isRefusedRequest = /^(Failed to load resource|WebSocket connection)/.test(message.text());
   const isUnknownClassName = message.text().includes('unknown or invalid utility');
@@ -14,7 +14,7 @@ export const test = baseTest.extend({
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.message));
     page.on('console', (message) => {
-      if (isFault(message)) {
+      if (isConsoleFault(message)) {
         errors.push(message.text());
       }
     });
