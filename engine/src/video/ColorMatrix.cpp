@@ -6,6 +6,12 @@ namespace takedeck {
 
 namespace {
 
+const glm::mat4 kSelectLuma(glm::vec4(1, 0, 0, 0), glm::vec4(0), glm::vec4(0),
+                            glm::vec4(0, 0, 0, 1));
+/** Moves U and V into the two components that the chroma plane stores. */
+const glm::mat4 kSelectChroma(glm::vec4(0), glm::vec4(1, 0, 0, 0), glm::vec4(0, 1, 0, 0),
+                              glm::vec4(0, 0, 0, 1));
+
 glm::vec3 getLumaWeights(AVColorSpace colorSpace) {
   switch (colorSpace) {
     case AVCOL_SPC_BT470BG:
@@ -31,6 +37,14 @@ glm::mat4 getRgbToYuvMatrix(AVColorSpace colorSpace, AVColorRange colorRange) {
                                   glm::vec4(blueDifference * chromaScale, 128.0F / 255),
                                   glm::vec4(redDifference * chromaScale, 128.0F / 255),
                                   glm::vec4(0, 0, 0, 1)));
+}
+
+glm::mat4 getRgbToPlaneMatrix(int componentCount) {
+  if (componentCount == 3) {
+    return glm::mat4(1.0F);
+  }
+  return (componentCount == 1 ? kSelectLuma : kSelectChroma) *
+         getRgbToYuvMatrix(AVCOL_SPC_BT709, AVCOL_RANGE_MPEG);
 }
 
 }  // namespace takedeck

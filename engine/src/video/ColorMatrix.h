@@ -12,4 +12,10 @@ namespace takedeck {
  */
 glm::mat4 getRgbToYuvMatrix(AVColorSpace colorSpace, AVColorRange colorRange);
 
+/**
+ * Returns the matrix from premultiplied RGBA to the values of a target plane with `componentCount`
+ * colour components: BT.709 limited-range Y for 1, its UV for 2, and RGB for 3.
+ */
+glm::mat4 getRgbToPlaneMatrix(int componentCount);
+
 }  // namespace takedeck

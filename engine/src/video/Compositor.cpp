@@ -4,6 +4,7 @@
 #include <glm/glm.hpp>
 
 #include "core/PictureScaler.h"
+#include "video/ColorMatrix.h"
 
 namespace takedeck {
 
@@ -12,6 +13,9 @@ namespace {
 constexpr float kNegligibleWeight = 0.0005F;
 /** A picture reduced by more than three is read from mipmaps, or fine detail would shimmer. */
 constexpr float kMaxBilinearReduction = 3.01F;
+/** How many source pixels away from a sample its filter still reads. */
+constexpr int kBilinearRadius = 1;
+constexpr int kTrilinearRadius = 64;
 constexpr int kMaxIdleFrameCount = 150;
 
 /** A sampling without an entry for the target's component count uses its entry for three. */
@@ -33,29 +37,6 @@ glm::mat4 getProjection(const TargetPlane& plane) {
   const float ySign = plane.isBottomUp ? -1.0F : 1.0F;
   return {glm::vec4(2, 0, 0, 0), glm::vec4(0, 2 * ySign, 0, 0), glm::vec4(0),
           glm::vec4(-1, -ySign, 0, 1)};
-}
-
-/** Returns source pixels per target pixel, along the more reduced of the quad's centre lines. */
-float getReduction(const DrawCall& call, Size targetSize) {
-  const auto projectPoint = [&](glm::vec2 point) {
-    const glm::vec4 position = call.positionMatrix * glm::vec4(point, 0, 1);
-    return glm::vec2(position) / position.w * glm::vec2(targetSize.width, targetSize.height);
-  };
-  const glm::vec2 pictureSize(call.frame->picture->width, call.frame->picture->height);
-  return std::max(glm::length(glm::vec2(call.textureMatrix[0]) * pictureSize) /
-                      glm::distance(projectPoint({0, 0.5F}), projectPoint({1, 0.5F})),
-                  glm::length(glm::vec2(call.textureMatrix[1]) * pictureSize) /
-                      glm::distance(projectPoint({0.5F, 0}), projectPoint({0.5F, 1})));
-}
-
-/** Limits drawing to `rows`, fractions of the height, and a margin for the filter's reach. */
-void setScissorRows(const TargetPlane& plane, glm::vec2 rows) {
-  constexpr float kMargin = 0.02F;
-  const glm::vec2 planeRows = plane.isBottomUp ? 1.0F - glm::vec2(rows.y, rows.x) : rows;
-  const int start = static_cast<int>((planeRows.x - kMargin) * plane.size.height) - 1;
-  const int end = static_cast<int>((planeRows.y + kMargin) * plane.size.height) + 2;
-  glEnable(GL_SCISSOR_TEST);
-  glScissor(0, start, plane.size.width, end - start);
 }
 
 /** Leaves out the planes that `colorMatrix` gives no weight. */
@@ -122,24 +103,36 @@ void Compositor::releaseIdleTextures() {
                 [](const auto& entry) { return entry.second.idleFrameCount > kMaxIdleFrameCount; });
 }
 
-Compositor::Layer Compositor::uploadLayer(const DrawCall& call, Size targetSize) {
+GlPicture& Compositor::uploadRows(const DrawCall& call, PixelRange rows) {
+  const AVFrame& picture = *call.frame->picture;
+  const auto pixelFormat = static_cast<AVPixelFormat>(picture.format);
+  const Size size{picture.width, picture.height};
   auto& texture = sourceTextures_[call.sourceId];
   texture.idleFrameCount = 0;
-  if (texture.uploadedFrame.lock() != call.frame) {
-    const AVFrame& picture = *call.frame->picture;
-    const auto pixelFormat = static_cast<AVPixelFormat>(picture.format);
-    const Size size{picture.width, picture.height};
-    if (!texture.picture || !texture.picture->hasLayout(pixelFormat, size)) {
-      texture.picture.emplace(pixelFormat, size);
-    }
-    texture.picture->upload(picture);
+  if (!texture.picture || !texture.picture->hasLayout(pixelFormat, size)) {
+    texture.picture.emplace(pixelFormat, size);
+  }
+  if (texture.uploadedFrame.lock() != call.frame || !texture.uploadedRows.contains(rows)) {
+    texture.picture->upload(picture, rows);
     texture.uploadedFrame = call.frame;
+    texture.uploadedRows = rows;
   }
-  if (getReduction(call, targetSize) <= kMaxBilinearReduction) {
-    return {&*texture.picture, call};
+  return *texture.picture;
+}
+
+Compositor::Layer Compositor::uploadLayer(const DrawCall& call, Size targetSize) {
+  GlPicture& picture = uploadRows(call, {0, call.frame->picture->height});
+  Layer layer{&picture, call};
+  if (getReduction(call, targetSize) > kMaxBilinearReduction) {
+    picture.updateMipmaps();
+    layer.filter = TextureFilter::Trilinear;
   }
-  texture.picture->updateMipmaps();
-  return {&*texture.picture, call, TextureFilter::Trilinear};
+  if (call.frame->hasAlpha) {
+    layer.visibleBounds = findQuadBounds(
+        call, picture.getVisibleColumns(), picture.getVisibleRows(),
+        layer.filter == TextureFilter::Trilinear ? kTrilinearRadius : kBilinearRadius);
+  }
+  return layer;
 }
 
 std::vector<Compositor::Layer> Compositor::uploadLayers(const std::vector<DrawCall>& calls,
@@ -185,8 +178,13 @@ void Compositor::appendIncoming(const RenderPlan& plan, const std::vector<Target
 
 void Compositor::drawLayer(const Layer& layer, const TargetPlane& plane) const {
   const DrawCall& call = layer.call;
-  DrawUniforms uniforms{getProjection(plane) * call.positionMatrix, call.textureMatrix,
-                        plane.fromRgb, layer.mask.value_or(Mask{}), layer.crossFadeAmount};
+  DrawUniforms uniforms{.positionMatrix = getProjection(plane) * call.positionMatrix,
+                        .textureMatrix = call.textureMatrix,
+                        .bounds = layer.visibleBounds,
+                        .colorMatrix = getRgbToPlaneMatrix(plane.componentCount),
+                        .opacity = call.opacity,
+                        .mask = layer.mask.value_or(Mask{}),
+                        .crossFadeAmount = layer.crossFadeAmount};
   PlaneSampling sampling = PlaneSampling::None;
   if (layer.picture != nullptr) {
     const bool isUntransformed =
@@ -195,10 +193,6 @@ void Compositor::drawLayer(const Layer& layer, const TargetPlane& plane) const {
     layer.picture->bindTextures(0, layer.filter, unscaledSize);
     if (layer.crossFadePicture != nullptr) {
       layer.crossFadePicture->bindTextures(kCrossFadeTextureUnit, layer.filter, unscaledSize);
-    }
-    if (isUntransformed && call.frame && call.frame->hasAlpha) {
-      // Most of a lower third's picture is transparent.
-      setScissorRows(plane, layer.picture->getVisibleRows());
     }
     if (call.frame && isHdr(*call.frame->picture)) {
       sampling = PlaneSampling::Hdr;
@@ -210,7 +204,6 @@ void Compositor::drawLayer(const Layer& layer, const TargetPlane& plane) const {
                                 plane.componentCount);
     }
   }
-  uniforms.colorMatrix *= call.opacity;
   if (layer.needsBlending()) {
     glEnable(GL_BLEND);
   } else {
@@ -219,25 +212,33 @@ void Compositor::drawLayer(const Layer& layer, const TargetPlane& plane) const {
   ShaderVariant variant{sampling, plane.componentCount, layer.getEffect()};
   variant.componentCount = shaders_.contains(variant) ? plane.componentCount : 3;
   shaders_.at(variant).drawQuad(uniforms);
-  glDisable(GL_SCISSOR_TEST);
 }
 
 void Compositor::drawLayers(const std::vector<Layer>& layers,
-                            const std::vector<TargetPlane>& planes) const {
+                            const std::vector<TargetPlane>& planes,
+                            std::optional<PixelRange> rows) const {
   // One pass per plane: on a tiled GPU, each change of framebuffer stores and reloads it.
-  for (const auto& plane : planes) {
+  for (size_t index = 0; index < planes.size(); ++index) {
+    const TargetPlane& plane = planes[index];
     glBindFramebuffer(GL_FRAMEBUFFER, plane.framebuffer);
     glViewport(0, 0, plane.size.width, plane.size.height);
-    const glm::vec4 black = plane.fromRgb * glm::vec4(0, 0, 0, 1);
+    if (rows) {
+      const PixelRange planeRows = rows->convertToPlane(index);
+      glEnable(GL_SCISSOR_TEST);
+      glScissor(0, planeRows.start, plane.size.width, planeRows.getCount());
+    }
+    const glm::vec4 black = getRgbToPlaneMatrix(plane.componentCount) * glm::vec4(0, 0, 0, 1);
     glClearColor(black.r, black.g, black.b, black.a);
     glClear(GL_COLOR_BUFFER_BIT);
     for (const auto& layer : layers) {
       drawLayer(layer, plane);
     }
   }
+  glDisable(GL_SCISSOR_TEST);
 }
 
-void Compositor::drawPlan(const RenderPlan& plan, const std::vector<TargetPlane>& planes) {
+std::vector<Compositor::Layer> Compositor::uploadPlan(const RenderPlan& plan,
+                                                      const std::vector<TargetPlane>& planes) {
   const Size size = planes.front().size;
   auto layers = uploadLayers(plan.base, size);
   if (plan.incomingOpacity > 0) {
@@ -252,7 +253,28 @@ void Compositor::drawPlan(const RenderPlan& plan, const std::vector<TargetPlane>
   if (plan.watermark) {
     layers.push_back(uploadLayer(*plan.watermark, size));
   }
-  drawLayers(layers, planes);
+  return layers;
+}
+
+void Compositor::drawPlan(const RenderPlan& plan, const std::vector<TargetPlane>& planes) {
+  drawLayers(uploadPlan(plan, planes), planes);
+}
+
+PixelRange Compositor::drawOverlaidRows(const RenderPlan& plan,
+                                        const std::vector<TargetPlane>& planes) {
+  RenderPlan overlayPlan = plan;
+  overlayPlan.base.erase(overlayPlan.base.begin());
+  auto layers = uploadPlan(overlayPlan, planes);
+  PixelRange rows;
+  for (const auto& layer : layers) {
+    rows = rows.merge(findTargetRows(layer.call, layer.visibleBounds, planes.front().size.height));
+  }
+  if (!rows.isEmpty()) {
+    const DrawCall& background = plan.base.front();
+    layers.insert(layers.begin(), {&uploadRows(background, rows), background});
+    drawLayers(layers, planes, rows);
+  }
+  return rows;
 }
 
 }  // namespace takedeck

@@ -2,15 +2,13 @@
 
 #include <cstring>
 
-#include "core/PictureScaler.h"
-
 namespace takedeck {
 
 namespace {
 
-/** Whether the plan is one untouched source picture that already has the output's format. */
-bool isPassthrough(const RenderPlan& plan, Size frameSize) {
-  if (plan.base.size() != 1 || plan != RenderPlan{plan.base}) {
+/** Whether the first layer fills the frame unscaled and already has the output's format. */
+bool hasUnchangedBackground(const RenderPlan& plan, Size frameSize) {
+  if (plan.base.empty() || plan.incomingOpacity > 0) {
     return false;
   }
   const DrawCall& call = plan.base.front();
@@ -59,12 +57,20 @@ void FeedRenderer::beginFrame(std::shared_ptr<const SceneSnapshot> snapshot, boo
 }
 
 FeedRenderer::Picture FeedRenderer::renderPlan(const RenderPlan& plan) {
-  if (isPassthrough(plan, snapshot_->frameSize)) {
-    const VideoFramePtr& frame = plan.base.front().frame;
-    return {frame, frame->picture.get()};
+  const Size size = snapshot_->frameSize;
+  if (!hasUnchangedBackground(plan, size)) {
+    compositor_.drawPlan(plan, target_->getTargetPlanes());
+    return target_->download();
   }
-  compositor_.drawPlan(plan, target_->getTargetPlanes());
-  return target_->download();
+  // Only the rows under a title, an inset or the watermark go to the GPU and back.
+  const VideoFramePtr& background = plan.base.front().frame;
+  const PixelRange rows = compositor_.drawOverlaidRows(plan, target_->getTargetPlanes());
+  if (rows.isEmpty()) {
+    return {background, background->picture.get()};
+  }
+  auto picture = scaler_.convert(*background->picture, AV_PIX_FMT_NV12, size);
+  target_->downloadRows(*picture, rows);
+  return picture;
 }
 
 FeedRenderer::Picture FeedRenderer::renderFeed(const std::string& feedId) {

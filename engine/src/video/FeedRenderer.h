@@ -1,5 +1,6 @@
 #pragma once
 
+#include "core/PictureScaler.h"
 #include "video/Compositor.h"
 #include "video/GlContext.h"
 #include "video/Watermark.h"
@@ -19,8 +20,10 @@ class FeedRenderer {
   /** While suspended it makes no GL call: feeds repeat their previous picture, or are black. */
   void setSuspended(bool isSuspended);
 
-  /** Returns an NV12 or YUV420P picture of the frame size in BT.709 limited range. It has the
-   * watermark if the scene asks for one. */
+  /**
+   * Returns an NV12 or YUV420P picture of the frame size in BT.709 limited range. It has the
+   * watermark if the scene asks for one.
+   */
   Picture renderFeed(const std::string& feedId);
 
  private:
@@ -34,6 +37,7 @@ class FeedRenderer {
 
   std::unique_ptr<GlContext> glContext_;
   Compositor compositor_;
+  PictureScaler scaler_;
   Watermark watermark_;
   std::optional<GlPicture> target_;
   std::shared_ptr<const SceneSnapshot> snapshot_;

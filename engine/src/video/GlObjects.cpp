@@ -2,6 +2,7 @@
 
 #include <algorithm>
 #include <bit>
+#include <vector>
 
 namespace takedeck {
 
@@ -14,6 +15,16 @@ GlHandle createTextureHandle() {
   GLuint name = 0;
   glGenTextures(1, &name);
   return {name, [](GLuint texture) { glDeleteTextures(1, &texture); }};
+}
+
+/** OpenGL ES guarantees only RGBA, and one more format that the driver chooses per framebuffer. */
+bool canReadFramebufferAs(GLenum format) {
+  GLint driverFormat = 0;
+  GLint driverType = 0;
+  glGetIntegerv(GL_IMPLEMENTATION_COLOR_READ_FORMAT, &driverFormat);
+  glGetIntegerv(GL_IMPLEMENTATION_COLOR_READ_TYPE, &driverType);
+  return format == GL_RGBA ||
+         (static_cast<GLenum>(driverFormat) == format && driverType == GL_UNSIGNED_BYTE);
 }
 
 }  // namespace
@@ -35,12 +46,12 @@ GLenum GlTexture::getFormat() const {
   return bytesPerPixel_ == 4 ? GL_RGBA : planeFormat;
 }
 
-void GlTexture::upload(const uint8_t* pixels, int strideBytes) const {
+void GlTexture::upload(const uint8_t* pixels, int strideBytes, PixelRange rows) const {
   glBindTexture(GL_TEXTURE_2D, getName());
   glPixelStorei(GL_UNPACK_ALIGNMENT, 1);
   glPixelStorei(GL_UNPACK_ROW_LENGTH, strideBytes / bytesPerPixel_);
-  glTexSubImage2D(GL_TEXTURE_2D, 0, 0, 0, size_.width, size_.height, getFormat(), GL_UNSIGNED_BYTE,
-                  pixels);
+  glTexSubImage2D(GL_TEXTURE_2D, 0, 0, rows.start, size_.width, rows.getCount(), getFormat(),
+                  GL_UNSIGNED_BYTE, pixels + rows.start * strideBytes);
 }
 
 void GlTexture::generateMipmaps() const {
@@ -56,10 +67,29 @@ void GlTexture::bind(TextureFilter filter) const {
                   filter == TextureFilter::Trilinear ? GL_LINEAR_MIPMAP_LINEAR : levelFilter);
 }
 
-void GlTexture::download(uint8_t* pixels, int strideBytes) const {
+void GlTexture::download(uint8_t* pixels, int strideBytes, PixelRange rows) const {
   glPixelStorei(GL_PACK_ALIGNMENT, 1);
+  if (!canReadFramebufferAs(getFormat())) {
+    downloadAsRgba(pixels, strideBytes, rows);
+    return;
+  }
   glPixelStorei(GL_PACK_ROW_LENGTH, strideBytes / bytesPerPixel_);
-  glReadPixels(0, 0, size_.width, size_.height, getFormat(), GL_UNSIGNED_BYTE, pixels);
+  glReadPixels(0, rows.start, size_.width, rows.getCount(), getFormat(), GL_UNSIGNED_BYTE,
+               pixels + rows.start * strideBytes);
+}
+
+void GlTexture::downloadAsRgba(uint8_t* pixels, int strideBytes, PixelRange rows) const {
+  std::vector<uint8_t> rgbaPixels(size_.width * rows.getCount() * 4);
+  glPixelStorei(GL_PACK_ROW_LENGTH, 0);
+  glReadPixels(0, rows.start, size_.width, rows.getCount(), GL_RGBA, GL_UNSIGNED_BYTE,
+               rgbaPixels.data());
+  const uint8_t* rgbaPixel = rgbaPixels.data();
+  for (int row = rows.start; row < rows.end; ++row) {
+    uint8_t* pixel = pixels + row * strideBytes;
+    for (int column = 0; column < size_.width; ++column, rgbaPixel += 4) {
+      pixel = std::copy_n(rgbaPixel, bytesPerPixel_, pixel);
+    }
+  }
 }
 
 GlHandle GlTexture::createFramebuffer() const {

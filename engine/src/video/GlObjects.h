@@ -10,6 +10,7 @@
 #include <utility>
 
 #include "core/Format.h"
+#include "video/PixelRange.h"
 
 namespace takedeck {
 
@@ -46,12 +47,13 @@ class GlTexture {
  public:
   GlTexture(Size size, int bytesPerPixel);
 
-  void upload(const uint8_t* pixels, int strideBytes) const;
+  /** `pixels` is the first row of the whole plane, here and in `download`. */
+  void upload(const uint8_t* pixels, int strideBytes, PixelRange rows) const;
   void generateMipmaps() const;
   /** Binds to the active texture unit. `Trilinear` needs current mipmaps. */
   void bind(TextureFilter filter) const;
   /** Copies the bound framebuffer, whose attachment is this texture, to `pixels`. */
-  void download(uint8_t* pixels, int strideBytes) const;
+  void download(uint8_t* pixels, int strideBytes, PixelRange rows) const;
   GlHandle createFramebuffer() const;
 
   GLuint getName() const { return handle_.getName(); }
@@ -59,6 +61,7 @@ class GlTexture {
 
  private:
   GLenum getFormat() const;
+  void downloadAsRgba(uint8_t* pixels, int strideBytes, PixelRange rows) const;
 
   GlHandle handle_;
   Size size_;

@@ -8,35 +8,8 @@
 
 namespace takedeck {
 
-namespace {
-
-/** Moves U and V into the two components that the chroma plane stores. */
-const glm::mat4 kSelectChroma(glm::vec4(0), glm::vec4(1, 0, 0, 0), glm::vec4(0, 1, 0, 0),
-                              glm::vec4(0, 0, 0, 1));
-const glm::mat4 kSelectLuma(glm::vec4(1, 0, 0, 0), glm::vec4(0), glm::vec4(0),
-                            glm::vec4(0, 0, 0, 1));
-
-/** A premultiplied pixel is transparent when all its bytes are 0. */
-glm::vec2 findVisibleRows(const AVFrame& rgbaPicture) {
-  const std::vector<uint8_t> transparentRow(rgbaPicture.width * 4);
-  const auto isTransparent = [&](int row) {
-    return std::memcmp(rgbaPicture.data[0] + row * rgbaPicture.linesize[0], transparentRow.data(),
-                       transparentRow.size()) == 0;
-  };
-  int top = 0;
-  int bottom = rgbaPicture.height;
-  while (top < bottom && isTransparent(top)) {
-    ++top;
-  }
-  while (top < bottom && isTransparent(bottom - 1)) {
-    --bottom;
-  }
-  return glm::vec2(top, bottom) / static_cast<float>(rgbaPicture.height);
-}
-
-}  // namespace
-
-GlPicture::GlPicture(AVPixelFormat pixelFormat, Size size) : pixelFormat_(pixelFormat) {
+GlPicture::GlPicture(AVPixelFormat pixelFormat, Size size)
+    : pixelFormat_(pixelFormat), visibleColumns_{0, size.width}, visibleRows_{0, size.height} {
   if (pixelFormat == AV_PIX_FMT_RGBA) {
     planes_.emplace_back(size, 4);
     return;
@@ -52,15 +25,42 @@ GlPicture::GlPicture(AVPixelFormat pixelFormat, Size size) : pixelFormat_(pixelF
   toRgb_ = glm::inverse(getRgbToYuvMatrix(AVCOL_SPC_BT709, AVCOL_RANGE_MPEG));
 }
 
-void GlPicture::upload(const AVFrame& picture) {
-  hasMipmaps_ = false;
-  for (size_t index = 0; index < planes_.size(); ++index) {
-    planes_[index].upload(picture.data[index], picture.linesize[index]);
+/** A premultiplied pixel is transparent when all its bytes are 0. */
+void GlPicture::findVisiblePixels(const AVFrame& rgbaPicture) {
+  const int width = rgbaPicture.width;
+  const std::vector<uint32_t> transparentRow(width);
+  visibleColumns_ = {};
+  visibleRows_ = {};
+  for (int row = 0; row < rgbaPicture.height; ++row) {
+    const auto* pixels =
+        reinterpret_cast<const uint32_t*>(rgbaPicture.data[0] + row * rgbaPicture.linesize[0]);
+    if (std::memcmp(pixels, transparentRow.data(), width * sizeof(uint32_t)) == 0) {
+      continue;
+    }
+    visibleRows_ = visibleRows_.merge({row, row + 1});
+    PixelRange columns{0, width};
+    while (pixels[columns.start] == 0) {
+      ++columns.start;
+    }
+    while (pixels[columns.end - 1] == 0) {
+      --columns.end;
+    }
+    visibleColumns_ = visibleColumns_.merge(columns);
   }
+}
+
+void GlPicture::upload(const AVFrame& picture, PixelRange rows) {
+  hasMipmaps_ = false;
   if (pixelFormat_ == AV_PIX_FMT_RGBA) {
-    visibleRows_ = findVisibleRows(picture);
+    // The texture's other rows are transparent already.
+    const PixelRange previousRows = visibleRows_;
+    findVisiblePixels(picture);
+    rows = visibleRows_.merge(previousRows);
   } else {
     toRgb_ = glm::inverse(getRgbToYuvMatrix(getColorSpace(picture), picture.color_range));
+  }
+  for (size_t index = 0; index < planes_.size(); ++index) {
+    planes_[index].upload(picture.data[index], picture.linesize[index], rows.convertToPlane(index));
   }
 }
 
@@ -68,12 +68,17 @@ FfmpegPtr<AVFrame> GlPicture::download() {
   auto picture = allocatePicture(pixelFormat_, getSize());
   picture->colorspace = AVCOL_SPC_BT709;
   picture->color_range = AVCOL_RANGE_MPEG;
+  downloadRows(*picture, {0, picture->height});
+  return picture;
+}
+
+void GlPicture::downloadRows(AVFrame& picture, PixelRange rows) {
   const auto targets = getTargetPlanes();
   for (size_t index = 0; index < planes_.size(); ++index) {
     glBindFramebuffer(GL_FRAMEBUFFER, targets[index].framebuffer);
-    planes_[index].download(picture->data[index], picture->linesize[index]);
+    planes_[index].download(picture.data[index], picture.linesize[index],
+                            rows.convertToPlane(index));
   }
-  return picture;
 }
 
 void GlPicture::updateMipmaps() {
@@ -99,9 +104,8 @@ std::vector<TargetPlane> GlPicture::getTargetPlanes() {
   if (pixelFormat_ == AV_PIX_FMT_RGBA) {
     return {{framebuffers_[0].getName(), getSize()}};
   }
-  const glm::mat4 toYuv = glm::inverse(toRgb_);
-  return {{framebuffers_[0].getName(), planes_[0].getSize(), kSelectLuma * toYuv, false, 1},
-          {framebuffers_[1].getName(), planes_[1].getSize(), kSelectChroma * toYuv, false, 2}};
+  return {{framebuffers_[0].getName(), planes_[0].getSize(), false, 1},
+          {framebuffers_[1].getName(), planes_[1].getSize(), false, 2}};
 }
 
 }  // namespace takedeck

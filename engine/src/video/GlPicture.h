@@ -13,10 +13,9 @@ namespace takedeck {
 struct TargetPlane {
   GLuint framebuffer = 0;
   Size size;
-  /** Maps premultiplied RGBA to the values that the plane stores. */
-  glm::mat4 fromRgb{1.0F};
   /** Window surfaces show their first row at the bottom. */
   bool isBottomUp = false;
+  /** 1 for Y, 2 for UV and 3 for RGB. */
   int componentCount = 3;
 };
 
@@ -33,11 +32,15 @@ class GlPicture {
   Size getSize() const { return planes_.front().getSize(); }
   const glm::mat4& getToRgbMatrix() const { return toRgb_; }
 
-  /** The rows of the last upload that are not wholly transparent, as fractions of the height. */
-  glm::vec2 getVisibleRows() const { return visibleRows_; }
+  /** The bounding box of the pixels of the last upload that are not transparent. */
+  PixelRange getVisibleColumns() const { return visibleColumns_; }
+  PixelRange getVisibleRows() const { return visibleRows_; }
 
-  void upload(const AVFrame& picture);
+  /** Of a YUV picture only `rows` are uploaded. An RGBA picture is always complete afterwards. */
+  void upload(const AVFrame& picture, PixelRange rows);
   FfmpegPtr<AVFrame> download();
+  /** `picture` has this picture's layout. Its other rows stay as they are. */
+  void downloadRows(AVFrame& picture, PixelRange rows);
   /** Does nothing if the mipmaps are those of the last upload. */
   void updateMipmaps();
   /** A plane of `unscaledSize` maps one to one to the target, so it is not interpolated. */
@@ -46,11 +49,14 @@ class GlPicture {
   std::vector<TargetPlane> getTargetPlanes();
 
  private:
+  void findVisiblePixels(const AVFrame& rgbaPicture);
+
   AVPixelFormat pixelFormat_;
   std::vector<GlTexture> planes_;
   std::vector<GlHandle> framebuffers_;
   glm::mat4 toRgb_{1.0F};
-  glm::vec2 visibleRows_{0, 1};
+  PixelRange visibleColumns_;
+  PixelRange visibleRows_;
   bool hasMipmaps_ = false;
 };
 

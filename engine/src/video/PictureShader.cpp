@@ -2,7 +2,11 @@
 
 #include <array>
 #include <glm/gtc/type_ptr.hpp>
+#include <locale>
+#include <sstream>
 #include <stdexcept>
+
+#include "video/ColorMatrix.h"
 
 namespace takedeck {
 
@@ -11,17 +15,18 @@ namespace {
 constexpr const char* kVertexSource = R"(
 uniform mat4 positionMatrix;
 uniform mat3 textureMatrix;
+uniform vec2 minCorner, maxCorner;
 out vec2 corner, coordinate;
 void main() {
-  corner = vec2(gl_VertexID & 1, gl_VertexID >> 1);
+  corner = mix(minCorner, maxCorner, bvec2(gl_VertexID & 1, gl_VertexID >> 1));
   coordinate = (textureMatrix * vec3(corner, 1.0)).xy;
   gl_Position = positionMatrix * vec4(corner, 0.0, 1.0);
 })";
 
 constexpr const char* kFragmentDeclarations = R"(
 precision highp float;
-uniform mediump sampler2D planes[6];
-uniform mat4 colorMatrix;
+uniform highp sampler2D planes[6];
+uniform float opacity;
 in vec2 corner, coordinate;
 out vec4 color;
 #define READ_UNIT(unit) texture(planes[unit], coordinate)
@@ -114,6 +119,21 @@ float getCoverage() {
   throw std::invalid_argument("effect has an unknown value");
 }
 
+/** The matrix of an RGBA picture depends only on the target, so the compiler can simplify it. */
+std::string getColorMatrixSource(ShaderVariant variant) {
+  if (variant.sampling != PlaneSampling::Rgba) {
+    return "\nuniform mat4 colorMatrix;";
+  }
+  const glm::mat4 matrix = getRgbToPlaneMatrix(variant.componentCount);
+  std::ostringstream source;
+  source.imbue(std::locale::classic());
+  source << "\nconst mat4 colorMatrix = mat4(";
+  for (int index = 0; index < 16; ++index) {
+    source << matrix[index / 4][index % 4] << (index < 15 ? ", " : ");");
+  }
+  return source.str();
+}
+
 /** Leaves out the arithmetic for components that the target does not store. */
 std::string getMainSource(int componentCount) {
   constexpr std::array kComponents{"mapped.r, 0.0, 0.0", "mapped.rg, 0.0", "mapped.rgb"};
@@ -121,9 +141,8 @@ std::string getMainSource(int componentCount) {
 void main() {
   vec4 source = readSample();
   vec4 mapped = colorMatrix * source;
-  float alpha = colorMatrix[3].a * source.a;
-  color = getCoverage() * vec4()") +
-         kComponents.at(componentCount - 1) + ", alpha);\n}";
+  color = opacity * getCoverage() * vec4()") +
+         kComponents.at(componentCount - 1) + ", source.a);\n}";
 }
 
 void attachShader(GLuint program, GLenum stage, const std::string& body) {
@@ -144,7 +163,7 @@ PictureShader::PictureShader(ShaderVariant variant)
   attachShader(program, GL_FRAGMENT_SHADER,
                std::string(kFragmentDeclarations) + getReadSource(variant.effect) +
                    getSampleSource(variant.sampling) + getCoverageSource(variant.effect) +
-                   getMainSource(variant.componentCount));
+                   getColorMatrixSource(variant) + getMainSource(variant.componentCount));
   glLinkProgram(program);
 
   GLint linkStatus = GL_FALSE;
@@ -165,7 +184,13 @@ void PictureShader::drawQuad(const DrawUniforms& uniforms) const {
                      glm::value_ptr(uniforms.positionMatrix));
   glUniformMatrix3fv(getLocation("textureMatrix"), 1, GL_FALSE,
                      glm::value_ptr(uniforms.textureMatrix));
-  glUniformMatrix4fv(getLocation("colorMatrix"), 1, GL_FALSE, glm::value_ptr(uniforms.colorMatrix));
+  glUniform2fv(getLocation("minCorner"), 1, glm::value_ptr(uniforms.bounds.min));
+  glUniform2fv(getLocation("maxCorner"), 1, glm::value_ptr(uniforms.bounds.max));
+  glUniform1f(getLocation("opacity"), uniforms.opacity);
+  if (variant_.sampling != PlaneSampling::Rgba) {
+    glUniformMatrix4fv(getLocation("colorMatrix"), 1, GL_FALSE,
+                       glm::value_ptr(uniforms.colorMatrix));
+  }
   if (variant_.effect == Effect::Mask) {
     const Mask& mask = uniforms.mask;
     glUniform2f(getLocation("maskCenter"), mask.center.x, mask.center.y);

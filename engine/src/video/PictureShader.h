@@ -7,14 +7,14 @@
 
 #include "video/GlObjects.h"
 #include "video/Mask.h"
+#include "video/QuadGeometry.h"
 
 namespace takedeck {
 
 /** Which planes of a picture a draw reads. `Hdr` reads YUV420P and tone-maps it to BT.709 RGB. */
 enum class PlaneSampling { None, Rgba, Luma, Nv12, Nv12Chroma, Yuv420, Yuv420Chroma, Hdr };
 
-/** `CrossFade` blends with a second picture of the same format, which saves a mix its second pass.
- */
+/** `CrossFade` blends with a second picture of the same format, so that a mix is one pass. */
 enum class Effect { None, AntialiasedEdges, Mask, CrossFade };
 
 /** The texture unit of the first plane of a cross-fade's second picture. */
@@ -32,8 +32,11 @@ struct ShaderVariant {
 struct DrawUniforms {
   glm::mat4 positionMatrix;
   glm::mat3 textureMatrix;
-  /** From the sampled components to the target plane's, multiplied by the opacity. */
+  /** The part of the quad that is drawn. */
+  QuadBounds bounds;
+  /** From the sampled components to the target plane's. `Rgba` has it as a constant instead. */
   glm::mat4 colorMatrix;
+  float opacity = 1;
   Mask mask;
   float crossFadeAmount = 0;
   /** For `Hdr`: from YUV to BT.2020 RGB, and whether the transfer function is HLG or PQ. */
