@@ -15,7 +15,6 @@ export const fakeReceiptVerifier: ReceiptVerifier = {
     const now = new Date();
     return {
       purchaseId,
-      purchasedAt: now,
       reportedAt: now,
       expiresAt: tier === 'pro' ? new Date(now.getTime() + SUBSCRIPTION_DURATION_MS) : null,
     };

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { parseConfig, parseDatabaseUrl } from '../src/config.js';
 import { migrateDatabase } from '../src/db/database.js';
 import { startServer, waitForShutdownSignal } from '../src/server.js';
+import { DEV_ENCRYPTION_KEY } from './encryption-key.js';
 import { fakeReceiptVerifier } from './fake-receipt-verifier.js';
 import { startSmtpReceiver } from './smtp-receiver.js';
 
@@ -27,6 +28,7 @@ const smtpReceiver = process.env.SMTP_URL
     );
 
 const config = parseConfig({
+  ENCRYPTION_KEY: DEV_ENCRYPTION_KEY,
   LOG_LEVEL: 'warn',
   ...process.env,
   SMTP_URL: smtpReceiver?.url ?? process.env.SMTP_URL,

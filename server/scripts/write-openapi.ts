@@ -1,4 +1,5 @@
 import { writeFile } from 'node:fs/promises';
+import { DEV_ENCRYPTION_KEY } from '../dev/encryption-key.js';
 import { createApp } from '../src/app.js';
 import { parseConfig } from '../src/config.js';
 import { createDependencies } from '../src/dependencies.js';
@@ -6,6 +7,7 @@ import { createDependencies } from '../src/dependencies.js';
 // Describing the routes connects to neither address.
 const config = parseConfig({
   DATABASE_URL: 'postgres://localhost/unused',
+  ENCRYPTION_KEY: DEV_ENCRYPTION_KEY,
   SMTP_URL: 'smtp://localhost',
 });
 const app = createApp(createDependencies(config, { receiptVerifiers: {} }));

@@ -18,6 +18,7 @@ const databaseSchema = z.object({
 
 const serverSchema = databaseSchema.extend({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
+  ENCRYPTION_KEY: z.string().regex(/^[0-9a-f]{64}$/i, 'must be 64 hexadecimal digits'),
   MAIL_FROM: z.email().default('no-reply@localhost'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(8787),
@@ -37,11 +38,17 @@ const appStoreSchema = storeSchema
     APP_STORE_BUNDLE_ID: z.string(),
     APP_STORE_APP_ID: z.coerce.number().int().positive(),
     APP_STORE_ROOT_CERTIFICATE_FILE: z.string(),
+    APP_STORE_KEY_FILE: z.string(),
+    APP_STORE_KEY_ID: z.string(),
+    APP_STORE_ISSUER_ID: z.string(),
   })
   .transform((variables) => ({
     bundleId: variables.APP_STORE_BUNDLE_ID,
     appId: variables.APP_STORE_APP_ID,
     rootCertificateFile: variables.APP_STORE_ROOT_CERTIFICATE_FILE,
+    keyFile: variables.APP_STORE_KEY_FILE,
+    keyId: variables.APP_STORE_KEY_ID,
+    issuerId: variables.APP_STORE_ISSUER_ID,
     productIds: variables.PRO_PRODUCT_IDS,
     allowTestPurchases: variables.ALLOW_TEST_PURCHASES,
   }));
@@ -64,6 +71,7 @@ export type GooglePlayConfig = z.infer<typeof googlePlaySchema>;
 export interface Config {
   databaseUrl: string;
   smtpUrl: string;
+  encryptionKey: Buffer;
   mailFrom: string;
   host: string;
   port: number;
@@ -79,6 +87,7 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
   return {
     databaseUrl: variables.DATABASE_URL,
     smtpUrl: variables.SMTP_URL,
+    encryptionKey: Buffer.from(variables.ENCRYPTION_KEY, 'hex'),
     mailFrom: variables.MAIL_FROM,
     host: variables.HOST,
     port: variables.PORT,

@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import type { Config } from './config.js';
+import { Cipher } from './db/cipher.js';
 import { createDatabase, type Database } from './db/database.js';
 import type { ReceiptVerifiers } from './entitlement/receipt-verifier.js';
 import {
@@ -25,6 +26,7 @@ export interface ServerOptions {
 
 /** Everything that the routes use. */
 export interface Dependencies {
+  cipher: Cipher;
   database: Database;
   logger: Logger;
   mailer: Mailer;
@@ -38,16 +40,19 @@ export interface Dependencies {
 /** Opens no connection and starts no timer. */
 export function createDependencies(config: Config, options: ServerOptions): Dependencies {
   const logger = options.logger ?? createLogger(config.logLevel);
+  const cipher = new Cipher(config.encryptionKey);
   const database = createDatabase(config.databaseUrl, logger);
   const rateLimiter = new RateLimiter({ ...DEFAULT_RATE_LIMITS, ...options.rateLimits });
   const socketLimits = { ...DEFAULT_SOCKET_LIMITS, ...options.socketLimits };
   return {
+    cipher,
     database,
     logger,
     mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
     rateLimiter,
     receiptVerifiers: options.receiptVerifiers,
     sessionRelay: new SessionRelay(config.databaseUrl, {
+      cipher,
       database,
       logger,
       rateLimiter,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { onTestFinished } from 'vitest';
+import { DEV_ENCRYPTION_KEY } from '../dev/encryption-key.js';
 import { startSmtpReceiver, type SignInMail } from '../dev/smtp-receiver.js';
 import { parseConfig } from '../src/config.js';
 import type { ServerOptions } from '../src/dependencies.js';
@@ -45,6 +46,7 @@ export async function startInstance(
   const logLines: string[] = [];
   const config = parseConfig({
     DATABASE_URL: backend.databaseUrl,
+    ENCRYPTION_KEY: DEV_ENCRYPTION_KEY,
     SMTP_URL: backend.smtpUrl,
     PORT: '0',
     ...environment,

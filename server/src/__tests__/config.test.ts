@@ -3,11 +3,18 @@ import { parseConfig, parseDatabaseUrl } from '../config.js';
 
 const REQUIRED_VARIABLES = {
   DATABASE_URL: 'postgres://localhost/takedeck',
+  ENCRYPTION_KEY: 'ab'.repeat(32),
   SMTP_URL: 'smtp://localhost',
 };
 
 it('names a missing DATABASE_URL', () => {
   expect(() => parseConfig({})).toThrow(/DATABASE_URL/);
+});
+
+it.each(['', 'ab'.repeat(16), 'a passphrase'])('rejects the ENCRYPTION_KEY %j', (key) => {
+  expect(() => parseConfig({ ...REQUIRED_VARIABLES, ENCRYPTION_KEY: key })).toThrow(
+    /ENCRYPTION_KEY/,
+  );
 });
 
 it('listens on loopback by default', () => {

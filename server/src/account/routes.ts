@@ -9,7 +9,8 @@ import {
 } from '../auth/tokens.js';
 import type { Dependencies } from '../dependencies.js';
 import { purgeAccountDocuments } from '../documents/document-store.js';
-import { entitlementSchema, getEntitlement } from '../entitlement/purchases.js';
+import { entitlementSchema } from '../entitlement/purchases.js';
+import { refreshEntitlement } from '../entitlement/receipts.js';
 import { describeJson } from '../http/responses.js';
 import { createUnauthorizedError } from '../http/secrets.js';
 
@@ -39,7 +40,8 @@ const deleteAccountRoute = createRoute({
   },
 });
 
-export function createAccountRoutes({ database }: Dependencies): OpenAPIHono<AccountEnvironment> {
+export function createAccountRoutes(dependencies: Dependencies): OpenAPIHono<AccountEnvironment> {
+  const { database } = dependencies;
   const routes = new OpenAPIHono<AccountEnvironment>();
   routes.use('/account', requireAccount(database));
 
@@ -49,7 +51,7 @@ export function createAccountRoutes({ database }: Dependencies): OpenAPIHono<Acc
     if (!user) {
       throw createUnauthorizedError();
     }
-    const entitlement = await getEntitlement(database, userId);
+    const entitlement = await refreshEntitlement(dependencies, userId);
     return context.json({ userId, email: user.email, ...entitlement }, 200);
   });
 

@@ -2,12 +2,10 @@ import type { androidpublisher_v3 } from '@googleapis/androidpublisher';
 import { z } from 'zod';
 import type { GooglePlayConfig } from '../config.js';
 import { UnavailableError } from '../http/responses.js';
-import { InvalidReceiptError, type ReceiptVerifier } from './receipt-verifier.js';
-
-export const GOOGLE_PLAY_TIMEOUT_MS = 10_000;
+import { InvalidReceiptError, STORE_TIMEOUT_MS, type ReceiptVerifier } from './receipt-verifier.js';
 
 /** The app retries a 503, so the client library does not. */
-const REQUEST_OPTIONS = { timeout: GOOGLE_PLAY_TIMEOUT_MS, retry: false };
+const REQUEST_OPTIONS = { timeout: STORE_TIMEOUT_MS, retry: false };
 const UNKNOWN_TOKEN_STATUSES = [400, 404, 410];
 
 /** A cancelled subscription stays paid until its `expiryTime`. */
@@ -88,7 +86,6 @@ export function createGooglePlayVerifier(
         purchaseId: token,
         purchaserId:
           subscription.externalAccountIdentifiers?.obfuscatedExternalAccountId ?? undefined,
-        purchasedAt: new Date(subscription.startTime ?? 0),
         reportedAt,
       };
       if (!PAID_STATES.includes(subscription.subscriptionState ?? '')) {

@@ -1,9 +1,9 @@
 import { z } from '@hono/zod-openapi';
-import { and, eq, gt, max, ne, not, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, max, ne, not, or } from 'drizzle-orm';
 import { users } from '../auth/tables.js';
 import { lockAccount } from '../auth/tokens.js';
 import { getOnlyRow, runTransaction, type Database, type QueryRunner } from '../db/database.js';
-import { NOW } from '../db/time.js';
+import { getPastTime, HOUR_SECONDS, NOW } from '../db/time.js';
 import { ApiError } from '../http/responses.js';
 import { hashSecret } from '../http/secrets.js';
 import type { Store, VerifiedPurchase } from './receipt-verifier.js';
@@ -13,12 +13,18 @@ export const entitlementSchema = z
   .object({ entitlement: z.enum(['free', 'pro']), expiresAt: z.iso.datetime().nullable() })
   .openapi('Entitlement');
 
+export type Entitlement = z.infer<typeof entitlementSchema>;
+
 const PURCHASE_KEY = [purchases.store, purchases.purchaseIdHash];
 
-export async function getEntitlement(
-  runner: QueryRunner,
-  userId: string,
-): Promise<z.infer<typeof entitlementSchema>> {
+const RECHECK_INTERVAL_SECONDS = HOUR_SECONDS;
+
+export interface StoredReceipt {
+  store: Store;
+  encryptedReceipt: string;
+}
+
+export async function getEntitlement(runner: QueryRunner, userId: string): Promise<Entitlement> {
   const rows = await runner
     .select({ expiresAt: max(purchases.expiresAt) })
     .from(purchases)
@@ -31,28 +37,61 @@ export async function getEntitlement(
     : { entitlement: 'free', expiresAt: null };
 }
 
+/** Returns the receipts whose state is an hour old, or has expired since the store reported it. */
+export async function findStaleReceipts(
+  runner: QueryRunner,
+  userId: string,
+): Promise<StoredReceipt[]> {
+  const rows = await runner
+    .select({ store: purchases.store, encryptedReceipt: purchases.encryptedReceipt })
+    .from(purchases)
+    .where(
+      and(
+        eq(purchases.userId, userId),
+        not(purchases.isReplaced),
+        or(
+          lte(purchases.reportedAt, getPastTime(RECHECK_INTERVAL_SECONDS)),
+          and(lte(purchases.expiresAt, NOW), gt(purchases.expiresAt, purchases.reportedAt)),
+        ),
+      ),
+    );
+  return rows.filter((row): row is StoredReceipt => row.encryptedReceipt !== null);
+}
+
+/** The purchase keeps its owner and its expiry, and is not checked again. */
+export async function discardReceipt(
+  runner: QueryRunner,
+  userId: string,
+  { encryptedReceipt }: StoredReceipt,
+): Promise<void> {
+  await runner
+    .update(purchases)
+    .set({ encryptedReceipt: null })
+    .where(and(eq(purchases.userId, userId), eq(purchases.encryptedReceipt, encryptedReceipt)));
+}
+
 /** Binds `purchase` to `userId` and stores its state. Throws 409 if another account owns it. */
 export async function recordPurchase(
   database: Database,
   userId: string,
-  store: Store,
+  { store, encryptedReceipt }: StoredReceipt,
   purchase: VerifiedPurchase,
 ): Promise<void> {
-  const { purchasedAt, reportedAt, expiresAt, replacedPurchaseId } = purchase;
+  const { reportedAt, expiresAt, replacedPurchaseId } = purchase;
   const purchaseIdHash = hashSecret(purchase.purchaseId);
-  const state = { purchasedAt, reportedAt, expiresAt };
+  const state = { encryptedReceipt, reportedAt, expiresAt };
   const row = { store, purchaseIdHash, userId, ...state };
 
   await runTransaction(database, async (transaction) => {
     await lockAccount(transaction, userId);
-    // Only a newer state is stored, so replaying a receipt undoes no renewal and no refund.
+    // Only a newer state is stored, so a slow answer undoes no renewal and no refund.
     await transaction
       .insert(purchases)
       .values(row)
       .onConflictDoUpdate({
         target: PURCHASE_KEY,
         set: state,
-        setWhere: sql`(excluded.purchased_at, excluded.reported_at) >= (${purchases.purchasedAt}, ${purchases.reportedAt})`,
+        setWhere: lte(purchases.reportedAt, reportedAt),
       });
     const owners = await transaction
       .select({ userId: purchases.userId })

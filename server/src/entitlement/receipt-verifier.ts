@@ -1,5 +1,8 @@
 import { ApiError } from '../http/responses.js';
 
+/** Shorter than the app's request timeout of 15 s. */
+export const STORE_TIMEOUT_MS = 10_000;
+
 export const STORES = ['appStore', 'googlePlay'] as const;
 
 export type Store = (typeof STORES)[number];
@@ -9,8 +12,7 @@ export interface VerifiedPurchase {
   purchaseId: string;
   /** The user id that the app attached to the purchase, if any. */
   purchaserId?: string;
-  purchasedAt: Date;
-  /** When the store reported this state. */
+  /** When the store was asked for this state. */
   reportedAt: Date;
   /** The end of Pro, or null if the purchase grants nothing (refunded, paused, unpaid). */
   expiresAt: Date | null;
@@ -21,7 +23,10 @@ export interface VerifiedPurchase {
 }
 
 export interface ReceiptVerifier {
-  /** Throws InvalidReceiptError, or UnavailableError if the store cannot be asked. */
+  /**
+   * Asks the store for the current state of the subscription that `receipt` belongs to. Throws
+   * InvalidReceiptError, or UnavailableError if the store cannot be asked.
+   */
   verifyReceipt(receipt: string): Promise<VerifiedPurchase>;
 }
 

@@ -6,9 +6,10 @@ import {
   type AccountEnvironment,
 } from '../auth/tokens.js';
 import type { Dependencies } from '../dependencies.js';
-import { ApiError, describeError, describeJson, describeJsonBody } from '../http/responses.js';
-import { entitlementSchema, getEntitlement, recordPurchase } from './purchases.js';
+import { describeError, describeJson, describeJsonBody } from '../http/responses.js';
+import { entitlementSchema } from './purchases.js';
 import { STORES } from './receipt-verifier.js';
+import { processReceipt, refreshEntitlement } from './receipts.js';
 
 const receiptSchema = z
   .object({
@@ -34,26 +35,16 @@ const verifyReceiptRoute = createRoute({
   },
 });
 
-export function createEntitlementRoutes({
-  database,
-  rateLimiter,
-  receiptVerifiers,
-}: Dependencies): OpenAPIHono<AccountEnvironment> {
+export function createEntitlementRoutes(
+  dependencies: Dependencies,
+): OpenAPIHono<AccountEnvironment> {
   const routes = new OpenAPIHono<AccountEnvironment>();
-  routes.use('/entitlement/*', requireAccount(database));
+  routes.use('/entitlement/*', requireAccount(dependencies.database));
 
   routes.openapi(verifyReceiptRoute, async (context) => {
     const { userId } = context.var;
-    const { store, receipt } = context.req.valid('json');
-    const verifier = receiptVerifiers[store];
-    if (!verifier) {
-      throw new ApiError(503, 'storeNotConfigured', `Store ${store} is not configured`);
-    }
-    await rateLimiter.consumeQuota(database, 'receiptsPerAccount', userId);
-    const purchase = await verifier.verifyReceipt(receipt);
-    await recordPurchase(database, userId, store, purchase);
-    await purchase.acknowledgePurchase?.();
-    return context.json(await getEntitlement(database, userId), 200);
+    await processReceipt(dependencies, userId, context.req.valid('json'));
+    return context.json(await refreshEntitlement(dependencies, userId), 200);
   });
 
   return routes;

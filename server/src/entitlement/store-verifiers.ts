@@ -1,10 +1,15 @@
 import { readFileSync } from 'node:fs';
+import { AppStoreServerAPIClient } from '@apple/app-store-server-library';
 import { androidpublisher, auth } from '@googleapis/androidpublisher';
 import { z } from 'zod';
-import type { Config, GooglePlayConfig } from '../config.js';
+import type { AppStoreConfig, Config, GooglePlayConfig } from '../config.js';
 import { createAppStoreVerifier } from './app-store-verifier.js';
-import { createGooglePlayVerifier, GOOGLE_PLAY_TIMEOUT_MS } from './google-play-verifier.js';
-import type { ReceiptVerifier, ReceiptVerifiers } from './receipt-verifier.js';
+import { createGooglePlayVerifier } from './google-play-verifier.js';
+import {
+  STORE_TIMEOUT_MS,
+  type ReceiptVerifier,
+  type ReceiptVerifiers,
+} from './receipt-verifier.js';
 
 const serviceAccountSchema = z.object({ client_email: z.string(), private_key: z.string() });
 
@@ -18,13 +23,24 @@ function readServiceAccount(filePath: string): z.infer<typeof serviceAccountSche
   }
 }
 
+function loadAppStoreVerifier(config: AppStoreConfig): ReceiptVerifier {
+  const { keyId, issuerId, bundleId } = config;
+  const signingKey = readFileSync(config.keyFile, 'utf8');
+  return createAppStoreVerifier(
+    config,
+    readFileSync(config.rootCertificateFile),
+    (environment) =>
+      new AppStoreServerAPIClient(signingKey, keyId, issuerId, bundleId, environment),
+  );
+}
+
 function loadGooglePlayVerifier(config: GooglePlayConfig): ReceiptVerifier {
   const serviceAccount = readServiceAccount(config.serviceAccountFile);
   const credentials = new auth.JWT({
     email: serviceAccount.client_email,
     key: serviceAccount.private_key,
     scopes: ['https://www.googleapis.com/auth/androidpublisher'],
-    transporterOptions: { timeout: GOOGLE_PLAY_TIMEOUT_MS },
+    transporterOptions: { timeout: STORE_TIMEOUT_MS },
   });
   return createGooglePlayVerifier(config, androidpublisher({ version: 'v3', auth: credentials }));
 }
@@ -32,8 +48,7 @@ function loadGooglePlayVerifier(config: GooglePlayConfig): ReceiptVerifier {
 /** Creates the verifier of each configured store. Throws if one of its files is unusable. */
 export function createStoreVerifiers({ appStore, googlePlay }: Config): ReceiptVerifiers {
   return {
-    appStore:
-      appStore && createAppStoreVerifier(appStore, readFileSync(appStore.rootCertificateFile)),
+    appStore: appStore && loadAppStoreVerifier(appStore),
     googlePlay: googlePlay && loadGooglePlayVerifier(googlePlay),
   };
 }

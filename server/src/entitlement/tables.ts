@@ -1,16 +1,18 @@
 import { boolean, index, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../auth/tables.js';
+import type { Store } from './receipt-verifier.js';
 
 /** One row per store subscription. The primary key binds it to one account. */
 export const purchases = pgTable(
   'purchases',
   {
-    store: text('store').notNull(),
+    store: text('store').$type<Store>().notNull(),
     purchaseIdHash: text('purchase_id_hash').notNull(),
     userId: uuid('user_id')
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
-    purchasedAt: timestamp('purchased_at', { withTimezone: true }).notNull(),
+    /** For asking the store again. Null once the store no longer accepts it. */
+    encryptedReceipt: text('encrypted_receipt'),
     reportedAt: timestamp('reported_at', { withTimezone: true }).notNull(),
     expiresAt: timestamp('expires_at', { withTimezone: true }),
     isReplaced: boolean('is_replaced').notNull().default(false),

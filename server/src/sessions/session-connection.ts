@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Logger } from 'pino';
 import type { z } from 'zod';
+import type { Cipher } from '../db/cipher.js';
 import type { Database } from '../db/database.js';
 import { RateLimitError } from '../http/responses.js';
 import { codeSchema, generateToken } from '../http/secrets.js';
@@ -19,6 +20,7 @@ import {
   updateParticipants,
   type Participant,
 } from './participant-store.js';
+import { decryptPassphrase, encryptPassphrase } from './passphrase-encryption.js';
 import {
   cameraMessageSchema,
   CloseError,
@@ -33,6 +35,7 @@ import { findSessionId } from './session-store.js';
 import { SessionView } from './session-view.js';
 
 export interface ConnectionDependencies {
+  cipher: Cipher;
   database: Database;
   /** For tally and status only. */
   tallyDatabase: Database;
@@ -155,28 +158,33 @@ export class SessionConnection implements SocketHandler {
   }
 
   private async enterSession({ id, role, sessionId }: Participant, token: string): Promise<void> {
-    const { changeListener, database, socketLimits } = this.dependencies;
+    const { changeListener, cipher, database, socketLimits } = this.dependencies;
     this.role = role;
     if (role === 'operator') {
       this.socket.maxMessageCount = socketLimits.maxOperatorMessages;
     }
     const viewer = { participantId: id, role, connectionId: this.id, token };
     const view = new SessionView(viewer, this.socket);
+    const decryptOwnRow = (row: Participant): Participant =>
+      row.id === id ? decryptPassphrase(cipher, row) : row;
     this.unsubscribe = await changeListener.subscribeToSession(sessionId, {
-      handleChange: (change) => view.applyChange(change),
+      handleChange: (change) =>
+        view.applyChange({ ...change, participant: decryptOwnRow(change.participant) }),
       // A closed socket shows "Tally offline"; an open one would show a stale tally as current.
       handleInterruption: () => this.socket.close('unavailable'),
     });
-    view.applySnapshot(await listParticipants(database, sessionId));
+    view.applySnapshot((await listParticipants(database, sessionId)).map(decryptOwnRow));
   }
 
   /** A message for an unknown camera is ignored, as it can cross that camera's `leave`. */
   private async handleOperatorMessage(message: OperatorMessage): Promise<void> {
-    const { database, tallyDatabase } = this.dependencies;
+    const { cipher, database, tallyDatabase } = this.dependencies;
     const camera = matchOperatedCamera(this.id, message.cameraId);
     switch (message.type) {
       case 'accept':
-        await updateParticipants(database, camera, { settings: message.settings });
+        await updateParticipants(database, camera, {
+          settings: encryptPassphrase(cipher, message.settings),
+        });
         break;
       case 'tally':
         await updateParticipants(tallyDatabase, camera, { tally: message.state });

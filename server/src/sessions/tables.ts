@@ -39,7 +39,7 @@ export const participants = pgTable(
     role: text('role', { enum: ['camera', 'operator'] }).notNull(),
     tokenHash: text('token_hash').notNull().unique(),
     name: text('name').notNull().default(''),
-    /** Null until the operator accepts the camera. */
+    /** Null until the operator accepts the camera. `srt.passphrase` is encrypted. */
     settings: jsonb('settings').$type<CameraSettings>(),
     status: jsonb('status').$type<CameraStatus>(),
     tally: text('tally').$type<TallyState>().notNull().default('idle'),

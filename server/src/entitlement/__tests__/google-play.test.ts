@@ -22,7 +22,6 @@ beforeEach(async () => {
 
 function setSubscription(overrides = {}, purchaseToken = PURCHASE_TOKEN) {
   play.subscriptions.set(purchaseToken, {
-    startTime: '2026-01-01T00:00:00Z',
     subscriptionState: 'SUBSCRIPTION_STATE_ACTIVE',
     acknowledgementState: 'ACKNOWLEDGEMENT_STATE_PENDING',
     lineItems: [{ productId: 'pro', expiryTime: EXPIRY_TIME }],

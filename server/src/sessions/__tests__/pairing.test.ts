@@ -115,6 +115,42 @@ describe('acceptance', () => {
   });
 });
 
+describe('passphrases', () => {
+  it('stores none in plain text', async () => {
+    await session.pairPhone({ settings: buildCameraSettings('secret-passphrase') });
+    const rows = await server.runQuery('select * from participants');
+    expect(JSON.stringify(rows)).not.toContain('secret-passphrase');
+  });
+
+  it('gives a resuming phone its passphrase on another instance', async () => {
+    const { token } = await session.pairPhone();
+    const phone = await resumeSession((await startInstance(server)).url, token);
+    expect(await phone.waitForEvent('accept')).toMatchObject({ settings: buildCameraSettings() });
+  });
+
+  it('sends a phone nothing for repeated settings', async () => {
+    const { cameraId, events, waitForEvent } = await session.pairPhone();
+    session.operator.sendMessage({ type: 'accept', cameraId, settings: buildCameraSettings() });
+    session.operator.sendMessage({ type: 'tally', cameraId, state: 'program' });
+    await waitForEvent('tally');
+    expect(events.filter(({ type }) => type === 'accept')).toHaveLength(1);
+  });
+
+  it("recovers from a change of ENCRYPTION_KEY with the operator's next accept", async () => {
+    const { cameraId, token } = await session.pairPhone();
+    const environment = { ENCRYPTION_KEY: 'ab'.repeat(32) };
+    const { url } = await startInstance(server, { environment });
+    const phone = await resumeSession(url, token);
+    await phone.waitForEvent('pending');
+
+    const settings = buildCameraSettings();
+    const operator = await resumeSession(url, session.operatorToken);
+    operator.sendMessage({ type: 'accept', cameraId, settings });
+
+    expect(await phone.waitForEvent('accept')).toMatchObject({ settings });
+  });
+});
+
 describe('leaving', () => {
   it('forgets a pending phone that disconnects', async () => {
     const phone = await joinSession(server.url, session.code);

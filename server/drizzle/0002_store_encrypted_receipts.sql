@@ -1,0 +1,1 @@
+ALTER TABLE "purchases" ADD COLUMN "encrypted_receipt" text;

@@ -1,0 +1,1 @@
+ALTER TABLE "purchases" DROP COLUMN "purchased_at";
