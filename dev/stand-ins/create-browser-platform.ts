@@ -27,7 +27,10 @@ export async function createBrowserPlatform(): Promise<PlatformServices> {
     apiUrl,
     audioDevices: simulatedAudioDevices,
     // A page cannot ask to keep running in a hidden tab.
-    backgroundExecution: { setOnAir: () => undefined },
+    backgroundExecution: {
+      requestOnAirNotification: async () => undefined,
+      setOnAir: () => undefined,
+    },
     battery: simulatedBattery,
     billing: browserBilling,
     camera: simulatedCamera,

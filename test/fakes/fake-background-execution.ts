@@ -1,4 +1,10 @@
 export function createFakeBackgroundExecution() {
   const onAirChanges: boolean[] = [];
-  return { onAirChanges, setOnAir: (isOnAir: boolean) => void onAirChanges.push(isOnAir) };
+  let notificationRequestCount = 0;
+  return {
+    onAirChanges,
+    getNotificationRequestCount: () => notificationRequestCount,
+    requestOnAirNotification: async () => void notificationRequestCount++,
+    setOnAir: (isOnAir: boolean) => void onAirChanges.push(isOnAir),
+  };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { NitroModules } from 'react-native-nitro-modules';
 import {
@@ -36,6 +36,7 @@ export function DeviceCameraView({
   const cameraRef = useRef<CameraRef>(null);
   const device = useCameraDevice(facing, ALL_LENSES);
   const isActive = useCameraActivity();
+  const [startCount, setStartCount] = useState(0);
   const output = useMemo(
     () =>
       NitroModules.createHybridObject<EngineCameraOutputFactory>(
@@ -58,7 +59,7 @@ export function DeviceCameraView({
       : camera.resetFocus();
     // It also rejects when a later tap cancels it.
     operation.catch(console.warn);
-  }, [metering]);
+  }, [metering, startCount]);
 
   useEffect(() => {
     if (!device) {
@@ -77,7 +78,19 @@ export function DeviceCameraView({
       maxZoom: device.maxZoom / mainLensZoom,
       hasTorch: device.hasTorch,
     });
+  const deviceZoom = clamp(zoom * mainLensZoom, device.minZoom, device.maxZoom);
   const torchMode = isTorchOn ? 'on' : 'off';
+
+  /** CameraX resets the zoom, torch and metering of a stopped camera, and refuses new values. */
+  const handleStart = (): void => {
+    const controller = cameraRef.current?.controller;
+    controller?.setZoom(deviceZoom).catch(console.warn);
+    if (device.hasTorch) {
+      controller?.setTorchMode(torchMode).catch(console.warn);
+    }
+    setStartCount((count) => count + 1);
+    reportReady();
+  };
 
   return (
     <Camera
@@ -89,9 +102,10 @@ export function DeviceCameraView({
       mirrorMode="off"
       orientationSource="interface"
       resizeMode="contain"
-      zoom={clamp(zoom * mainLensZoom, device.minZoom, device.maxZoom)}
+      zoom={deviceZoom}
       torchMode={device.hasTorch ? torchMode : undefined}
       onConfigured={reportReady}
+      onStarted={handleStart}
       onInterruptionStarted={onUnavailable}
       onInterruptionEnded={reportReady}
       onError={onUnavailable}

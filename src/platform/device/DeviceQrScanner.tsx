@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Camera, useCameraDevice } from 'react-native-vision-camera';
 import {
@@ -20,6 +20,12 @@ export function DeviceQrScanner({ onScan, onUnavailable }: QrScannerProps): Reac
       barcodes.forEach(({ rawValue }) => rawValue && onScan(rawValue)),
     onError: console.warn,
   });
+
+  useEffect(() => {
+    if (!device) {
+      onUnavailable();
+    }
+  }, [device, onUnavailable]);
 
   if (!device) {
     return null;

@@ -1,5 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getLocales } from 'react-native-localize';
 import { proProductId } from '../../../app.json';
 import NativeBilling from '../../../specs/NativeBilling';
 import NativeBuildSettings from '../../../specs/NativeBuildSettings';
@@ -16,7 +14,9 @@ import { deviceExternalDisplay } from './device-external-display';
 import { deviceFileSharing } from './device-file-sharing';
 import { deviceFileSystem } from './device-file-system';
 import { deviceKeepAwake } from './device-keep-awake';
+import { deviceKeyValueStorage } from './device-key-value-storage';
 import { deviceKeyboard } from './device-keyboard';
+import { getLanguageTag } from './device-language';
 import { deviceLifecycle } from './device-lifecycle';
 import { deviceMediaPicker } from './device-media-picker';
 import { createDeviceNetwork } from './device-network';
@@ -44,8 +44,8 @@ export function createDevicePlatform(): PlatformServices {
     fileSystem: deviceFileSystem,
     keepAwake: deviceKeepAwake,
     keyboard: deviceKeyboard,
-    keyValueStorage: AsyncStorage,
-    languageTag: getLocales()[0]?.languageTag ?? 'en',
+    keyValueStorage: deviceKeyValueStorage,
+    languageTag: getLanguageTag(),
     legalUrls: {
       terms: NativeBuildSettings.getTermsUrl(),
       privacy: NativeBuildSettings.getPrivacyUrl(),

@@ -1,6 +1,10 @@
 import { AppRegistry } from 'react-native';
 import NativeOnAirService from '../../../specs/NativeOnAirService';
 import type { BackgroundExecution } from '../background-execution';
+import { deviceKeyValueStorage } from './device-key-value-storage';
+import { requestNotificationPermission } from './device-permissions';
+
+const HAS_PROMPTED_KEY = 'hasRequestedNotificationPermission';
 
 /** Android runs timers in the background only while a headless task is unfinished. */
 function runOnAirTask(): Promise<void> {
@@ -10,5 +14,13 @@ function runOnAirTask(): Promise<void> {
 
 export function createDeviceBackgroundExecution(): BackgroundExecution {
   AppRegistry.registerHeadlessTask('OnAir', () => runOnAirTask);
-  return { setOnAir: (isOnAir) => NativeOnAirService?.setOnAir(isOnAir) };
+  return {
+    async requestOnAirNotification() {
+      if (NativeOnAirService && (await deviceKeyValueStorage.getItem(HAS_PROMPTED_KEY)) === null) {
+        await requestNotificationPermission();
+        await deviceKeyValueStorage.setItem(HAS_PROMPTED_KEY, 'true');
+      }
+    },
+    setOnAir: (isOnAir) => NativeOnAirService?.setOnAir(isOnAir),
+  };
 }

@@ -5,6 +5,7 @@ import {
   pick,
   types,
 } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import type { MediaPicker, PickedFile } from '../media-picker';
 
@@ -31,7 +32,7 @@ async function pickFromFiles(kind: 'image' | 'media'): Promise<PickedFile | null
 }
 
 async function pickFromPhotos(kind: 'image' | 'media'): Promise<PickedFile | null> {
-  // 'compatible' makes iOS hand over a JPEG in place of a HEIC photo.
+  // 'compatible' makes the library hand over a JPEG in place of a HEIC photo.
   const response = await launchImageLibrary({
     mediaType: kind === 'image' ? 'photo' : 'video',
     assetRepresentationMode: 'compatible',
@@ -46,5 +47,10 @@ async function pickFromPhotos(kind: 'image' | 'media'): Promise<PickedFile | nul
 }
 
 export const deviceMediaPicker: MediaPicker = {
-  pickFile: (kind, origin) => (origin === 'files' ? pickFromFiles(kind) : pickFromPhotos(kind)),
+  pickFile(kind, origin) {
+    // On Android, launchImageLibrary copies a video twice and never deletes the first copy. The
+    // system's file picker lists the gallery's videos too.
+    const isAndroidVideo = Platform.OS === 'android' && kind === 'media';
+    return origin === 'files' || isAndroidVideo ? pickFromFiles(kind) : pickFromPhotos(kind);
+  },
 };

@@ -4,10 +4,12 @@ import {
   openSettings,
   PERMISSIONS,
   request,
+  requestNotifications,
   type Permission,
   type PermissionStatus as LibraryStatus,
 } from 'react-native-permissions';
 import NativeLocalNetwork from '../../../specs/NativeLocalNetwork';
+import { createSerialQueue } from '../../utils/create-serial-queue';
 import type { CapturePermission, Permissions, PermissionStatus } from '../permissions';
 
 /** The library's `denied` means that a request can still prompt. */
@@ -18,6 +20,9 @@ const STATUSES: Record<LibraryStatus, PermissionStatus> = {
   blocked: 'denied',
   unavailable: 'denied',
 };
+
+/** Android refuses a request while the prompt of another one is open. */
+const enqueuePrompt = createSerialQueue();
 
 function getSystemPermission(name: CapturePermission): Permission {
   const permissions =
@@ -31,11 +36,15 @@ async function requestLocalNetwork(): Promise<PermissionStatus> {
   return !NativeLocalNetwork || (await NativeLocalNetwork.requestAccess()) ? 'granted' : 'denied';
 }
 
+export async function requestNotificationPermission(): Promise<void> {
+  await enqueuePrompt(() => requestNotifications());
+}
+
 export const devicePermissions: Permissions = {
   checkPermission: async (name) => STATUSES[await check(getSystemPermission(name))],
   requestPermission: async (name) =>
     name === 'localNetwork'
       ? requestLocalNetwork()
-      : STATUSES[await request(getSystemPermission(name))],
+      : STATUSES[await enqueuePrompt(() => request(getSystemPermission(name)))],
   openSettings: () => openSettings('application'),
 };

@@ -1,12 +1,19 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import NativeAppVisibility from '../../../specs/NativeAppVisibility';
 
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
+function subscribeToVisibility(listener: () => void): () => void {
+  const subscription =
+    NativeAppVisibility?.onVisibilityChange(listener) ??
+    AppState.addEventListener('change', listener);
   return () => subscription.remove();
 }
 
-/** Returns whether a camera may run. It keeps running under iOS's Control Center (`inactive`). */
+function isAppVisible(): boolean {
+  return NativeAppVisibility?.isVisible() ?? AppState.currentState !== 'background';
+}
+
+/** Returns whether a camera may run. It keeps running under a system dialog or Control Center. */
 export function useCameraActivity(): boolean {
-  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
+  return useSyncExternalStore(subscribeToVisibility, isAppVisible);
 }

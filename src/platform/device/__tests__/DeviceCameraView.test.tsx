@@ -1,11 +1,15 @@
-import { render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import { useCameraDevice, type CameraDevice } from 'react-native-vision-camera';
 import type { CameraViewProps } from '../../camera';
 import { DeviceCameraView } from '../DeviceCameraView';
 
 const mockCamera = {
   render: jest.fn(),
-  ref: { controller: {}, focusTo: jest.fn(async () => {}), resetFocus: jest.fn(async () => {}) },
+  ref: {
+    controller: { setZoom: jest.fn(async () => {}), setTorchMode: jest.fn(async () => {}) },
+    focusTo: jest.fn(async () => {}),
+    resetFocus: jest.fn(async () => {}),
+  },
 };
 
 jest.mock('react-native-nitro-modules', () => ({
@@ -47,6 +51,8 @@ function renderCamera(device: CameraDevice | undefined, changes: Partial<CameraV
   return { ...listeners, libraryProps: mockCamera.render.mock.lastCall?.[0] };
 }
 
+beforeEach(() => jest.clearAllMocks());
+
 it('attaches an output that feeds the engine’s source', () => {
   expect(renderCamera(DUAL_WIDE_CAMERA).libraryProps.outputs).toEqual([['camera', 1280, 720]]);
 });
@@ -72,6 +78,27 @@ it('keeps a lock until it is released', () => {
     expect.objectContaining({ x: 10, y: 20 }),
     expect.objectContaining({ adaptiveness: 'locked', autoResetAfter: null }),
   );
+});
+
+it('restores the zoom and torch when the camera restarts', () => {
+  const { libraryProps } = renderCamera(DUAL_WIDE_CAMERA, { zoom: 3, isTorchOn: true });
+  act(() => libraryProps.onStarted());
+  expect(mockCamera.ref.controller.setZoom).toHaveBeenCalledWith(6);
+  expect(mockCamera.ref.controller.setTorchMode).toHaveBeenCalledWith('on');
+});
+
+it('restores a lock when the camera restarts', () => {
+  const metering = { x: 10, y: 20, isLocked: true };
+  const { libraryProps } = renderCamera(DUAL_WIDE_CAMERA, { metering });
+  act(() => libraryProps.onStarted());
+  expect(mockCamera.ref.focusTo).toHaveBeenCalledTimes(2);
+});
+
+it('is ready again when the camera restarts after an error', () => {
+  const { libraryProps, onReady } = renderCamera(DUAL_WIDE_CAMERA);
+  libraryProps.onError(new Error('The camera is disabled'));
+  act(() => libraryProps.onStarted());
+  expect(onReady).toHaveBeenCalled();
 });
 
 it('reports a missing camera', () => {

@@ -34,3 +34,8 @@ it('mounts no camera while there is no device', () => {
   renderScanner();
   expect(screen.UNSAFE_queryByType(Camera)).toBeNull();
 });
+
+it('reports a device without a back camera', () => {
+  jest.mocked(useCameraDevice).mockReturnValue(undefined);
+  expect(renderScanner().onUnavailable).toHaveBeenCalled();
+});

@@ -1,9 +1,14 @@
 import { AppRegistry } from 'react-native';
 import NativeOnAirService from '../../../../specs/NativeOnAirService';
 import { createDeviceBackgroundExecution } from '../device-background-execution';
+import { requestNotificationPermission } from '../device-permissions';
 
 jest.mock('react-native', () => ({ AppRegistry: { registerHeadlessTask: jest.fn() } }));
 jest.mock('../../../../specs/NativeOnAirService', () => ({ setOnAir: jest.fn() }));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('../../../../test/fakes/memory-storage').createMemoryStorage(),
+);
+jest.mock('../device-permissions', () => ({ requestNotificationPermission: jest.fn() }));
 
 afterEach(() => jest.useRealTimers());
 
@@ -21,4 +26,10 @@ it('registers a headless task that does not finish by itself', async () => {
   await jest.runAllTimersAsync();
   expect(taskKey).toBe('OnAir');
   expect(onFinish).not.toHaveBeenCalled();
+});
+
+it('requests the notification permission on the first launch only', async () => {
+  await createDeviceBackgroundExecution().requestOnAirNotification();
+  await createDeviceBackgroundExecution().requestOnAirNotification();
+  expect(requestNotificationPermission).toHaveBeenCalledTimes(1);
 });

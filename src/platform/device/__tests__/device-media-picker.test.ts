@@ -2,6 +2,7 @@ import { keepLocalCopy, pick } from '@react-native-documents/picker';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { deviceMediaPicker } from '../device-media-picker';
 
+jest.mock('react-native', () => ({ Platform: { OS: 'android' } }));
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
 jest.mock('@react-native-documents/picker', () => ({
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
@@ -45,6 +46,16 @@ describe('from Photos', () => {
     expect(await deviceMediaPicker.pickFile('image', 'photos')).toEqual({
       name: 'Logo.jpg',
       uri: 'file:///tmp/1.jpg',
+    });
+  });
+
+  it('takes a video through the file picker on Android', async () => {
+    jest
+      .mocked(keepLocalCopy)
+      .mockResolvedValue([{ status: 'success', sourceUri: '', localUri: 'file:///cache/import' }]);
+    expect(await deviceMediaPicker.pickFile('media', 'photos')).toEqual({
+      name: 'Intro.mov',
+      uri: 'file:///cache/import',
     });
   });
 

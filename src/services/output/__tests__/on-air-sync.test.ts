@@ -21,3 +21,12 @@ it('goes off air when the last output gives up', async () => {
   await jest.advanceTimersByTimeAsync(300_000);
   expect(show.platform.backgroundExecution.onAirChanges).toEqual([true, false]);
 });
+
+it('requests the notification when a show opens, before any output has started', async () => {
+  const { platform } = await openOutputShow();
+  expect(platform.backgroundExecution.getNotificationRequestCount()).toBe(1);
+});
+
+it('does not request the notification again for an edit or on going live', () => {
+  expect(show.platform.backgroundExecution.getNotificationRequestCount()).toBe(1);
+});
