@@ -1,5 +1,5 @@
 import { useId, type ReactElement, type Ref } from 'react';
-import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop, Text } from 'react-native-svg';
+import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import {
   DRAWING_HEIGHT,
   DRAWING_WIDTH,
@@ -7,7 +7,7 @@ import {
   type RectShape,
   type Shape,
 } from '../../domain/title/drawing';
-import { FONT_FAMILIES } from '../../theme/theme';
+import { TextLine } from './TextLine';
 
 function createRectPath({ x, y, width, height, radii }: RectShape): string {
   const [topLeft, topRight, bottomRight, bottomLeft] = radii;
@@ -28,17 +28,7 @@ function ShapeElement({ shape }: { shape: Shape }): ReactElement {
     case 'circle':
       return <Circle {...paint} cx={shape.x} cy={shape.y} r={shape.radius} />;
     case 'text':
-      return (
-        <Text
-          {...paint}
-          x={shape.x}
-          y={shape.y}
-          fontFamily={FONT_FAMILIES[shape.font]}
-          fontSize={shape.fontSize}
-        >
-          {shape.text}
-        </Text>
-      );
+      return <TextLine shape={shape} />;
   }
 }
 

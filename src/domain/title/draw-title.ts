@@ -1,5 +1,6 @@
 import { DRAWING_HEIGHT, DRAWING_WIDTH, type Drawing, type RectShape } from './drawing';
 import { fitText, positionText, type TextStyle } from './fit-text';
+import { getTextDirection, mirrorDrawing } from './text-direction';
 import { getTextColor, INK, mixColors, SLATE, WHITE } from './title-colors';
 import type { TitleContent, TitleTemplate } from './title-schema';
 
@@ -142,6 +143,8 @@ const TEMPLATES: Record<TitleTemplate, (content: TitleContent) => Drawing> = {
   card: drawCard,
 };
 
+/** A right-to-left heading mirrors the template. */
 export function drawTitle(content: TitleContent): Drawing {
-  return TEMPLATES[content.template](content);
+  const drawing = TEMPLATES[content.template](content);
+  return getTextDirection(content.heading) === 'rtl' ? mirrorDrawing(drawing) : drawing;
 }

@@ -24,12 +24,17 @@ export interface CircleShape {
   opacity?: number;
 }
 
-/** One line that starts at `x`, with its baseline at `y`. */
+export type TextDirection = 'ltr' | 'rtl';
+
+/** One line whose `alignment` edge is at `x`, with its baseline at `y`. */
 export interface TextShape {
   type: 'text';
   x: number;
   y: number;
   text: string;
+  alignment: 'left' | 'right';
+  /** The base direction of the whole text that this line belongs to. */
+  direction: TextDirection;
   font: TitleFont;
   fontSize: number;
   color: string;

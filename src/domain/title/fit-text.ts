@@ -1,11 +1,13 @@
-import type { TextShape, TitleFont } from './drawing';
+import type { TextDirection, TextShape, TitleFont } from './drawing';
 import glyphWidths from './glyph-widths.generated.json';
+import { getTextDirection } from './text-direction';
 
-/** A flag, or a code point with its accents, variation selectors, skin tones and joined emoji. */
-const GRAPHEME =
-  /[\u{1f1e6}-\u{1f1ff}]{2}|.(?:[\u0300-\u036f]|\ufe0f|[\u{1f3fb}-\u{1f3ff}]|\u200d.)*/gu;
+/** A flag, or a code point with its combining marks, format marks, skin tones and joined emoji. */
+const GRAPHEME = /[\u{1f1e6}-\u{1f1ff}]{2}|.(?:\u200d.|[\p{M}\p{Cf}\u{1f3fb}-\u{1f3ff}])*/gu;
+/** CJK, Hangul, Tamil, Malayalam, Sinhala and Myanmar. */
+const WIDE_LETTER = /^[\u0b80-\u0bff\u0d00-\u0dff\u1000-\u109f\u3000-\ud7af\uf900-\uffef]/u;
 /** Widths in ems for characters that Geist lacks and the system's fonts draw. */
-const FALLBACK_WIDTHS = { alphabetic: 0.72, ideograph: 1.02, emoji: 1.3 };
+const FALLBACK_WIDTHS = { letter: 0.72, wideLetter: 1.02, emoji: 1.3 };
 const LINE_HEIGHT = 1.2;
 /** From the top of a line to its baseline, in ems. It centres Geist's capitals in the line. */
 const BASELINE_OFFSET = 0.955;
@@ -22,6 +24,7 @@ export interface TextStyle {
 
 export interface TextBlock {
   lines: string[];
+  direction: TextDirection;
   font: TitleFont;
   fontSize: number;
   width: number;
@@ -33,10 +36,11 @@ function splitGraphemes(text: string): string[] {
 }
 
 function getFallbackWidth(grapheme: string): number {
-  if (/^[\u3000-\ud7af\uf900-\uffef]/.test(grapheme)) {
-    return FALLBACK_WIDTHS.ideograph;
-  }
-  return grapheme < '\u2000' ? FALLBACK_WIDTHS.alphabetic : FALLBACK_WIDTHS.emoji;
+  const otherWidth = grapheme < '\u2000' ? FALLBACK_WIDTHS.letter : FALLBACK_WIDTHS.emoji;
+  const baseWidth = WIDE_LETTER.test(grapheme) ? FALLBACK_WIDTHS.wideLetter : otherWidth;
+  // An Indic vowel sign stands beside its consonant.
+  const spacingMarkCount = grapheme.match(/\p{Mc}/gu)?.length ?? 0;
+  return baseWidth * (1 + spacingMarkCount);
 }
 
 /** Returns the width in ems. Kerning is left out, since it almost always narrows a line. */
@@ -99,6 +103,7 @@ export function fitText(text: string, style: TextStyle): TextBlock {
   const lines = wrapEvenly(text, font, maxWidth / fontSize);
   return {
     lines,
+    direction: getTextDirection(text),
     font,
     fontSize,
     width: Math.ceil(Math.max(0, ...lines.map((line) => measureText(line, font))) * fontSize),
@@ -108,7 +113,7 @@ export function fitText(text: string, style: TextStyle): TextBlock {
 
 /** Returns the block's lines with its top left corner at `x` and `y`. */
 export function positionText(
-  { lines, font, fontSize }: TextBlock,
+  { lines, direction, font, fontSize }: TextBlock,
   { y, ...fields }: Pick<TextShape, 'x' | 'y' | 'color' | 'opacity'>,
 ): TextShape[] {
   return lines.map((text, index) => ({
@@ -116,6 +121,8 @@ export function positionText(
     ...fields,
     y: Math.round(y + (index * LINE_HEIGHT + BASELINE_OFFSET) * fontSize),
     text,
+    alignment: 'left',
+    direction,
     font,
     fontSize,
   }));

@@ -22,7 +22,11 @@ export const titleContentSchema = z.object({
 export type TitleContent = z.infer<typeof titleContentSchema>;
 export type TitleTemplate = TitleContent['template'];
 
+/** A pasted embedding, override or isolate would change the direction that each line is given. */
+const INVISIBLE_CONTROLS = /[\u00ad\u200b\u202a-\u202e\u2066-\u2069]/g;
+
 /** Returns one line of composed characters, without control codes or repeated spaces. */
 export function normalizeTitleText(text: string): string {
-  return normalizeName(text.normalize('NFC').replace(/[^ -~\u00a0-\ufffd]/g, ' '));
+  const visibleText = text.normalize('NFC').replace(INVISIBLE_CONTROLS, '');
+  return normalizeName(visibleText.replace(/[^ -~\u00a0-\ufffd]/g, ' '));
 }

@@ -18,7 +18,7 @@ function drawTextShapes(fields: Partial<TitleContent>) {
 }
 
 const textArbitrary = fc
-  .array(fc.constantFrom('W', 'W', 'i', 'e', 'Ж', ' ', '語', '🎻'), {
+  .array(fc.constantFrom('W', 'W', 'i', 'e', 'Ж', ' ', '語', '🎻', 'ش', 'ש', 'णि'), {
     maxLength: MAX_TITLE_TEXT_LENGTH,
     size: 'max',
   })
@@ -37,8 +37,11 @@ describe.each(TITLE_TEMPLATES)('the %s template', (template) => {
   it('keeps any text inside the title-safe area', () => {
     checkAnyText((heading, subheading) => {
       for (const shape of drawTextShapes({ template, heading, subheading })) {
-        const { x, y, text, font, fontSize } = shape;
-        expect(x + measureText(text, font) * fontSize).toBeLessThan(0.95 * DRAWING_WIDTH);
+        const { x, y, text, font, fontSize, alignment } = shape;
+        const width = measureText(text, font) * fontSize;
+        const left = alignment === 'right' ? x - width : x;
+        expect(left).toBeGreaterThan(0.05 * DRAWING_WIDTH);
+        expect(left + width).toBeLessThan(0.95 * DRAWING_WIDTH);
         expect(y - fontSize).toBeGreaterThan(0.05 * DRAWING_HEIGHT);
         expect(y).toBeLessThan(0.95 * DRAWING_HEIGHT);
       }
@@ -85,4 +88,44 @@ it('never splits a joined emoji', () => {
 
 it('turns pasted line breaks and control codes into single spaces', () => {
   expect(normalizeTitleText(' Opening\r\n\ttalk\u0007🎻 ')).toBe('Opening talk 🎻');
+});
+
+describe('right-to-left and mixed text', () => {
+  it.each(['مرحبا بكم', '2027: ברוכים הבאים', 'مؤتمر React Native'])(
+    'mirrors the template for the heading %s',
+    (heading) => {
+      const [mirroredShape] = drawTextShapes({ heading });
+      const [shape] = drawTextShapes({ heading: 'Welcome' });
+      expect(mirroredShape).toMatchObject({ alignment: 'right', x: DRAWING_WIDTH - shape.x });
+    },
+  );
+
+  it('does not mirror a heading that only contains a right-to-left name', () => {
+    expect(drawTextShapes({ heading: 'Guest: משה' })[0].alignment).toBe('left');
+  });
+
+  it('gives each text its own direction', () => {
+    const shapes = drawTextShapes({ heading: 'مرحبا', subheading: 'Main hall!' });
+    expect(shapes.map(({ direction }) => direction)).toEqual(['rtl', 'ltr']);
+  });
+
+  it('keeps the direction on a wrapped line that starts with a Latin word', () => {
+    expect(fitText('ברוכים הבאים לכנס React Native 2027', STYLE)).toMatchObject({
+      lines: [expect.any(String), expect.stringMatching(/^React/)],
+      direction: 'rtl',
+    });
+  });
+
+  it.each(['कि', 'بِّ', 'שָׁ'])('never breaks a line inside %s', (grapheme) => {
+    const { lines } = fitText(grapheme.repeat(39), STYLE);
+    expect(lines.map((line) => line.replaceAll(grapheme, ''))).toEqual(['', '']);
+  });
+
+  it('removes a pasted direction override', () => {
+    expect(normalizeTitleText('\u202eWelcome\u202c')).toBe('Welcome');
+  });
+
+  it('keeps the non-joiner that Persian spelling needs', () => {
+    expect(normalizeTitleText('می\u200cشود')).toBe('می\u200cشود');
+  });
 });
