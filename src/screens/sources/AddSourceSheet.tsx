@@ -32,14 +32,13 @@ export function AddSourceSheet(): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { isPhone, isLandscape } = useScreenClass();
-  const { sources } = useRuntime().services;
-  const { stores } = useRuntime();
+  const { services, stores } = useRuntime();
   const openOverlay = useOpenOverlay();
   const { closeOverlay } = useOverlayControls();
   const { pickAndImport, isBusy, notice } = useFileImport();
 
   function addFile(kind: FileSource['kind'], origin: 'files' | 'photos'): void {
-    pickAndImport([kind, origin], (file) => sources.addFileSource(kind, file));
+    pickAndImport([kind, origin], (file) => services.sources.addFileSource(kind, file));
   }
 
   function continueIn(sheet: ReactElement): void {

@@ -1,4 +1,5 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Images from 'lucide-react-native/icons/images';
 import Play from 'lucide-react-native/icons/play';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
@@ -24,6 +25,10 @@ export function FileSourceRows({ source }: FileSourceRowsProps): ReactElement {
   );
   const { pickAndImport, isBusy, notice } = useFileImport();
 
+  function replaceFrom(origin: 'files' | 'photos'): void {
+    pickAndImport([source.kind, origin], (file) => sources.replaceFile(source, file));
+  }
+
   return (
     <>
       {notice && <Notice {...notice} classes="mb-2" />}
@@ -47,10 +52,16 @@ export function FileSourceRows({ source }: FileSourceRowsProps): ReactElement {
         icon={FolderOpen}
         title={t(hasFailed ? 'sources.chooseFileAgain' : 'sources.replaceFile')}
         disabled={isBusy}
-        onPress={() =>
-          pickAndImport([source.kind, 'files'], (file) => sources.replaceFile(source, file))
-        }
+        onPress={() => replaceFrom('files')}
       />
+      {source.kind === 'image' && (
+        <ListRow
+          icon={Images}
+          title={t('sources.choosePhoto')}
+          disabled={isBusy}
+          onPress={() => replaceFrom('photos')}
+        />
+      )}
     </>
   );
 }

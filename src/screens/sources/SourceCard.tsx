@@ -12,22 +12,17 @@ import { SOURCE_ICONS } from '../../components/video/source-icons';
 import { SourcePicture } from '../../components/video/SourcePicture';
 import { useSourceCondition } from '../../components/video/use-source-condition';
 import { VideoLabel } from '../../components/video/VideoLabel';
-import type { MediaInfo } from '../../domain/engine/source-protocol';
 import type { Source } from '../../domain/source/source-schema';
 import { useTally } from '../../hooks/use-composition';
 import { useAppStore } from '../../hooks/use-runtime';
 import { useShowNavigation } from '../../navigation/routes';
 import { useTheme } from '../../theme/theme';
-import { formatDuration } from '../../utils/format-duration';
+import { formatSourceInfo } from './format-source-info';
 import { PhoneHealthLine } from './phones/PhoneHealthLine';
 import { SourceMenu } from './SourceMenu';
 
 interface SourceCardProps {
   source: Source;
-}
-
-function formatMediaInfo({ width, height, durationUs }: MediaInfo): string {
-  return `${width}×${height}${durationUs > 0 ? ` · ${formatDuration(durationUs / 1000, 'short')}` : ''}`;
 }
 
 export function SourceCard({ source }: SourceCardProps): ReactElement {
@@ -38,8 +33,7 @@ export function SourceCard({ source }: SourceCardProps): ReactElement {
   const controlPage = (): void => navigation.replace('WebPage', { sourceId: source.id });
   const tally = useTally(source.id);
   const condition = useSourceCondition(source.id);
-  const status = useAppStore('sources', ({ statuses }) => statuses[source.id]);
-  const info = status?.status === 'ready' ? status.info : null;
+  const format = useAppStore('sources', ({ statuses }) => formatSourceInfo(statuses[source.id]));
 
   return (
     <Card>
@@ -51,9 +45,7 @@ export function SourceCard({ source }: SourceCardProps): ReactElement {
       >
         <SourcePicture sourceId={source.id}>
           {tally !== 'idle' && <VideoLabel edge="top" tone={tally} label={t(`common.${tally}`)} />}
-          {info && source.kind !== 'title' && (
-            <VideoLabel font="mono" label={formatMediaInfo(info)} />
-          )}
+          {format && source.kind !== 'title' && <VideoLabel font="mono" label={format} />}
         </SourcePicture>
         <View style={tw('flex-row items-center gap-3 px-2 pb-1 pt-2.5')}>
           <View style={tw('flex-1 gap-0.5')}>

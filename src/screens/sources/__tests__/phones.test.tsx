@@ -7,9 +7,15 @@ async function openSourcesWithPhones(phoneCount: number) {
   const phones = Array.from({ length: phoneCount }, () => show.addPhone());
   await renderApp(show);
   await press('Sources');
+  const info = { width: 1080, height: 1920, frameRate: 30_000 / 1001 };
   const setStatus = (status: 'live' | 'lost') =>
     act(() =>
-      show.platform.engine.emitEvent({ type: 'liveStatus', sourceId: phones[0].source.id, status }),
+      show.platform.engine.emitEvent({
+        type: 'liveStatus',
+        sourceId: phones[0].source.id,
+        status,
+        info,
+      }),
     );
   return { ...show, phones, setStatus };
 }
@@ -18,6 +24,18 @@ it('shows Signal lost when the video stops', async () => {
   const { setStatus } = await openSourcesWithPhones(1);
   setStatus('lost');
   expect(screen.getAllByText('Signal lost')).not.toHaveLength(0);
+});
+
+it('shows the format that a live source sends', async () => {
+  const { setStatus } = await openSourcesWithPhones(1);
+  setStatus('live');
+  expect(screen.getByText('1080×1920 · 29.97 fps')).toBeOnTheScreen();
+});
+
+it('shows no format once the signal is lost', async () => {
+  const { setStatus } = await openSourcesWithPhones(1);
+  setStatus('lost');
+  expect(screen.queryByText(/1080×1920/)).toBeNull();
 });
 
 it('shows Tally offline, not Signal lost, when only the phone’s server connection drops', async () => {
