@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isFaultStatus } from '../../domain/output/output-status';
 import { useAppStore, useRuntime, useShow } from '../../hooks/use-runtime';
-import { getActiveOutputIds, getOutputStatus, hasActiveOutput } from '../../stores/output-store';
+import { canStartMoreOutputs } from '../../services/output/output-summary';
+import { getOutputStatus, hasActiveOutput } from '../../stores/output-store';
 import { Button } from '../Button';
 import { useOverlayControls } from '../overlay/overlay-context';
 import { Sheet } from '../overlay/Sheet';
@@ -18,9 +19,7 @@ export function OutputStatusSheet(): ReactElement {
   const { closeOverlay } = useOverlayControls();
   const outputs = useShow((document) => document.outputs);
   const isRunning = useAppStore('outputs', hasActiveOutput);
-  const canStartMore = useAppStore('outputs', (state) =>
-    outputs.some(({ id, isEnabled }) => isEnabled && !getActiveOutputIds(state).includes(id)),
-  );
+  const canStartMore = useAppStore('outputs', (state) => canStartMoreOutputs(outputs, state));
   const hasFaults = useAppStore('outputs', (state) =>
     outputs.some(({ id }) => isFaultStatus(getOutputStatus(state, id))),
   );

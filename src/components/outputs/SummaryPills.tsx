@@ -19,6 +19,8 @@ const SIGNAL_BAR_HEIGHTS = [3, 6, 9, 12];
 const PHASE_STYLES = {
   live: { container: 'bg-program-fill', color: 'on-fill' },
   recording: { container: 'bg-program-fill', color: 'on-fill' },
+  ndi: { container: 'bg-program-fill', color: 'on-fill' },
+  hdmi: { container: 'bg-program-fill', color: 'on-fill' },
   starting: { container: 'bg-accent-soft', color: 'accent' },
   reconnecting: { container: 'bg-caution', color: 'on-key' },
   error: { container: 'border border-danger bg-danger-soft', color: 'danger' },
@@ -72,7 +74,7 @@ export function PhasePill({
   const { container, color } = PHASE_STYLES[phase];
   const nowMs = useNow(1000);
   const seconds = useRetryCountdown(retryAtMs);
-  const isOnAir = phase === 'live' || phase === 'recording';
+  const isOnAir = startedAtMs !== null;
   return (
     <Pill classes={container}>
       {isOnAir && <Dot color={color} />}
@@ -80,7 +82,7 @@ export function PhasePill({
       <PillText font="semibold" color={color}>
         {t(`outputs.summary.${phase}`)}
       </PillText>
-      {timeStyle !== 'none' && isOnAir && startedAtMs !== null && (
+      {timeStyle !== 'none' && isOnAir && (
         <PillText font="mono" color={color}>
           {formatDuration(nowMs - startedAtMs, timeStyle)}
         </PillText>

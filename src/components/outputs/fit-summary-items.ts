@@ -2,6 +2,7 @@
 const ITEM_WIDTHS = { action: 50, alertLabel: 88, recording: 122, bitrate: 108, actionLabel: 68 };
 const PHASE_PILL_WIDTH = 124;
 const ALERT_ICON_WIDTH = 34;
+export const GO_LIVE_WIDTH = 84;
 
 /** Below this width, the phase pill shortens or drops its time. */
 export const MIN_REGULAR_WIDTH = PHASE_PILL_WIDTH + ALERT_ICON_WIDTH;

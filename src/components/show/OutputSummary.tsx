@@ -8,7 +8,7 @@ import { useScreenClass } from '../../hooks/use-screen-class';
 import { summarizeOutputs } from '../../services/output/output-summary';
 import type { OutputState } from '../../stores/output-store';
 import { useTheme } from '../../theme/theme';
-import { fitSummaryItems, MIN_REGULAR_WIDTH } from '../outputs/fit-summary-items';
+import { fitSummaryItems, GO_LIVE_WIDTH, MIN_REGULAR_WIDTH } from '../outputs/fit-summary-items';
 import { GoLiveButton, StopAllButton } from '../outputs/OutputButtons';
 import { OutputStatusSheet } from '../outputs/OutputStatusSheet';
 import { AlertPill, BitratePill, PhasePill, RecordingPill } from '../outputs/SummaryPills';
@@ -35,16 +35,19 @@ export function OutputSummary(): ReactElement {
   const { phase, alert } = summary;
   // On an upright phone the title takes the spare width instead.
   const isFlexible = !isPhone || isLandscape;
-  const availableWidth = isFlexible ? width / textScale : 0;
+  // A display or an NDI feed usually runs before the show starts, so "Go live" stays beside it.
+  const isLocalOnly = phase === 'ndi' || phase === 'hdmi';
+  const hasGoLive = phase === 'idle' || (isLocalOnly && summary.canStartMore);
+  const availableWidth = isFlexible ? width / textScale - (hasGoLive ? GO_LIVE_WIDTH : 0) : 0;
   const isCompact = availableWidth < MIN_REGULAR_WIDTH;
-  const compactTimeStyle = alert ? 'none' : 'short';
+  const compactTimeStyle = alert || hasGoLive ? 'none' : 'short';
   const items = fitSummaryItems(
     {
-      action: true,
+      action: !hasGoLive,
       alertLabel: alert !== null,
       recording: summary.isRecording,
       bitrate: summary.bitrateKbps > 0,
-      actionLabel: true,
+      actionLabel: !hasGoLive,
     },
     availableWidth,
   );
@@ -64,7 +67,7 @@ export function OutputSummary(): ReactElement {
         !isPhone && 'ml-2',
       )}
     >
-      {phase === 'idle' && <GoLiveButton classes={!isFlexible && 'px-3'} />}
+      {hasGoLive && <GoLiveButton classes={!isFlexible && 'px-3'} />}
       {statusText !== '' && (
         // A `Touchable` would dim while the show is locked, and the status must stay readable.
         <Pressable
@@ -92,7 +95,7 @@ export function OutputSummary(): ReactElement {
         </Pressable>
       )}
       {items.includes('actionLabel') && phase === 'error' && <GoLiveButton />}
-      {items.includes('action') && phase !== 'error' && phase !== 'idle' && (
+      {items.includes('action') && phase !== 'error' && (
         <StopAllButton isIconOnly={!items.includes('actionLabel')} />
       )}
     </View>

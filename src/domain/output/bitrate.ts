@@ -17,10 +17,3 @@ export function getVideoBitrateKbps(output: Output, { resolution, fps }: VideoSe
   const factor = fps >= 50 ? HIGH_FRAME_RATE_FACTOR : 1;
   return Math.min(STREAM_BITRATES_KBPS[resolution] * factor, MAX_DEFAULT_STREAM_BITRATE_KBPS);
 }
-
-/** Outputs with the same feed and bitrate share an encoder. */
-export function countEncoders(outputs: readonly Output[], videoSettings: VideoSettings): number {
-  return new Set(
-    outputs.map((output) => `${output.matrixSource}/${getVideoBitrateKbps(output, videoSettings)}`),
-  ).size;
-}

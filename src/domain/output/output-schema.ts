@@ -46,6 +46,11 @@ export function isStreamOutput(output: Output): output is StreamOutput {
   return output.kind === 'rtmp' || output.kind === 'srt';
 }
 
+/** Returns whether the output has a bitrate of its own and reports statistics. */
+export function isEncodedOutput(output: Output): output is StreamOutput | RecordOutput {
+  return isStreamOutput(output) || output.kind === 'record';
+}
+
 function createOutputBase(name: string): z.infer<typeof baseSchema> {
   return { id: createId(), name, matrixSource: 'program', isEnabled: true, videoBitrateKbps: null };
 }

@@ -1,9 +1,11 @@
 import { format } from 'date-fns/format';
+import { countUtf8Bytes } from '../../utils/count-utf8-bytes';
 
-/** At up to 4 bytes each, this stays below the 255 bytes that file systems allow. */
-const MAX_CHARACTER_COUNT = 60;
-/** Leaves room for the date and time after a long show or source name. */
-const MAX_VALUE_CHARACTER_COUNT = 38;
+/** With a number and the extension, this stays below the 255 bytes that file systems allow. */
+const MAX_NAME_BYTE_COUNT = 240;
+/** Leaves room for the date and time after a long show name and a long source name. */
+const MAX_VALUE_BYTE_COUNT = 100;
+const TOKEN = /\{\s*(show|source|date|time)\s*\}/gi;
 const DEFAULT_BASE_NAME = 'Recording';
 
 export interface RecordingNameValues {
@@ -12,8 +14,17 @@ export interface RecordingNameValues {
   startedAt: Date;
 }
 
-function truncateText(text: string, characterCount: number): string {
-  return [...text].slice(0, characterCount).join('').trim();
+function truncateText(text: string, maxByteCount: number): string {
+  const characters = [...text].slice(0, maxByteCount);
+  while (countUtf8Bytes(characters.join('')) > maxByteCount) {
+    characters.pop();
+  }
+  return characters.join('').trim();
+}
+
+/** Returns the first text in braces that is not a token, such as `{year}`. */
+export function findUnknownToken(pattern: string): string | undefined {
+  return /\{[^{}]*\}/.exec(pattern.replace(TOKEN, ''))?.[0];
 }
 
 /** Expands `pattern` to a plain `.mp4` file name that is not in `existingNames`. */
@@ -23,20 +34,17 @@ export function buildRecordingName(
   existingNames: string[],
 ): string {
   const values: Record<string, string> = {
-    show: truncateText(show, MAX_VALUE_CHARACTER_COUNT),
-    source: truncateText(source, MAX_VALUE_CHARACTER_COUNT),
+    show: truncateText(show, MAX_VALUE_BYTE_COUNT),
+    source: truncateText(source, MAX_VALUE_BYTE_COUNT),
     date: format(startedAt, 'yyyy-MM-dd'),
     time: format(startedAt, 'HH-mm-ss'),
   };
   const plainName = pattern
     .replace(/\.mp4\s*$/i, '')
-    .replace(
-      /\{(show|source|date|time)\}/gi,
-      (_, token: string) => values[token.toLowerCase()] ?? '',
-    )
+    .replace(TOKEN, (_, token: string) => values[token.toLowerCase()] ?? '')
     .replace(/[\\/:*?"<>|\p{Cc}\s]+/gu, ' ')
     .replace(/^[. ]+/, '');
-  const baseName = truncateText(plainName, MAX_CHARACTER_COUNT) || DEFAULT_BASE_NAME;
+  const baseName = truncateText(plainName, MAX_NAME_BYTE_COUNT) || DEFAULT_BASE_NAME;
 
   const takenNames = new Set(existingNames.map((name) => name.toLowerCase()));
   let fileName = `${baseName}.mp4`;

@@ -1,3 +1,5 @@
+import { countUtf8Bytes } from '../../utils/count-utf8-bytes';
+import { cleanPastedText, removeInvisibleCharacters } from '../../utils/pasted-text';
 import type { StreamOutput } from './output-schema';
 
 /** Any of these may hold a secret, so they are kept in secure storage. */
@@ -14,7 +16,11 @@ export type StreamAddressErrorCode =
   | 'invalidSrtUrl'
   | 'missingApplication'
   | 'missingPort'
+  | 'spaceInUrl'
+  | 'listenerMode'
   | 'missingKey'
+  | 'spaceInKey'
+  | 'urlInKey'
   | 'missingStreamId'
   | 'streamIdTooLong'
   | 'invalidPassphrase';
@@ -41,7 +47,7 @@ const PASSPHRASE_BYTE_RANGE = { min: 10, max: 79 };
 
 function splitUrl(url: string): UrlParts | null {
   const [, scheme, userInfo = '', host, port = '', suffix = ''] =
-    STREAM_URL_PATTERN.exec(url.trim()) ?? [];
+    STREAM_URL_PATTERN.exec(cleanPastedText(url)) ?? [];
   if (!scheme || !host || Number(port.slice(1)) > MAX_PORT) {
     return null;
   }
@@ -58,7 +64,8 @@ function decodeParameter(text: string): string {
 }
 
 export function getSrtParameter(url: string, name: string): string | undefined {
-  const value = new RegExp(`[?&]${name}=(.*?)(?=&\\w+=|$)`, 'i').exec(url.trim())?.[1];
+  const query = cleanPastedText(url).replace(/&amp;/g, '&');
+  const value = new RegExp(`[?&]${name}=(.*?)(?=&\\w+=|$)`, 'i').exec(query)?.[1];
   return value ? decodeParameter(value) : undefined;
 }
 
@@ -84,8 +91,8 @@ function normalizeRtmpAddress(parts: UrlParts, { streamKey }: StreamAddress): St
 /** Trims what was typed or pasted, and moves a key, stream id or passphrase out of the URL. */
 export function normalizeStreamAddress(address: StreamAddress): StreamAddress {
   const trimmedAddress = {
-    url: address.url.trim(),
-    streamKey: address.streamKey.trim(),
+    url: cleanPastedText(address.url),
+    streamKey: removeInvisibleCharacters(address.streamKey),
     passphrase: address.passphrase.trim(),
   };
   const parts = splitUrl(address.url);
@@ -128,19 +135,23 @@ export function findStreamUrlError(
     return kind === 'srt' ? 'invalidSrtUrl' : 'invalidRtmpUrl';
   }
   if (kind === 'srt') {
+    if (getSrtParameter(url, 'mode')?.toLowerCase() === 'listener') {
+      return 'listenerMode';
+    }
     return parts.port === '' ? 'missingPort' : null;
+  }
+  if (/\s/.test(parts.suffix)) {
+    return 'spaceInUrl';
   }
   return /^\/[^/?]/.test(parts.suffix) ? null : 'missingApplication';
 }
 
-function countUtf8Bytes(text: string): number {
-  const firstCodePoints = [0, 0x80, 0x800, 0x10000];
-  return [...text]
-    .map((character) => character.codePointAt(0) ?? 0)
-    .reduce(
-      (sum, codePoint) => sum + firstCodePoints.filter((first) => codePoint >= first).length,
-      0,
-    );
+/** Returns why a trimmed RTMP key cannot be one. An empty key gives null. */
+export function findRtmpKeyError(streamKey: string): StreamAddressErrorCode | null {
+  if (splitUrl(streamKey)) {
+    return 'urlInKey';
+  }
+  return /\s/.test(streamKey) ? 'spaceInKey' : null;
 }
 
 export function isValidPassphrase(passphrase: string): boolean {
@@ -159,7 +170,7 @@ export function findStreamAddressError(
     return urlError;
   }
   if (kind === 'rtmp') {
-    return streamKey === '' ? 'missingKey' : null;
+    return streamKey === '' ? 'missingKey' : findRtmpKeyError(streamKey);
   }
   if (streamKey === '') {
     return 'missingStreamId';

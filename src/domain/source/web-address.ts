@@ -1,8 +1,11 @@
 import { parseUrl } from '../../utils/parse-url';
+import { cleanPastedText } from '../../utils/pasted-text';
 
 const MAX_ADDRESS_LENGTH = 2048;
 /** A colon that starts a port (`host:8080`) or a password (`user:secret@host`) ends no scheme. */
 const SCHEME = /^[a-z][a-z\d+.-]*:(?!\d+(?:[/?#]|$))(?![^/]*@)/i;
+/** `https//example.com` and `https://https://example.com` would have the host `https`. */
+const MISTYPED_SCHEME = /^https?(;?\/\/|:\/\/https?:)/i;
 /** Pages create frames with these addresses and fill them themselves. */
 const BLANK_FRAME_URLS = ['about:blank', 'about:srcdoc'];
 
@@ -15,12 +18,12 @@ export function isHttpUrl(url: string): boolean {
 
 /** Turns a typed address into an http or https URL. One without a scheme gets `https://`. */
 export function parseWebAddress(text: string): ParsedWebAddress {
-  const address = text.trim();
+  const address = cleanPastedText(text);
   if (address === '') {
     return { errorCode: 'empty' };
   }
   const url = parseUrl(SCHEME.test(address) ? address : `https://${address}`);
-  if (!url || /[\s%]/.test(url.hostname)) {
+  if (!url || MISTYPED_SCHEME.test(address) || /[\s%]/.test(url.hostname)) {
     return { errorCode: 'invalid' };
   }
   if (!isHttpUrl(url.href)) {

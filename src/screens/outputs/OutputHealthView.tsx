@@ -5,7 +5,7 @@ import { formatBitrate, formatByteCount } from '../../components/outputs/format-
 import { Text } from '../../components/Text';
 import { formatVideoSettings, type VideoSettings } from '../../domain/document/video-settings';
 import { AUDIO_BITRATE_KBPS, getVideoBitrateKbps } from '../../domain/output/bitrate';
-import { isStreamOutput, type Output } from '../../domain/output/output-schema';
+import { isEncodedOutput, isStreamOutput, type Output } from '../../domain/output/output-schema';
 import { isCongested } from '../../domain/output/output-status';
 import { useNow } from '../../hooks/use-now';
 import { useAppStore } from '../../hooks/use-runtime';
@@ -59,7 +59,7 @@ export function OutputHealthView({ output }: { output: Output }): ReactElement {
   const liveHealth = status.state === 'live' ? health : undefined;
   const isSlow = isCongested(liveHealth?.congestion ?? 0);
   const linkColor = isSlow ? 'warning' : 'success';
-  const isEncoded = isStreamOutput(output) || output.kind === 'record';
+  const isEncoded = isEncodedOutput(output);
 
   return (
     <View style={tw('gap-1.5 rounded-control bg-inset px-3 py-2.5')}>

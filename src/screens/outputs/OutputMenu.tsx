@@ -6,7 +6,7 @@ import { useOutputCondition } from '../../components/outputs/use-output-conditio
 import { Confirmation } from '../../components/overlay/Confirmation';
 import { MenuSheet } from '../../components/overlay/MenuSheet';
 import { useOpenOverlay } from '../../components/overlay/overlay-context';
-import { isStreamOutput, type Output } from '../../domain/output/output-schema';
+import type { Output } from '../../domain/output/output-schema';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useOpenEditor } from './output-editors';
 
@@ -21,7 +21,7 @@ export function OutputMenu({ output }: { output: Output }): ReactElement {
   const removeConfirmation = (
     <Confirmation
       title={t('outputs.removeTitle', { name: output.name })}
-      message={t(isStreamOutput(output) ? 'outputs.removeStreamMessage' : 'outputs.removeMessage')}
+      message={t(`outputs.removeMessages.${output.kind}`)}
       confirmLabel={t('common.delete')}
       onConfirm={() => outputs.removeOutput(output.id)}
     />

@@ -6,8 +6,9 @@ import { validateName } from '../../components/overlay/NameSheet';
 import { useForm } from '../../components/overlay/use-form';
 import { normalizeName } from '../../domain/document/fields';
 import type { RecordOutput } from '../../domain/output/output-schema';
-import { buildRecordingName } from '../../domain/output/recording-name';
+import { buildRecordingName, findUnknownToken } from '../../domain/output/recording-name';
 import { useRuntime, useShow } from '../../hooks/use-runtime';
+import { i18n } from '../../i18n';
 import { getMatrixSourceName } from '../../services/output/matrix-source-name';
 import {
   BitrateField,
@@ -15,6 +16,11 @@ import {
   parseBitrateInput,
   validateBitrateInput,
 } from './BitrateField';
+
+function validatePattern(pattern: string): string | undefined {
+  const token = findUnknownToken(pattern);
+  return token && i18n.t('outputs.errors.unknownToken', { token });
+}
 
 interface RecorderSheetProps {
   output: RecordOutput;
@@ -31,8 +37,9 @@ export function RecorderSheet({ output }: RecorderSheetProps): ReactElement {
       fileNamePattern: output.fileNamePattern,
       bitrate: formatBitrateInput(output),
     },
-    validate: ({ name, bitrate }) => ({
+    validate: ({ name, fileNamePattern, bitrate }) => ({
       name: validateName(name),
+      fileNamePattern: validatePattern(fileNamePattern),
       bitrate: validateBitrateInput(bitrate),
     }),
     onSubmit: ({ name, fileNamePattern, bitrate }) =>
@@ -59,6 +66,7 @@ export function RecorderSheet({ output }: RecorderSheetProps): ReactElement {
         label={t('outputs.form.fileNamePattern')}
         hint={t('outputs.form.fileNameHint', { example })}
         value={values.fileNamePattern}
+        errorMessage={errors.fileNamePattern}
         onChangeText={(fileNamePattern) => setValues({ fileNamePattern })}
       />
       <BitrateField

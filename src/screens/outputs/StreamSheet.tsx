@@ -10,6 +10,7 @@ import { normalizeStreamAddress, type StreamAddress } from '../../domain/output/
 import { findStreamPreset } from '../../domain/output/stream-presets';
 import { useRuntime } from '../../hooks/use-runtime';
 import { useTheme } from '../../theme/theme';
+import { removeInvisibleCharacters } from '../../utils/pasted-text';
 import { BitrateField } from './BitrateField';
 import {
   applyKindChange,
@@ -42,7 +43,8 @@ export function StreamSheet({ output, savedAddress }: StreamSheetProps): ReactEl
   });
   const { kind } = values;
   const preset = findStreamPreset(output.url);
-  const hasPastedKey = normalizeStreamAddress(values).streamKey !== values.streamKey.trim();
+  const hasPastedKey =
+    normalizeStreamAddress(values).streamKey !== removeInvisibleCharacters(values.streamKey);
 
   return (
     <FormSheet
@@ -79,6 +81,7 @@ export function StreamSheet({ output, savedAddress }: StreamSheetProps): ReactEl
         label={t(`outputs.form.keys.${kind}`)}
         hint={t(preset ? `outputs.form.presetKeyHints.${preset.id}` : 'outputs.form.keyHint')}
         value={values.streamKey}
+        errorMessage={errors.streamKey}
         onChangeText={(streamKey) => setValues({ streamKey })}
       />
       {kind === 'srt' && (

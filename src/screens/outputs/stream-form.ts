@@ -7,6 +7,7 @@ import {
   type StreamOutput,
 } from '../../domain/output/output-schema';
 import {
+  findRtmpKeyError,
   findStreamUrlError,
   getStreamHost,
   getStreamKind,
@@ -44,11 +45,13 @@ function parseLatencyMs(text: string): number {
 
 /** An empty address or key can be saved; Start asks for it. */
 export function validateStreamForm(values: StreamFormValues): FieldErrors<StreamFormValues> {
-  const { url, passphrase } = normalizeStreamAddress(values);
-  const urlError = url === '' ? null : findStreamUrlError(values.kind, url);
+  const { url, streamKey, passphrase } = normalizeStreamAddress(values);
+  const urlError = url === '' ? null : findStreamUrlError(values.kind, values.url);
+  const keyError = values.kind === 'rtmp' ? findRtmpKeyError(streamKey) : null;
   const errors: FieldErrors<StreamFormValues> = {
     name: validateName(values.name),
     url: urlError ? i18n.t(`outputs.errors.${urlError}`) : undefined,
+    streamKey: keyError ? i18n.t(`outputs.errors.${keyError}`) : undefined,
     bitrate: validateBitrateInput(values.bitrate),
   };
   if (values.kind === 'srt') {

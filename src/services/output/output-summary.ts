@@ -1,12 +1,12 @@
 import { getFreeSpaceLevel } from '../../domain/output/free-space';
-import { isStreamOutput, type Output } from '../../domain/output/output-schema';
+import { isStreamOutput, type Output, type OutputKind } from '../../domain/output/output-schema';
 import {
   isCongested,
   isFaultStatus,
   type OutputHealth,
   type OutputStatus,
 } from '../../domain/output/output-status';
-import { getOutputStatus, type OutputState } from '../../stores/output-store';
+import { getOutputStatus, isOutputActive, type OutputState } from '../../stores/output-store';
 
 export type DeviceWarning = 'overheating' | 'overloaded';
 export type HealthWarning = 'lowSpace' | 'congested' | DeviceWarning;
@@ -14,24 +14,39 @@ export type OutputAlert = 'failed' | 'dropped' | 'notStarted' | HealthWarning;
 
 /** What the top bar shows. */
 export interface OutputSummaryState {
-  /** Streams decide it before recorders. HDMI and NDI outputs only raise alerts. */
-  phase: 'live' | 'reconnecting' | 'starting' | 'recording' | 'error' | 'idle';
+  /** Streams decide it first, then recorders, then NDI and HDMI outputs. */
+  phase: 'live' | 'reconnecting' | 'starting' | 'recording' | 'ndi' | 'hdmi' | 'error' | 'idle';
   /** The most urgent problem that `phase` does not already state. */
   alert: OutputAlert | null;
-  /** The earliest start of the live streams, or else of the recorders. */
+  /** The earliest start of the live outputs that decide `phase`. */
   startedAtMs: number | null;
   /** The next reconnect attempt of any stream. */
   retryAtMs: number | null;
   isRecording: boolean;
+  /** Whether "Go live" would start an output. */
+  canStartMore: boolean;
   /** The sum over the live streams. */
   bitrateKbps: number;
   /** The maximum over the live streams. */
   congestion: number;
 }
 
-function getStatuses(outputs: readonly Output[], state: OutputState): OutputStatus[] {
-  return outputs.map(({ id }) => getOutputStatus(state, id));
-}
+type Phase = OutputSummaryState['phase'];
+
+const STREAM_KINDS: OutputKind[] = ['rtmp', 'srt'];
+
+/** The first rule that an output matches gives the phase. */
+const PHASE_RULES: { phase: Phase; kinds: OutputKind[]; state: OutputStatus['state'] }[] = [
+  { phase: 'live', kinds: STREAM_KINDS, state: 'live' },
+  { phase: 'reconnecting', kinds: STREAM_KINDS, state: 'reconnecting' },
+  { phase: 'starting', kinds: STREAM_KINDS, state: 'starting' },
+  { phase: 'recording', kinds: ['record'], state: 'live' },
+  { phase: 'starting', kinds: ['record'], state: 'starting' },
+  { phase: 'starting', kinds: ['record'], state: 'reconnecting' },
+  { phase: 'ndi', kinds: ['ndi'], state: 'live' },
+  { phase: 'hdmi', kinds: ['hdmi'], state: 'live' },
+  { phase: 'error', kinds: [...STREAM_KINDS, 'record'], state: 'error' },
+];
 
 function hasState(statuses: OutputStatus[], state: OutputStatus['state']): boolean {
   return statuses.some((status) => status.state === state);
@@ -78,26 +93,7 @@ export function listHealthWarnings(
   return warnings;
 }
 
-function getPhase(streams: OutputStatus[], recorders: OutputStatus[]): OutputSummaryState['phase'] {
-  const streamState = (['live', 'reconnecting', 'starting'] as const).find((state) =>
-    hasState(streams, state),
-  );
-  if (streamState) {
-    return streamState;
-  }
-  if (hasState(recorders, 'live')) {
-    return 'recording';
-  }
-  if (hasState(recorders, 'starting') || hasState(recorders, 'reconnecting')) {
-    return 'starting';
-  }
-  return hasState([...streams, ...recorders], 'error') ? 'error' : 'idle';
-}
-
-function findFault(
-  statuses: OutputStatus[],
-  phase: OutputSummaryState['phase'],
-): OutputAlert | null {
+function findFault(statuses: OutputStatus[], phase: Phase): OutputAlert | null {
   if (hasState(statuses, 'error')) {
     return phase === 'error' ? null : 'failed';
   }
@@ -107,34 +103,37 @@ function findFault(
   return phase !== 'idle' && statuses.some(isFaultStatus) ? 'notStarted' : null;
 }
 
+export function canStartMoreOutputs(outputs: readonly Output[], state: OutputState): boolean {
+  return outputs.some(
+    ({ id, isEnabled }) => isEnabled && !isOutputActive(getOutputStatus(state, id)),
+  );
+}
+
 export function summarizeOutputs(
   outputs: readonly Output[],
   state: OutputState,
 ): OutputSummaryState {
-  const streams = getStatuses(outputs.filter(isStreamOutput), state);
-  const recorders = getStatuses(
-    outputs.filter(({ kind }) => kind === 'record'),
-    state,
-  );
-  const phase = getPhase(streams, recorders);
+  const getStatuses = (kinds: OutputKind[]): OutputStatus[] =>
+    outputs.filter(({ kind }) => kinds.includes(kind)).map(({ id }) => getOutputStatus(state, id));
+  const allStatuses = outputs.map(({ id }) => getOutputStatus(state, id));
+  const phaseRule = PHASE_RULES.find((rule) => hasState(getStatuses(rule.kinds), rule.state));
+  const phase = phaseRule?.phase ?? 'idle';
   const streamHealth = getLiveStreamHealth(outputs, state);
   return {
     phase,
-    alert:
-      findFault(getStatuses(outputs, state), phase) ??
-      listHealthWarnings(outputs, state)[0] ??
-      null,
+    alert: findFault(allStatuses, phase) ?? listHealthWarnings(outputs, state)[0] ?? null,
     startedAtMs: findMinimum(
-      (phase === 'live' ? streams : recorders).flatMap((status) =>
+      getStatuses(phaseRule?.kinds ?? []).flatMap((status) =>
         status.state === 'live' ? status.startedAtMs : [],
       ),
     ),
     retryAtMs: findMinimum(
-      streams.flatMap((status) =>
+      getStatuses(STREAM_KINDS).flatMap((status) =>
         status.state === 'reconnecting' ? (status.retryAtMs ?? []) : [],
       ),
     ),
-    isRecording: hasState(recorders, 'live'),
+    isRecording: hasState(getStatuses(['record']), 'live'),
+    canStartMore: canStartMoreOutputs(outputs, state),
     bitrateKbps: streamHealth.reduce((sum, { bitrateKbps }) => sum + bitrateKbps, 0),
     congestion: Math.max(0, ...streamHealth.map(({ congestion }) => congestion)),
   };

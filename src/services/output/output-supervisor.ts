@@ -1,12 +1,12 @@
 import type { ShowDocument } from '../../domain/document/document-schema';
 import { getShowVideoSettings } from '../../domain/entitlement/gates';
-import { countEncoders } from '../../domain/output/bitrate';
+import { countEncoders } from '../../domain/output/encoder-count';
 import type { Output } from '../../domain/output/output-schema';
-import { i18n } from '../../i18n';
+import { getNdiOutputMode } from '../../stores/ndi-store';
 import { getActiveOutputIds } from '../../stores/output-store';
 import { assertEncoderCount } from '../account/gate-checks';
 import type { ServiceContext } from '../service-context';
-import { getUserMessage, UserError } from '../user-error';
+import { getUserMessage } from '../user-error';
 import type { OutputDrivers } from './drivers/create-drivers';
 import { trackForeground } from './foreground-tracker';
 import { OutputRunner, setOutputStatus } from './output-runner';
@@ -61,12 +61,12 @@ export function createOutputSupervisor(
 
   function assertEncoderAvailable(document: ShowDocument, output: Output): void {
     const activeIds = getActiveOutputIds(stores.outputs.getState());
-    const encodedOutputs = document.outputs
-      .filter(({ id }) => id !== output.id && activeIds.includes(id))
-      .concat(output)
-      .filter(({ kind }) => drivers[kind]?.usesEncoder);
+    const otherOutputs = document.outputs.filter(
+      ({ id }) => id !== output.id && activeIds.includes(id),
+    );
     const videoSettings = getShowVideoSettings(document, stores.account.getState());
-    assertEncoderCount(stores, countEncoders(encodedOutputs, videoSettings));
+    const ndiMode = getNdiOutputMode(stores.ndi.getState());
+    assertEncoderCount(stores, countEncoders([...otherOutputs, output], videoSettings, ndiMode));
   }
 
   return {
@@ -76,12 +76,8 @@ export function createOutputSupervisor(
         return null;
       }
       try {
-        const driver = drivers[output.kind];
-        if (!driver) {
-          throw new UserError(i18n.t('outputs.notAvailable'));
-        }
         assertEncoderAvailable(document, output);
-        const runner = new OutputRunner(stores, foreground, driver, document, output);
+        const runner = new OutputRunner(stores, foreground, drivers[output.kind], document, output);
         runners.set(output.id, runner);
         await runner.start();
         return null;

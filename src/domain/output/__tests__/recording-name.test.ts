@@ -1,3 +1,4 @@
+import { countUtf8Bytes } from '../../../utils/count-utf8-bytes';
 import { buildRecordingName } from '../recording-name';
 
 function buildName(pattern: string, show: string, existingNames: string[] = []) {
@@ -24,6 +25,18 @@ it.each([
 
 it('keeps the date and time after the longest show name', () => {
   expect(buildName('{show} {date} {time}', 'x'.repeat(60))).toMatch(/2027-01-10 09-05-00\.mp4$/);
+});
+
+it('keeps the date and time after two long names in four-byte characters', () => {
+  expect(buildName('{show} {show} {date} {time}', '🎉'.repeat(60))).toMatch(/09-05-00\.mp4$/);
+});
+
+it('stays within 255 bytes', () => {
+  expect(countUtf8Bytes(buildName('語'.repeat(200), 'Sunday'))).toBeLessThan(255);
+});
+
+it('expands a token that is typed with capitals or spaces', () => {
+  expect(buildName('{ Show }', 'Sunday')).toBe('Sunday.mp4');
 });
 
 it('numbers a name that exists in any case', () => {

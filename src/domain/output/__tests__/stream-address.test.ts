@@ -1,5 +1,10 @@
 import { findSrtLatencyMs } from '../srt-latency';
-import { findStreamAddressError, getPublicUrl, normalizeStreamAddress } from '../stream-address';
+import {
+  findStreamAddressError,
+  findStreamUrlError,
+  getPublicUrl,
+  normalizeStreamAddress,
+} from '../stream-address';
 import { STREAM_PRESETS } from '../stream-presets';
 
 function normalize(url: string, streamKey = '', passphrase = '') {
@@ -11,6 +16,26 @@ describe('normalizeStreamAddress', () => {
     expect(normalize(' RTMP://host/app/ ', 'abc\n')).toMatchObject({
       url: 'rtmp://host/app',
       streamKey: 'abc',
+    });
+  });
+
+  it.each([
+    '"rtmp://host/app/abc"',
+    '<rtmp://host/app/abc>',
+    '“rtmp://host/app/abc”',
+    '\u202artmp://host/app/\u200babc\u202c',
+  ])('reads the pasted address %j', (url) => {
+    expect(normalize(url)).toMatchObject({ url: 'rtmp://host/app', streamKey: 'abc' });
+  });
+
+  it('removes a zero-width space from a key', () => {
+    expect(normalize('rtmp://host/app', 'abc-\u200bdef').streamKey).toBe('abc-def');
+  });
+
+  it('splits SRT parameters at an HTML-escaped ampersand', () => {
+    expect(normalize('srt://host:9000?streamid=abc&amp;passphrase=0123456789')).toMatchObject({
+      streamKey: 'abc',
+      passphrase: '0123456789',
     });
   });
 
@@ -68,6 +93,9 @@ describe('findStreamAddressError', () => {
     ['rtmp', 'rtmp://host:99999/live', 'key', '', 'invalidRtmpUrl'],
     ['rtmp', 'rtmp://host', 'key', '', 'missingApplication'],
     ['rtmp', 'rtmp://host/live', ' ', '', 'missingKey'],
+    ['rtmp', 'rtmp://host/live key', '', '', 'spaceInUrl'],
+    ['rtmp', 'rtmp://host/live', 'Stream key: abc', '', 'spaceInKey'],
+    ['rtmp', 'rtmp://host/live', 'rtmp://host/live/abc', '', 'urlInKey'],
     ['rtmp', 'rtmps://host/live', 'key', '', null],
     ['srt', 'rtmp://host/live', 'key', '', 'invalidSrtUrl'],
     ['srt', 'srt://host', 'key', '', 'missingPort'],
@@ -81,6 +109,10 @@ describe('findStreamAddressError', () => {
       expect(findStreamAddressError(kind, normalize(url, key, passphrase))).toBe(expected);
     },
   );
+});
+
+it('refuses the address of an SRT listener’s own side', () => {
+  expect(findStreamUrlError('srt', 'srt://0.0.0.0:9000?mode=listener')).toBe('listenerMode');
 });
 
 it.each([

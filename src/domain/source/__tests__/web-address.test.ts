@@ -7,6 +7,8 @@ it.each([
   ['192.168.1.20:3000', 'https://192.168.1.20:3000/'],
   ['https://example.com/my talk', 'https://example.com/my%20talk'],
   ['example.com/@channel', 'https://example.com/@channel'],
+  ['<https://example.com/slides>', 'https://example.com/slides'],
+  ['\u200eexample.com/slides\u200b', 'https://example.com/slides'],
   ['//example.com', 'https://example.com/'],
 ])('accepts %j as %s', (text, url) => {
   expect(parseWebAddress(text)).toEqual({ url });
@@ -16,6 +18,8 @@ it.each([
   [' ', 'empty'],
   ['my slides', 'invalid'],
   ['https://', 'invalid'],
+  ['https//example.com', 'invalid'],
+  ['https://https://example.com', 'invalid'],
   ['file:///slides.html', 'scheme'],
   ['ftp://example.com', 'scheme'],
   ['data:text/html,slides', 'scheme'],

@@ -72,6 +72,39 @@ it('asks before it stops a live output', async () => {
   expect(show.engine.getCommands('stopOutput')).toHaveLength(1);
 });
 
+describe('with only a display running', () => {
+  beforeEach(async () => {
+    act(() => show.platform.externalDisplay.setAttached(true));
+    await press('Add output');
+    await press('HDMI');
+    await press('Start HDMI');
+  });
+
+  it('shows it in the top bar', () => {
+    expect(screen.getByRole('button', { name: 'Output status: HDMI' })).toBeOnTheScreen();
+  });
+
+  it('still offers Go live', async () => {
+    await press('Go live');
+    expect(show.getRunCount()).toBe(2);
+  });
+});
+
+it('says that an address was pasted as the key', async () => {
+  await editStream();
+  typeText('Stream key', 'rtmp://host.test/live/key');
+  await press('Save');
+  expect(screen.getByText(/This is a server address/)).toBeOnTheScreen();
+});
+
+it('names an unknown token in a file name', async () => {
+  await press('More for Recording');
+  await press('Edit');
+  typeText('File name', '{show} {year}');
+  await press('Save');
+  expect(screen.getByText(/doesn’t know \{year\}/)).toBeOnTheScreen();
+});
+
 it('counts down to the next attempt', async () => {
   await press('Start Stream');
   act(show.reportLive);

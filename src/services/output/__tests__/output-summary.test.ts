@@ -1,3 +1,4 @@
+import { createHdmiOutput, createNdiOutput } from '../../../domain/output/output-schema';
 import { openOutputShow, type OutputShow } from '../../../../test/open-output-show';
 import { summarizeOutputs } from '../output-summary';
 
@@ -18,6 +19,24 @@ it('is not live while its only stream reconnects beside a recording', async () =
   await show.startUntilLive(await show.addStream());
   show.reportFailure();
   expect(getSummary()).toMatchObject({ phase: 'reconnecting', isRecording: true });
+});
+
+it('is on air since its start with only an NDI output', async () => {
+  const output = createNdiOutput('Stage');
+  show.outputs.saveOutput(output);
+  await show.outputs.startOutput(output.id);
+  const { runId } = show.engine.getLastCommand('startNdiOutput')!;
+  show.engine.emitEvent({ type: 'ndiOutputStatus', runId, status: 'live', mode: 'full' });
+  expect(getSummary()).toMatchObject({ phase: 'ndi', startedAtMs: Date.now() });
+});
+
+it('puts a recording before a display', async () => {
+  const output = createHdmiOutput('HDMI');
+  show.platform.externalDisplay.setAttached(true);
+  show.outputs.saveOutput(output);
+  await show.outputs.startOutput(output.id);
+  await show.startUntilLive(show.recorderId);
+  expect(getSummary().phase).toBe('recording');
 });
 
 it('raises an alert when one of two streams drops', async () => {

@@ -7,8 +7,7 @@ import type { OutputDriver } from './output-driver';
 import { createRecordDriver } from './record-driver';
 import { createStreamDriver } from './stream-driver';
 
-/** An output whose kind has no driver is refused with "Not available". */
-export type OutputDrivers = Partial<Record<OutputKind, OutputDriver>>;
+export type OutputDrivers = Record<OutputKind, OutputDriver>;
 
 export function createDrivers(
   context: ServiceContext,

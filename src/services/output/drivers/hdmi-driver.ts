@@ -20,7 +20,6 @@ export function createHdmiDriver({ platform }: ServiceContext): OutputDriver<Out
 
   return {
     recovery: 'wait',
-    usesEncoder: false,
     availability: {
       getUnavailableReason: () =>
         externalDisplay.isAttached() ? null : i18n.t('outputs.errors.noDisplay'),

@@ -4,7 +4,7 @@ import { getNdiOutputMode, isNdiUnavailable } from '../../../stores/ndi-store';
 import type { ServiceContext } from '../../service-context';
 import type { OutputDriver, OutputRun, RunListener, RunSettings } from './output-driver';
 
-/** Sends HX3 if the build can, and otherwise full-bandwidth NDI, which takes no encoder. */
+/** Sends HX3 if the build can, and otherwise full-bandwidth NDI. */
 export function createNdiDriver({
   platform: { engine },
   stores,
@@ -36,9 +36,6 @@ export function createNdiDriver({
 
   return {
     recovery: 'fail',
-    get usesEncoder() {
-      return getNdiOutputMode(stores.ndi.getState()) === 'hx3';
-    },
     availability: {
       getUnavailableReason: () =>
         isNdiUnavailable(stores.ndi.getState()) ? i18n.t('ndi.output.errors.ndiUnavailable') : null,

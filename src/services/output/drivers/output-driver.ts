@@ -33,8 +33,6 @@ export interface OutputDriver<KindOutput extends Output = Output> {
    * without a timeout until the kind is available, and `fail` goes to error.
    */
   recovery: 'retry' | 'wait' | 'fail';
-  /** Whether it counts towards the device's encoder limit. */
-  usesEncoder: boolean;
   /** Absent for a kind that is always available. */
   availability?: {
     /** Returns text for the operator while the kind cannot run, and otherwise null. */

@@ -44,7 +44,6 @@ export function createRecordDriver(
 
   return {
     recovery: 'fail',
-    usesEncoder: true,
     async prepareRun(output, document) {
       const existingNames = (await recordings.loadRecordings()).map(({ name }) => name);
       if (getFreeSpaceLevel(await recordings.loadFreeByteCount()) === 'critical') {

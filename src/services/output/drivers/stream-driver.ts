@@ -24,7 +24,6 @@ export function createStreamDriver({ platform }: ServiceContext): OutputDriver<S
   const { engine, network, secureStorage } = platform;
   return {
     recovery: 'retry',
-    usesEncoder: true,
     availability: {
       getUnavailableReason: () => (network.isOnline() ? null : i18n.t('outputs.errors.offline')),
       subscribe: network.subscribeToOnline,
