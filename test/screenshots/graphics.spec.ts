@@ -46,28 +46,33 @@ test('the lock', async ({ page }) => {
   await captureScreen(page, 'unlocking');
 });
 
+const TITLE_TEMPLATE_NAMES = ['Lower third', 'Headline', 'Corner badge', 'Full card'];
+
+async function captureTitle(page: Page, name: string, template: string, texts: [string, string]) {
+  await page.getByLabel('Main text').fill(texts[0]);
+  await page.getByLabel('Second text').fill(texts[1]);
+  await page.getByRole('radio', { name: template }).click();
+  await captureScreen(page, name);
+}
+
 test('titles', async ({ page }) => {
   await createShow(page);
   await startAddingSource(page, 'Title');
   await captureScreen(page, 'title-new');
-  await page.getByLabel('Main text').fill('Winter concert');
-  await page.getByLabel('Second text').fill('Live from the town hall');
-  const templateNames = ['Lower third', 'Headline', 'Corner badge', 'Full card'];
-  for (const [index, name] of templateNames.entries()) {
-    await page.getByRole('radio', { name }).click();
-    await captureScreen(page, `title-${index + 1}`);
+  for (const [index, template] of TITLE_TEMPLATE_NAMES.entries()) {
+    await captureTitle(page, `title-long-${index + 1}`, template, [
+      'Winter concert in the town hall, second night, with the youth orchestra and guests 🎻',
+      'Doors open at seven, and the programme ends at about half past nine in the evening',
+    ]);
   }
-  await page
-    .getByLabel('Main text')
-    .fill('Winter concert in the town hall, second night, with the youth orchestra and guests 🎻');
-  await page
-    .getByLabel('Second text')
-    .fill('Doors open at seven, and the programme ends at about half past nine in the evening');
-  await page.getByRole('radio', { name: 'Red' }).click();
-  for (const [index, name] of templateNames.entries()) {
-    await page.getByRole('radio', { name }).click();
-    await captureScreen(page, `title-long-${index + 1}`);
-  }
+  await captureTitle(page, 'title-arabic', 'Lower third', [
+    'مرحبا بكم في البث المباشر!',
+    'Main hall',
+  ]);
+  await captureTitle(page, 'title-mixed', 'Full card', [
+    'ברוכים הבאים לכנס React Native 2027',
+    'אולם 3 (קומה 2)',
+  ]);
 });
 
 test('a web page', async ({ page }) => {
