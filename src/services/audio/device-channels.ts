@@ -57,14 +57,14 @@ export function startDeviceChannels({ platform, stores }: ServiceContext): void 
   }
 
   function applyDevices(devices: AudioDevice[]): void {
-    const lostDevice = stores.audio
+    const unpluggedDevice = stores.audio
       .getState()
       .devices.filter(({ id }) => !devices.some((device) => device.id === id))
       .find(({ id }) =>
         getChannels().some(({ inputRef }) => parseInputRef(inputRef)?.deviceId === id),
       );
-    if (lostDevice) {
-      const message = i18n.t('mixer.deviceUnplugged', { name: lostDevice.name });
+    if (unpluggedDevice) {
+      const message = i18n.t('mixer.deviceUnplugged', { name: unpluggedDevice.name });
       stores.toasts.getState().showToast({ tone: 'warning', message });
     }
     stores.audio.setState({ devices });

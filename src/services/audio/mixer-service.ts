@@ -14,7 +14,8 @@ import { UserError } from '../user-error';
 import { startAudioCapture, type AudioCapture } from './audio-capture';
 import { startAudioMonitor } from './audio-monitor';
 import { startDeviceChannels } from './device-channels';
-import { startLoudnessReset, startSilenceWatch } from './output-sound-watch';
+import { startLoudnessReset } from './loudness-reset';
+import { startSilenceDetector } from './silence-detector';
 
 export type ChannelChanges = Partial<Omit<AudioChannel, 'index' | 'inputRef'>>;
 
@@ -41,7 +42,7 @@ export function createMixerService(context: ServiceContext): MixerService {
   const capture = startAudioCapture(context);
   startDeviceChannels(context);
   startAudioMonitor(context);
-  startSilenceWatch(context);
+  startSilenceDetector(context);
   startLoudnessReset(context);
 
   function runUnlessLocked(action: () => void): void {

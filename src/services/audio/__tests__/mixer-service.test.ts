@@ -77,7 +77,7 @@ describe('the silence warning', () => {
     expect(isWarningShown()).toBe(false);
   });
 
-  it('goes with the first sound', async () => {
+  it('clears with the first sound', async () => {
     const { setStatus, playMaster, isWarningShown } = await openShowWithStream();
     setStatus(LIVE);
     playMaster(0, 10_000);
@@ -85,7 +85,7 @@ describe('the silence warning', () => {
     expect(isWarningShown()).toBe(false);
   });
 
-  it('goes when the output stops', async () => {
+  it('clears when the output stops', async () => {
     const { setStatus, playMaster, isWarningShown } = await openShowWithStream();
     setStatus(LIVE);
     playMaster(0, 10_000);

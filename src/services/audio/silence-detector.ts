@@ -1,22 +1,18 @@
 import { convertDbToGain } from '../../domain/audio/decibels';
-import { isStreamOutput, type Output } from '../../domain/output/output-schema';
 import { i18n } from '../../i18n';
 import type { Stores } from '../../stores/create-stores';
-import { getOutputStatus, isOutputActive, type OutputState } from '../../stores/output-store';
+import { getOutputStatus } from '../../stores/output-store';
 import type { ServiceContext } from '../service-context';
 
 const SILENCE_TIMEOUT_MS = 10_000;
 const SILENCE_PEAK = convertDbToGain(-60);
 
-function getOutputs(stores: Stores): Output[] {
-  return stores.document.getState().document?.outputs ?? [];
-}
-
 /** Fade to black is silent on purpose, and HDMI carries no sound. */
 function isSoundExpected(stores: Stores): boolean {
+  const outputs = stores.document.getState().document?.outputs ?? [];
   return (
     !stores.switcher.getState().isFadedToBlack &&
-    getOutputs(stores).some(
+    outputs.some(
       ({ id, kind }) =>
         kind !== 'hdmi' && getOutputStatus(stores.outputs.getState(), id).state === 'live',
     )
@@ -24,7 +20,7 @@ function isSoundExpected(stores: Stores): boolean {
 }
 
 /** Warns when a live output has been silent for ten seconds. */
-export function startSilenceWatch({ stores }: ServiceContext): void {
+export function startSilenceDetector({ stores }: ServiceContext): void {
   let timer: ReturnType<typeof setTimeout> | null = null;
 
   function reportSilence(): void {
@@ -46,17 +42,4 @@ export function startSilenceWatch({ stores }: ServiceContext): void {
   // The engine reports levels in silence too.
   stores.levels.subscribe(checkSilence);
   stores.outputs.subscribe(() => timer !== null && checkSilence());
-}
-
-/** Restarts the loudness measurement with the first stream, but not with a reconnection. */
-export function startLoudnessReset({ platform, stores }: ServiceContext): void {
-  const isStreaming = (state: OutputState): boolean =>
-    getOutputs(stores).some(
-      (output) => isStreamOutput(output) && isOutputActive(getOutputStatus(state, output.id)),
-    );
-  stores.outputs.subscribe((state, previous) => {
-    if (isStreaming(state) && !isStreaming(previous)) {
-      platform.engine.sendCommand({ type: 'resetLoudness' });
-    }
-  });
 }
