@@ -30,6 +30,16 @@ test.describe('with two colours', () => {
     await expectProgramColor(page, RED, 0.55);
   });
 
+  test('a circle at half travel is round and centred', async ({ page }) => {
+    await selectTransition(page, 'Circle');
+    await dragTBar(page, 0.5);
+    // The radius is 0.287 of the width, which is 0.51 of the height.
+    await expectProgramColor(page, BLUE, 0.25, 0.5);
+    await expectProgramColor(page, RED, 0.18, 0.5);
+    await expectProgramColor(page, BLUE, 0.5, 0.02);
+    await expectProgramColor(page, RED, 0.25, 0.1);
+  });
+
   test('a video wipe covers the picture from the left', async ({ page }) => {
     await runDevAction(page, 'Add wipe clip');
     await selectTransition(page, 'Video');

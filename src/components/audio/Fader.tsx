@@ -4,14 +4,16 @@ import { View, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { formatDecibels } from '../../domain/audio/decibels';
 import { getFaderLevel, getFaderPosition, stepFaderLevel } from '../../domain/audio/fader-taper';
+import { useDragGesture } from '../../hooks/use-drag-gesture';
 import { useMeasuredSize } from '../../hooks/use-measured-size';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
 import { getAdjustableProps } from '../adjustable';
-import { useDragGesture } from './use-drag-gesture';
+import { Text } from '../Text';
 
 const CAP_LENGTHS = { vertical: 40, horizontal: 24 };
-const MARK_LEVELS_DB = [5, 0, -5, -10, -20, -30, -50];
+const MARK_LEVELS_DB = [10, 5, 0, -5, -10, -20, -30, -50];
+const SCALE_LINE_HEIGHT = 12;
 
 interface FaderProps {
   /** Whose fader it is, such as "Channel 1". */
@@ -22,6 +24,8 @@ interface FaderProps {
   isVertical?: boolean;
   capColor?: ColorName;
   disabledReason?: string;
+  /** Labels the marks of a vertical fader. */
+  hasScale?: boolean;
   /** Drawn along the track. */
   meter?: ReactNode;
 }
@@ -34,6 +38,7 @@ export function Fader({
   isVertical = true,
   capColor = 'key',
   disabledReason,
+  hasScale = false,
   meter,
 }: FaderProps): ReactElement {
   const { t } = useTranslation();
@@ -51,8 +56,12 @@ export function Fader({
     onMove: (nextPosition) => onChange(getFaderLevel(nextPosition)),
   });
 
+  function getMarkOffset(markDb: number): number {
+    return capLength / 2 + getFaderPosition(markDb) * travel;
+  }
+
   function getMarkStyle(markDb: number): ViewStyle {
-    const offset = capLength / 2 + getFaderPosition(markDb) * travel;
+    const offset = getMarkOffset(markDb);
     const length = markDb === 0 ? 26 : 14;
     return isVertical
       ? { bottom: offset, width: length, height: 1 }
@@ -74,7 +83,11 @@ export function Fader({
           (direction) => !disabled && onChange(stepFaderLevel(levelDb, direction)),
         )}
         onLayout={onLayout}
-        style={tw('flex-1 justify-center', isVertical ? 'flex-row gap-1' : 'h-11 gap-0.5')}
+        style={tw(
+          'flex-1 justify-center',
+          isVertical ? 'flex-row gap-1' : 'h-11 gap-0.5',
+          hasScale && Boolean(meter) && 'pl-5',
+        )}
       >
         <View style={tw(isVertical ? 'w-7 items-center' : 'h-7 justify-center')}>
           {MARK_LEVELS_DB.map((markDb) => (
@@ -86,6 +99,21 @@ export function Fader({
               ]}
             />
           ))}
+          {hasScale &&
+            MARK_LEVELS_DB.map((markDb) => (
+              <Text
+                key={markDb}
+                font="mono"
+                allowFontScaling={false}
+                classes="absolute right-7.5 w-6 text-right text-[10px] text-muted"
+                style={{
+                  bottom: getMarkOffset(markDb) - SCALE_LINE_HEIGHT / 2,
+                  lineHeight: SCALE_LINE_HEIGHT,
+                }}
+              >
+                {formatDecibels(markDb).replace('.0', '')}
+              </Text>
+            ))}
           <View style={tw('rounded-full bg-inset', isVertical ? 'w-1 flex-1' : 'h-1')} />
           <View
             style={[

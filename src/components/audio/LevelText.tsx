@@ -7,7 +7,7 @@ import { CONSOLE_FONT_SCALE, Text } from '../Text';
 
 interface LevelTextProps {
   levelDb: number | null;
-  /** A device's problem takes the place of the level. A channel that is off Program only dims. */
+  /** A device's problem replaces the level. A channel that is off Program only dims. */
   condition?: ChannelCondition | null;
   classes?: ClassValue;
 }

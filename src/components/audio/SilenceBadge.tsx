@@ -7,7 +7,7 @@ import { useTheme } from '../../theme/theme';
 import { Icon } from '../Icon';
 import { CONSOLE_FONT_SCALE, Text } from '../Text';
 
-/** Lies over the Program monitor while a live output is silent, so that it moves no control. */
+/** Overlays the Program monitor while a live output is silent, so that it moves no control. */
 export function SilenceBadge(): ReactElement | null {
   const { t } = useTranslation();
   const { tw } = useTheme();

@@ -5,7 +5,7 @@ import { Text } from '../Text';
 
 interface DragHintProps {
   hasSelection: boolean;
-  /** Takes the place of the hint. */
+  /** Replaces the hint. */
   warning?: string;
 }
 

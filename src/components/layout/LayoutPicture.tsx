@@ -1,19 +1,17 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { Layout } from '../../domain/layout/layout-schema';
 import { useTally } from '../../hooks/use-composition';
 import { useTheme } from '../../theme/theme';
+import { TallyMark } from '../video/TallyMark';
 import { VideoFrame } from '../video/VideoFrame';
-import { VideoLabel } from '../video/VideoLabel';
 import { buildOutlinePath } from './canvas-geometry';
 
 const AREA = { margin: 0, width: 160, height: 90 };
 
 /** A saved layout's live picture and tally. Outlines show the geometry of dark layers too. */
 export function LayoutPicture({ layout }: { layout: Layout }): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const tally = useTally(layout.id);
   return (
@@ -32,9 +30,7 @@ export function LayoutPicture({ layout }: { layout: Layout }): ReactElement {
           vectorEffect="non-scaling-stroke"
         />
       </Svg>
-      {tally !== 'idle' && (
-        <VideoLabel isCompact edge="top" tone={tally} label={t(`switcher.tallyMark.${tally}`)} />
-      )}
+      <TallyMark tally={tally} />
     </VideoFrame>
   );
 }

@@ -19,7 +19,7 @@ const NO_GUIDES: SnapLines = { x: [], y: [] };
 export interface LayerGestureOptions {
   layers: readonly Layer[];
   selectedLayer: Layer | undefined;
-  /** Makes the first touch on a layer only select it, so that brushing the picture is harmless. */
+  /** Makes the first touch on a layer only select it, so that an accidental touch changes nothing. */
   requiresSelection?: boolean;
   onSelect(layerId: string | null): void;
   /** `gestureId` is the same for all steps of one drag. */
@@ -84,6 +84,7 @@ export function useLayerGesture(
   }
 
   const gesture = Gesture.Pan()
+    .withTestId('layer-drag')
     .runOnJS(true)
     .maxPointers(1)
     .minDistance(MIN_DRAG_DISTANCE)

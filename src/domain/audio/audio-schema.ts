@@ -34,7 +34,7 @@ export const audioSchema = z.object({
   channels: z.array(channelSchema).length(CHANNEL_COUNT),
   groups: z.array(groupSchema).max(MAX_GROUP_COUNT),
   masterFaderDb: faderSchema,
-  /** The USB interfaces that this show has met. Only a new one takes channels by itself. */
+  /** The USB interfaces that were connected to this show. Only a new one is assigned channels. */
   knownDeviceIds: z.array(z.string()),
 });
 

@@ -38,13 +38,13 @@ export function hasSound(source: Source): boolean {
   return source.kind === 'media' ? source.hasAudio : ['ndi', 'camera'].includes(source.kind);
 }
 
-function isClip({ sources }: ShowDocument, inputRef: string): boolean {
+function isClipInput({ sources }: ShowDocument, inputRef: string): boolean {
   return sources.some(({ id, kind }) => id === inputRef && kind === 'media');
 }
 
 function hasLiveChannel(document: ShowDocument): boolean {
   return document.audio.channels.some(
-    ({ inputRef }) => inputRef !== null && !isClip(document, inputRef),
+    ({ inputRef }) => inputRef !== null && !isClipInput(document, inputRef),
   );
 }
 
@@ -102,7 +102,7 @@ export function setChannelInput(
   if (inputRef === null) {
     Object.assign(channel, createFreeChannel(index));
   } else if (inputRef !== channel.inputRef) {
-    const followsVideo = isClip(document, inputRef);
+    const followsVideo = isClipInput(document, inputRef);
     Object.assign(channel, {
       inputRef,
       followsVideo,

@@ -15,7 +15,7 @@ import { getSnapOffset, getSpanLines, type SnapLines } from './snapping';
 /** -1 is the left or top edge, 1 the opposite edge, and 0 neither. */
 type Side = -1 | 0 | 1;
 
-/** The part of a layer that a finger holds: a corner, an edge or, with both sides 0, its body. */
+/** The dragged part of a layer: a corner, an edge or, with both sides 0, its body. */
 export type Handle = Record<Axis, Side>;
 
 export type DragMode = 'move' | 'crop';

@@ -15,6 +15,10 @@ export function isRotationField(field: LayerField): field is 'rotX' | 'rotY' {
   return field === 'rotX' || field === 'rotY';
 }
 
+export function getFieldUnit(field: LayerField): '°' | '%' {
+  return isRotationField(field) ? '°' : '%';
+}
+
 function convertToPercent(fraction: number): number {
   return Math.max(0, Math.round(fraction * 1000) / 10);
 }

@@ -29,7 +29,7 @@ function findNearestHandle(layer: Layer, point: Point, touchRadius: Point): Hand
 }
 
 /**
- * Returns what a touch at `point` holds: a handle of the selected layer, or else the front layer.
+ * Returns what a touch at `point` hits: a handle of the selected layer, or else the front layer.
  * The selected layer also wins over one in front that is at least as large, which could hide it.
  */
 export function findLayerHit(

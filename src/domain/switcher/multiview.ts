@@ -42,6 +42,8 @@ export function assignTile(
 /** Added tiles take the sources that have none. Mutates `document`. */
 export function changeTileCount(document: ShowDocument, tileCount: number): void {
   const { tiles } = document.multiview;
-  const spareSourceIds = document.sources.map(({ id }) => id).filter((id) => !tiles.includes(id));
-  document.multiview.tiles = resizeTiles([...tiles, ...spareSourceIds], tileCount);
+  const unassignedSourceIds = document.sources
+    .map(({ id }) => id)
+    .filter((id) => !tiles.includes(id));
+  document.multiview.tiles = resizeTiles([...tiles, ...unassignedSourceIds], tileCount);
 }

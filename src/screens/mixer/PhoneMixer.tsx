@@ -20,7 +20,7 @@ import { ChannelStrips } from './strips/ChannelStrips';
 import { GroupStrips } from './strips/GroupStrips';
 import { MasterStrip } from './strips/MasterStrip';
 
-/** In a lower window the faders need the room, and the channel's sheet has the knobs. */
+/** Below this window height, only the channel's sheet has the knobs. */
 const MIN_HEIGHT_WITH_KNOBS = 760;
 
 type Bank = 'channels' | 'groups';
@@ -54,7 +54,7 @@ function KnobCard({ index }: { index: number }): ReactElement {
   );
 }
 
-/** The channels and the groups take turns beside the master, which is always in reach. */
+/** Shows either the channels or the groups beside the master. */
 export function PhoneMixer(): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();

@@ -27,7 +27,7 @@ interface PhoneConsoleProps {
  * Preview and DSK take one of three columns and Program two. Four tiles stay under Program, and
  * two buttons of the Switch panel move into the column that they leave free.
  */
-function Pictures({ grid }: { grid: TileGrid }): ReactElement {
+function MonitorsAndTiles({ grid }: { grid: TileGrid }): ReactElement {
   const { tw } = useTheme();
   const hasFourTiles = useShow(({ multiview }) => multiview.tiles.length === 4);
   const { width, gap } = grid;
@@ -64,7 +64,7 @@ export function PhoneConsole({ size }: PhoneConsoleProps): ReactElement {
     return (
       <View style={tw('flex-1 flex-row gap-2')}>
         <View style={{ gap: PHONE_GAP }}>
-          <Pictures grid={getLandscapePhoneGrid(size, tileCount)} />
+          <MonitorsAndTiles grid={getLandscapePhoneGrid(size, tileCount)} />
           <TakeButtons classes="flex-1" />
         </View>
         <TBar isVertical classes="w-14 bg-surface" />
@@ -79,7 +79,7 @@ export function PhoneConsole({ size }: PhoneConsoleProps): ReactElement {
   const isInline = takeLayout === 'inline';
   return (
     <View style={tw('flex-1 gap-2')}>
-      <Pictures grid={grid} />
+      <MonitorsAndTiles grid={grid} />
       <Panels tabPosition="bottom">
         <View style={tw('gap-2', isInline && 'flex-row')}>
           <TBar isVertical={false} classes={['h-13 bg-surface', isInline && 'flex-1']} />

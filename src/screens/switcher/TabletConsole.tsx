@@ -27,7 +27,7 @@ interface TabletConsoleProps {
 }
 
 /** Equal monitors between the meter and the tools, above the tiles. */
-function LandscapePictures({ size }: TabletConsoleProps): ReactElement {
+function LandscapeMonitorsAndTiles({ size }: TabletConsoleProps): ReactElement {
   const { tw } = useTheme();
   const tileCount = useShow(({ multiview }) => multiview.tiles.length);
   const { monitorsWidth, grid } = getLandscapeTabletGeometry(size, tileCount);
@@ -53,7 +53,7 @@ function LandscapePictures({ size }: TabletConsoleProps): ReactElement {
 }
 
 /** Program takes two of three columns; Preview shares the third with the meter and the tools. */
-function PortraitPictures({ size }: TabletConsoleProps): ReactElement {
+function PortraitMonitorsAndTiles({ size }: TabletConsoleProps): ReactElement {
   const { tw } = useTheme();
   const tileCount = useShow(({ multiview }) => multiview.tiles.length);
   return (
@@ -80,7 +80,11 @@ export function TabletConsole({ size }: TabletConsoleProps): ReactElement {
 
   return (
     <View style={tw('flex-1 gap-2')}>
-      {isLandscape ? <LandscapePictures size={size} /> : <PortraitPictures size={size} />}
+      {isLandscape ? (
+        <LandscapeMonitorsAndTiles size={size} />
+      ) : (
+        <PortraitMonitorsAndTiles size={size} />
+      )}
       {/* Upright, this row takes the free height up to its limit, and the transition card the rest. */}
       <View style={tw('flex-row gap-2', isLandscape ? 'flex-1' : 'max-h-105 flex-100')}>
         <View style={tw('flex-1')}>

@@ -107,9 +107,9 @@ export function getPortraitPhoneGeometry(
 ): { grid: TileGrid; takeLayout: keyof typeof PHONE_TAKE_HEIGHTS } {
   const sharedHeight = height - MIN_PHONE_PANEL_HEIGHT;
   const wideGrid = { columnCount: 3, width, gap: PHONE_GAP };
-  const doesFit =
+  const fitsThreeColumns =
     getPhonePicturesHeight(wideGrid, tileCount) + PHONE_TAKE_HEIGHTS.inline <= sharedHeight;
-  const grid = doesFit || tileCount < 9 ? wideGrid : { ...wideGrid, columnCount: 5 };
+  const grid = fitsThreeColumns || tileCount < 9 ? wideGrid : { ...wideGrid, columnCount: 5 };
   const takeHeight = sharedHeight - getPhonePicturesHeight(grid, tileCount);
   return { grid, takeLayout: takeHeight >= PHONE_TAKE_HEIGHTS.stacked ? 'stacked' : 'inline' };
 }

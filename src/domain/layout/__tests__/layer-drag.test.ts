@@ -86,20 +86,20 @@ describe('cropping', () => {
   });
 });
 
-describe('touching', () => {
+describe('hit testing', () => {
   const radius = { x: 0.03, y: 0.05 };
   const large = createTestLayer();
   const small = createTestLayer({ w: 0.3, h: 0.3 });
 
-  it('holds a handle from just outside the selected layer', () => {
+  it('hits a handle from just outside the selected layer', () => {
     expect(findLayerHit([large], large, { x: 0.23, y: 0.5 }, radius)?.handle).toEqual(LEFT);
   });
 
-  it('holds a small layer in front of the selected one', () => {
+  it('hits a small layer in front of the selected one', () => {
     expect(findLayerHit([large, small], large, { x: 0.35, y: 0.35 }, radius)?.layer).toBe(small);
   });
 
-  it('holds the selected layer through a larger one that hides it', () => {
+  it('hits the selected layer through a larger one that hides it', () => {
     expect(findLayerHit([small, large], small, { x: 0.35, y: 0.35 }, radius)?.layer).toBe(small);
   });
 });

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { createColorSource, createShow } from '../../../../test/factories';
 import { createTestLayer, createTestLayout } from '../../../../test/layout-factories';
 import {
@@ -100,4 +101,12 @@ it('drops the draft when its changes are discarded', async () => {
   await press('Back to Switcher');
   await press('Discard');
   expect(stores.layoutEditor.getState().draft).toBeNull();
+});
+
+it('hides the presets while the keyboard is visible', async () => {
+  await renderEditor();
+  act(() =>
+    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 400, height: 400 } }),
+  );
+  expect(screen.queryByRole('radio', { name: 'Quad' })).toBeNull();
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useIsKeyboardVisible } from '../../../hooks/use-is-keyboard-visible';
 import { useScreenClass } from '../../../hooks/use-screen-class';
 import { useTheme } from '../../../theme/theme';
 import type { ArrangementProps } from './editor-props';
@@ -16,6 +17,7 @@ const SECTIONS = [GeometrySections, StyleSection];
 export function TabletEditor({ toolbar, ...props }: ArrangementProps): ReactElement {
   const { tw } = useTheme();
   const { isLandscape } = useScreenClass();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const layerList = <LayerList {...props} />;
   const inspector = <Inspector {...props} sections={SECTIONS} />;
 
@@ -23,7 +25,7 @@ export function TabletEditor({ toolbar, ...props }: ArrangementProps): ReactElem
     <View style={tw('flex-1 gap-2 px-3 pb-3', isLandscape && 'flex-row')}>
       <View style={tw('flex-1 gap-2')}>
         {toolbar}
-        <PresetPicker draft={props.draft} />
+        {!isKeyboardVisible && <PresetPicker draft={props.draft} />}
         <EditorCanvas {...props} classes="flex-1" />
       </View>
       {isLandscape ? (

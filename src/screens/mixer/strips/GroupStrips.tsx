@@ -42,6 +42,7 @@ function GroupStrip({ group, badge }: GroupStripProps): ReactElement {
         levelDb={faderDb}
         onChange={(levelDb) => mixer.setGroupFader(id, levelDb)}
         capColor={badge.color}
+        hasScale={isPhone}
       />
       <LevelText levelDb={faderDb} classes="my-1.5 text-center" />
     </View>

@@ -41,6 +41,7 @@ export function MasterStrip(): ReactElement {
         levelDb={faderDb}
         onChange={mixer.setMasterFader}
         capColor="accent"
+        hasScale
         meter={<MasterMeters />}
       />
       <LevelText levelDb={faderDb} classes="mb-[7px] mt-1.5 text-center" />

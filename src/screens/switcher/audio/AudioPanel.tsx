@@ -16,6 +16,7 @@ import type { ShowDocument } from '../../../domain/document/document-schema';
 import { useAppStore, useRuntime, useShow } from '../../../hooks/use-runtime';
 import { useShowNavigation } from '../../../navigation/routes';
 import { useTheme } from '../../../theme/theme';
+import { PanelMessage } from '../panels/PanelMessage';
 
 const ROW_CLASSES = 'flex-row items-center gap-1.5';
 const NAME_CLASSES = 'h-11 w-19 justify-center rounded-control border border-transparent px-1.5';
@@ -24,7 +25,7 @@ function getUsedChannelIndices({ audio }: ShowDocument): number[] {
   return audio.channels.filter(({ inputRef }) => inputRef !== null).map(({ index }) => index);
 }
 
-function RowName({ children }: { children: string }): ReactElement {
+function RowLabel({ children }: { children: string }): ReactElement {
   return (
     <Text font="semibold" numberOfLines={1} maxFontSizeMultiplier={CONSOLE_FONT_SCALE}>
       {children}
@@ -48,7 +49,7 @@ function ChannelRow({ index }: { index: number }): ReactElement {
         onPress={() => stores.selection.getState().selectChannel(isSelected ? null : index)}
         classes={[NAME_CLASSES, isSelected && 'border-accent bg-accent-soft']}
       >
-        <RowName>{name}</RowName>
+        <RowLabel>{name}</RowLabel>
         <LevelText levelDb={channel.faderDb} condition={condition} />
       </Touchable>
       <Fader
@@ -77,7 +78,7 @@ function MasterRow(): ReactElement {
         onPress={() => navigation.navigate('Mixer')}
       />
       <View style={tw(NAME_CLASSES)}>
-        <RowName>{t('mixer.master')}</RowName>
+        <RowLabel>{t('mixer.master')}</RowLabel>
         <LevelText levelDb={faderDb} />
       </View>
       <Fader
@@ -100,13 +101,8 @@ export function AudioPanel(): ReactElement {
   return (
     <View style={tw('flex-1')}>
       {channelIndices.length === 0 ? (
-        <View style={tw('flex-1 items-center justify-center gap-1 px-4')}>
-          <Text font="semibold" maxFontSizeMultiplier={CONSOLE_FONT_SCALE} classes="text-base">
-            {t('mixer.emptyPanel.title')}
-          </Text>
-          <Text maxFontSizeMultiplier={CONSOLE_FONT_SCALE} classes="text-center text-muted">
-            {t('mixer.emptyPanel.message')}
-          </Text>
+        <View style={tw('flex-1 pb-1.5')}>
+          <PanelMessage message={t('mixer.emptyPanel')} />
         </View>
       ) : (
         <ScrollView style={tw('flex-1')} contentContainerStyle={tw('gap-1 pb-1.5')}>

@@ -11,7 +11,7 @@ import { LayerSheet } from './LayerSheet';
 import { LiveLayerOverlay } from './LiveLayerOverlay';
 import { usePreviewLayout } from './use-preview-layout';
 
-/** Lies on the Preview monitor, and adjusts the layers while Preview holds a layout. */
+/** Overlays the Preview monitor, and adjusts the layers while Preview holds a layout. */
 export function PreviewLayers(): ReactElement | null {
   const { t } = useTranslation();
   const { tw } = useTheme();

@@ -1,9 +1,10 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { getAdjustableProps } from '../../../components/adjustable';
 import { useTally } from '../../../hooks/use-composition';
+import { useDragGesture } from '../../../hooks/use-drag-gesture';
 import { useMeasuredSize } from '../../../hooks/use-measured-size';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { controlSelectedClip } from '../../../services/source/clip-control';
@@ -12,7 +13,6 @@ import { clamp } from '../../../utils/clamp';
 import { useClipTime } from './use-clip-time';
 
 const HANDLE_SIZE = 20;
-const MIN_DRAG_DISTANCE = 2;
 const ACCESSIBILITY_STEP = 0.05;
 
 /** Moves the selected clip by dragging. A touch alone changes nothing, as on a fader. */
@@ -24,18 +24,18 @@ export function ScrubBar({ clipId }: { clipId: string }): ReactElement {
   const isOnAir = useTally(clipId) === 'program';
   const [size, onLayout] = useMeasuredSize();
   const travel = Math.max(1, size.width - HANDLE_SIZE);
-  const startFraction = useRef(0);
 
   function seekToFraction(targetFraction: number): void {
     const positionUs = Math.round(clamp(targetFraction, 0, 1) * durationUs);
     controlSelectedClip(runtime, { action: 'seek', positionUs });
   }
 
-  const gesture = Gesture.Pan()
-    .runOnJS(true)
-    .minDistance(MIN_DRAG_DISTANCE)
-    .onStart(() => (startFraction.current = fraction))
-    .onUpdate(({ translationX }) => seekToFraction(startFraction.current + translationX / travel));
+  const [gesture, isTouched] = useDragGesture({
+    isVertical: false,
+    position: fraction,
+    travel,
+    onMove: seekToFraction,
+  });
 
   return (
     <GestureDetector gesture={gesture}>
@@ -58,7 +58,7 @@ export function ScrubBar({ clipId }: { clipId: string }): ReactElement {
         </View>
         <View
           style={[
-            tw('absolute left-0 rounded-full bg-key'),
+            tw('absolute left-0 rounded-full bg-key', isTouched && 'border-2 border-accent'),
             {
               width: HANDLE_SIZE,
               height: HANDLE_SIZE,

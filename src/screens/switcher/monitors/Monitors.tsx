@@ -6,9 +6,10 @@ import { ACTION_ICONS } from '../../../components/action-icons';
 import { BusMonitor } from '../../../components/video/BusMonitor';
 import { useAppStore } from '../../../hooks/use-runtime';
 import { useTheme } from '../../../theme/theme';
-import { ButtonFace } from '../ButtonFace';
+import { ButtonContent } from '../ButtonContent';
 import { PreviewLayers } from '../layouts/PreviewLayers';
 import { SafeAreaGuides } from './SafeAreaGuides';
+import { SourceFaultBadge } from './SourceFaultBadge';
 
 interface MonitorProps {
   isCompact?: boolean;
@@ -21,6 +22,7 @@ export function PreviewMonitor({ isCompact, classes }: MonitorProps): ReactEleme
     <View style={tw(classes)}>
       <BusMonitor bus="preview" isCompact={isCompact}>
         <SafeAreaGuides />
+        {!isCompact && <SourceFaultBadge bus="preview" />}
       </BusMonitor>
       <PreviewLayers />
     </View>
@@ -28,17 +30,18 @@ export function PreviewMonitor({ isCompact, classes }: MonitorProps): ReactEleme
 }
 
 /** Says so while Program is faded, because a panel may be covering the button that ends it. */
-export function ProgramMonitor({ classes }: Pick<MonitorProps, 'classes'>): ReactElement {
+export function ProgramMonitor({ isCompact, classes }: MonitorProps): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const isFadedToBlack = useAppStore('switcher', (state) => state.isFadedToBlack);
   return (
-    <BusMonitor bus="program" classes={classes}>
+    <BusMonitor bus="program" isCompact={isCompact} classes={classes}>
       <SafeAreaGuides />
+      <SourceFaultBadge bus="program" />
       {isFadedToBlack && (
         <View style={tw('absolute inset-0 items-center justify-center')}>
           <View style={tw('flex-row items-center gap-2 rounded-badge bg-scrim px-2.5 py-1.5')}>
-            <ButtonFace
+            <ButtonContent
               icon={ACTION_ICONS.toggleFadeToBlack}
               label={t('switcher.fadedToBlack')}
               color="danger"

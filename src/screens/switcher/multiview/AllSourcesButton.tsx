@@ -3,19 +3,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenOverlay } from '../../../components/overlay/overlay-context';
 import { Touchable } from '../../../components/Touchable';
-import { ButtonFace, getFaceClasses, type FaceProps } from '../ButtonFace';
+import { ButtonContent, getButtonClasses, type ButtonShapeProps } from '../ButtonContent';
 import { AllSourcesSheet } from './AllSourcesSheet';
 
-export function AllSourcesButton({ isStacked }: FaceProps): ReactElement {
+export function AllSourcesButton({ isStacked }: ButtonShapeProps): ReactElement {
   const { t } = useTranslation();
   const openOverlay = useOpenOverlay();
   return (
     <Touchable
       aria-label={t('switcher.allSources')}
       onPress={() => openOverlay(<AllSourcesSheet />)}
-      classes={getFaceClasses({ isStacked })}
+      classes={getButtonClasses({ isStacked })}
     >
-      <ButtonFace icon={Grid2x2} label={t('switcher.allSources')} isStacked={isStacked} />
+      <ButtonContent icon={Grid2x2} label={t('switcher.allSources')} isStacked={isStacked} />
     </Touchable>
   );
 }

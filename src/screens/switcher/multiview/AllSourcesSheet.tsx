@@ -9,13 +9,13 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { PictureGrid } from '../../../components/video/PictureGrid';
 import { SourcePicture } from '../../../components/video/SourcePicture';
+import { TallyMark } from '../../../components/video/TallyMark';
 import { VideoLabel } from '../../../components/video/VideoLabel';
 import { BLACK_SOURCE_ID } from '../../../domain/document/fields';
 import { useCompositionName, useTally } from '../../../hooks/use-composition';
 import { useRuntime, useShow } from '../../../hooks/use-runtime';
 import { useTheme } from '../../../theme/theme';
 import { AddSourceSheet } from '../../sources/AddSourceSheet';
-import { TallyMark } from './TallyMark';
 
 function SourceOption({ compositionId }: { compositionId: string }): ReactElement {
   const { t } = useTranslation();

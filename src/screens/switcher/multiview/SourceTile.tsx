@@ -6,13 +6,13 @@ import { LiveButton } from '../../../components/LiveButton';
 import { CONSOLE_FONT_SCALE, Text } from '../../../components/Text';
 import { SOURCE_ICONS } from '../../../components/video/source-icons';
 import { SourcePicture } from '../../../components/video/SourcePicture';
+import { TallyMark } from '../../../components/video/TallyMark';
 import { VideoLabel } from '../../../components/video/VideoLabel';
 import { findSource } from '../../../domain/source/source-edits';
 import { useCompositionName, useTally } from '../../../hooks/use-composition';
 import { useShow } from '../../../hooks/use-runtime';
 import { getChannelPeak, type LevelState } from '../../../stores/level-store';
 import { useSwitchOnTap } from '../use-switch-on-tap';
-import { TallyMark } from './TallyMark';
 
 interface SourceTileProps {
   sourceId: string;

@@ -1,10 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, Animated, View } from 'react-native';
+import { AccessibilityInfo, Animated, Platform, View } from 'react-native';
 import { ACTION_ICONS } from '../../../components/action-icons';
 import { LiveButton } from '../../../components/LiveButton';
 import { useAction } from '../../../hooks/use-action';
 import { useTheme } from '../../../theme/theme';
-import { ButtonFace, getFaceClasses, type FaceProps } from '../ButtonFace';
+import { ButtonContent, getButtonClasses, type ButtonShapeProps } from '../ButtonContent';
 
 const FLASH_HALF_PERIOD_MS = 500;
 
@@ -19,7 +19,7 @@ function FlashingFill(): ReactElement {
           Animated.timing(opacity, {
             toValue,
             duration: FLASH_HALF_PERIOD_MS,
-            useNativeDriver: false,
+            useNativeDriver: Platform.OS !== 'web',
             isInteraction: false,
           }),
         ),
@@ -37,7 +37,7 @@ function FlashingFill(): ReactElement {
   return <Animated.View style={[tw('absolute inset-0 bg-program-fill'), { opacity }]} />;
 }
 
-export function FadeToBlackButton({ isStacked }: FaceProps): ReactElement {
+export function FadeToBlackButton({ isStacked }: ButtonShapeProps): ReactElement {
   const { tw } = useTheme();
   const { label, isActive, run } = useAction('toggleFadeToBlack');
   return (
@@ -45,11 +45,11 @@ export function FadeToBlackButton({ isStacked }: FaceProps): ReactElement {
       label={label}
       aria-selected={isActive}
       onTouchDown={run}
-      classes={getFaceClasses({ isStacked })}
+      classes={getButtonClasses({ isStacked })}
     >
       {isActive && <FlashingFill />}
-      <View style={tw(getFaceClasses({ isStacked }), 'bg-transparent px-0')}>
-        <ButtonFace icon={ACTION_ICONS.toggleFadeToBlack} label={label} isStacked={isStacked} />
+      <View style={tw(getButtonClasses({ isStacked }), 'bg-transparent px-0')}>
+        <ButtonContent icon={ACTION_ICONS.toggleFadeToBlack} label={label} isStacked={isStacked} />
       </View>
     </LiveButton>
   );

@@ -58,6 +58,7 @@ export function TBar({ isVertical, classes }: TBarProps): ReactElement {
 
   const gesture = Gesture.Pan()
     .runOnJS(true)
+    .maxPointers(1)
     .minDistance(MIN_DRAG_DISTANCE)
     .onBegin(({ absoluteX, absoluteY }) => {
       const { tBarPosition, isTBarReversed } = switcher.getState();

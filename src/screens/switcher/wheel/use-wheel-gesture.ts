@@ -34,6 +34,7 @@ export function useWheelGesture({
 
   const gesture = Gesture.Pan()
     .runOnJS(true)
+    .maxPointers(1)
     .minDistance(1)
     .onBegin(({ x, y }) => {
       drag.current = { lastDegrees: getDegrees(x, y), remainderDegrees: 0 };

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { VideoLabel } from '../../../components/video/VideoLabel';
-import type { Tally } from '../../../domain/switcher/tally';
+import type { Tally } from '../../domain/switcher/tally';
+import { VideoLabel } from './VideoLabel';
 
 /** The tally's cue for operators who cannot tell red from green. */
 export function TallyMark({ tally }: { tally: Tally }): ReactElement | null {
