@@ -1,5 +1,6 @@
 import type { AppRuntime } from '../../src/services/create-app-runtime';
 import { addWipeClip } from '../sample-show/add-wipe-clip';
+import { fillShow } from '../sample-show/fill-show';
 import { loadSampleShow } from '../sample-show/load-sample-show';
 import { AUDIO_ACTIONS } from './audio-actions';
 import { NDI_ACTIONS } from './ndi-actions';
@@ -18,6 +19,7 @@ export const MENU_SECTIONS: Record<string, MenuAction[]> = {
   Show: [
     { label: 'Load sample show', run: loadSampleShow },
     { label: 'Add wipe clip', run: addWipeClip },
+    { label: 'Fill show to its limits', run: fillShow },
   ],
   Phones: PHONE_ACTIONS,
   Audio: AUDIO_ACTIONS,

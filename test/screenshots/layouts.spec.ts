@@ -1,5 +1,6 @@
-import { createShow, getButton, openShowScreen, runDevAction, test } from '../e2e/support/app-page';
+import { createShow, getButton, openShowScreen, test } from '../e2e/support/app-page';
 import { dragOnFrame, openEditorTab } from '../e2e/support/layout-page';
+import { openSampleShow } from '../e2e/support/switcher-page';
 import { captureScreen } from './capture-screen';
 
 test('layouts of an empty show', async ({ page }) => {
@@ -15,12 +16,10 @@ test('layouts of an empty show', async ({ page }) => {
 });
 
 test('layouts of the sample show', async ({ page }) => {
-  await createShow(page);
-  await runDevAction(page, 'Pro');
-  await runDevAction(page, 'Load sample show');
+  await openSampleShow(page);
   await getButton(page, 'Picture in picture').click();
   await captureScreen(page, 'layout-buttons');
-  const hasSmallPreview = test.info().project.name !== 'tablet';
+  const hasSmallPreview = await getButton(page, 'Adjust layers').isVisible();
   if (hasSmallPreview) {
     await getButton(page, 'Adjust layers').click();
   }

@@ -8,6 +8,7 @@ import {
   test,
 } from '../e2e/support/app-page';
 import { showFaderBank } from '../e2e/support/mixer-page';
+import { openSampleShow } from '../e2e/support/switcher-page';
 import { captureScreen } from './capture-screen';
 
 const LOUDNESS_WINDOW_MS = 3000;
@@ -16,12 +17,6 @@ async function captureSheet(page: Page, buttonName: string | RegExp, fileName: s
   await getButton(page, buttonName).click();
   await captureScreen(page, fileName);
   await getButton(page, 'Close').click();
-}
-
-async function openSampleShow(page: Page) {
-  await createShow(page);
-  await runDevAction(page, 'Pro');
-  await runDevAction(page, 'Load sample show');
 }
 
 test('an empty mixer', async ({ page }) => {

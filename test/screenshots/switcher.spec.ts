@@ -4,24 +4,37 @@ import {
   dragTBar,
   getButton,
   isPhone,
+  openShowScreen,
   runDevAction,
   test,
 } from '../e2e/support/app-page';
-import { openPanel, selectTransition, setTileCount } from '../e2e/support/switcher-page';
+import { showFaderBank } from '../e2e/support/mixer-page';
+import { addStream, getOutputSummary } from '../e2e/support/output-steps';
+import {
+  openFullScreenProgram,
+  openPanel,
+  openSampleShow,
+  selectTransition,
+  setTileCount,
+} from '../e2e/support/switcher-page';
 import { captureScreen } from './capture-screen';
 
-/** The smallest supported screens without their status bars, by project. */
-const SMALL_VIEWPORTS: Record<string, { width: number; height: number }> = {
-  tablet: { width: 1024, height: 748 },
-  'tablet-portrait': { width: 768, height: 1004 },
-  phone: { width: 375, height: 647 },
-  'phone-landscape': { width: 667, height: 375 },
-};
+/** An iPad mini of the fifth generation and an iPhone SE, upright. */
+const SMALL_TABLET = { width: 768, height: 1024 };
+const SMALL_PHONE = { width: 375, height: 667 };
 
-async function openSampleShow(page: Page) {
-  await runDevAction(page, 'Pro');
-  await runDevAction(page, 'Load sample show');
-  await getButton(page, /^Intro/).waitFor();
+async function shrinkToSmallestDevice(page: Page) {
+  const viewport = page.viewportSize()!;
+  const { width, height } = isPhone(page) ? SMALL_PHONE : SMALL_TABLET;
+  await page.setViewportSize(
+    viewport.width > viewport.height ? { width: height, height: width } : { width, height },
+  );
+}
+
+/** The toast of a warning would hide the state that outlasts it. */
+async function captureAfterToast(page: Page, toastText: RegExp, name: string) {
+  await page.getByText(toastText).waitFor({ state: 'hidden' });
+  await captureScreen(page, name);
 }
 
 async function captureSheet(page: Page, buttonName: string, name: string) {
@@ -54,19 +67,23 @@ test('the console', async ({ page }) => {
 });
 
 test('the console on a small device', async ({ page }) => {
-  await page.setViewportSize(SMALL_VIEWPORTS[test.info().project.name]);
+  await shrinkToSmallestDevice(page);
   await createShow(page);
   await captureScreen(page, 'console-small-empty');
   await openSampleShow(page);
   await captureConsole(page, 'console-small');
 });
 
-test('the sheets and states of the console', async ({ page }) => {
+test('the sheets of the console', async ({ page }) => {
   await openSampleShow(page);
   await captureSheet(page, 'All sources', 'console-sheet-all-sources');
   await captureSheet(page, 'Multiview', 'console-sheet-multiview');
   await captureSheet(page, 'Key source', 'console-sheet-key');
   await captureSheet(page, isPhone(page) ? 'Transition' : 'Duration', 'console-sheet-transition');
+});
+
+test('the states of the console', async ({ page }) => {
+  await openSampleShow(page);
   await openPanel(page, 'Media');
   await captureScreen(page, 'console-state-no-clip');
   await openPanel(page, 'Switch');
@@ -86,4 +103,57 @@ test('the sheets and states of the console', async ({ page }) => {
   await openPanel(page, 'Media');
   await page.getByRole('radio', { name: 'Program' }).click();
   await captureScreen(page, 'console-state-on-air');
+});
+
+test('a live show with faults', async ({ page }) => {
+  test.slow();
+  await openSampleShow(page);
+  await openShowScreen(page, 'Outputs');
+  await addStream(page, 'YouTube', { 'Stream key': 'key' });
+  await getButton(page, 'Back to Switcher').click();
+  await getButton(page, /^Intro/).click();
+  await getButton(page, 'Go live').click();
+  await getButton(page, 'Output status: LIVE').waitFor();
+  await captureScreen(page, 'console-live');
+
+  await runDevAction(page, 'Overload engine');
+  await getButton(page, /Overloaded$/).click();
+  await captureAfterToast(page, /so the picture may stutter/, 'console-fault-load');
+  await getButton(page, 'Close').click();
+  await runDevAction(page, 'Overheat device');
+  await runDevAction(page, 'Stop sender Lectern');
+  await getButton(page, /Too hot$/).waitFor();
+  await captureAfterToast(page, /is hot and is slowing down/, 'console-fault-signal-lost');
+  await getOutputSummary(page).click();
+  await captureScreen(page, 'console-fault-heat');
+  await getButton(page, 'Close').click();
+
+  await runDevAction(page, 'Restore senders');
+  await openFullScreenProgram(page);
+  await runDevAction(page, 'Cut network');
+  await getButton(page, /^Output status: RETRYING/).waitFor();
+  await captureAfterToast(page, /dropped\./, 'console-fault-full-screen');
+});
+
+test('a show at its limits', async ({ page }) => {
+  await openSampleShow(page);
+  await runDevAction(page, 'Fill show to its limits');
+  await getButton(page, /^Side by side at/).click();
+  await captureScreen(page, 'console-full');
+  await captureSheet(page, 'All sources', 'console-full-all-sources');
+  await getButton(page, /^Intro/).click();
+  for (const panel of ['Audio', 'Media']) {
+    await openPanel(page, panel);
+    await captureScreen(page, `console-full-${panel.toLowerCase()}`);
+  }
+  await openShowScreen(page, 'Mixer');
+  await captureScreen(page, 'mixer-full');
+  await showFaderBank(page, 'Groups');
+  await getButton(page, /^Edit group Speech/).click();
+  await captureScreen(page, 'mixer-full-group');
+  await getButton(page, 'Close').click();
+  await openShowScreen(page, 'Layouts');
+  await captureScreen(page, 'layouts-full');
+  await getButton(page, /^Edit Side by side at/).click();
+  await captureScreen(page, 'layout-editor-full');
 });

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { addColorSource, createShow, getButton, isPhone } from './app-page';
+import { addColorSource, createShow, getButton, isPhone, runDevAction } from './app-page';
 
 /** Red is on Program and Blue on Preview. */
 export async function createTwoColorShow(page: Page) {
@@ -26,4 +26,15 @@ export async function setTileCount(page: Page, tileCount: number) {
   await getButton(page, 'Multiview').click();
   await page.getByRole('radio', { name: `${tileCount} tiles` }).click();
   await getButton(page, 'Close').click();
+}
+
+export async function openSampleShow(page: Page) {
+  await runDevAction(page, 'Pro');
+  await runDevAction(page, 'Load sample show');
+  await getButton(page, /^Guests, on Preview/).waitFor();
+}
+
+export async function openFullScreenProgram(page: Page) {
+  await getButton(page, 'Multiview').click();
+  await getButton(page, 'Full-screen Program').click();
 }
