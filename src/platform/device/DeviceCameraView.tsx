@@ -11,6 +11,7 @@ import {
 import type { EngineCameraOutputFactory } from '../../../specs/EngineCameraOutput.nitro';
 import { clamp } from '../../utils/clamp';
 import type { CameraViewProps } from '../camera';
+import { enableCameraMultitasking } from './enable-camera-multitasking';
 import { useCameraActivity } from './use-camera-activity';
 
 const ALL_LENSES: DeviceFilter = {
@@ -104,7 +105,10 @@ export function DeviceCameraView({
       resizeMode="contain"
       zoom={deviceZoom}
       torchMode={device.hasTorch ? torchMode : undefined}
-      onConfigured={reportReady}
+      onConfigured={() => {
+        enableCameraMultitasking(cameraRef.current);
+        reportReady();
+      }}
       onStarted={handleStart}
       onInterruptionStarted={onUnavailable}
       onInterruptionEnded={reportReady}

@@ -2,6 +2,7 @@ import { act, render } from '@testing-library/react-native';
 import { useCameraDevice, type CameraDevice } from 'react-native-vision-camera';
 import type { CameraViewProps } from '../../camera';
 import { DeviceCameraView } from '../DeviceCameraView';
+import { enableCameraMultitasking } from '../enable-camera-multitasking';
 
 const mockCamera = {
   render: jest.fn(),
@@ -12,6 +13,7 @@ const mockCamera = {
   },
 };
 
+jest.mock('../enable-camera-multitasking', () => ({ enableCameraMultitasking: jest.fn() }));
 jest.mock('react-native-nitro-modules', () => ({
   NitroModules: { createHybridObject: () => ({ createOutput: (...values: unknown[]) => values }) },
 }));
@@ -65,6 +67,11 @@ it('reports the zoom range relative to the main lens', () => {
   const { libraryProps, onReady } = renderCamera(DUAL_WIDE_CAMERA);
   libraryProps.onConfigured();
   expect(onReady).toHaveBeenCalledWith({ minZoom: 0.5, maxZoom: 8, hasTorch: true });
+});
+
+it('enables multitasking when the session is configured', () => {
+  renderCamera(DUAL_WIDE_CAMERA).libraryProps.onConfigured();
+  expect(enableCameraMultitasking).toHaveBeenCalledWith(mockCamera.ref);
 });
 
 it('sets no torch mode on a camera without a torch', () => {

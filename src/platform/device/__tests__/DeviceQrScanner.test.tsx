@@ -2,7 +2,9 @@ import { render, screen } from '@testing-library/react-native';
 import { Camera, useCameraDevice, type CameraDevice } from 'react-native-vision-camera';
 import { useBarcodeScannerOutput, type Barcode } from 'react-native-vision-camera-barcode-scanner';
 import { DeviceQrScanner } from '../DeviceQrScanner';
+import { enableCameraMultitasking } from '../enable-camera-multitasking';
 
+jest.mock('../enable-camera-multitasking', () => ({ enableCameraMultitasking: jest.fn() }));
 jest.mock('react-native-vision-camera', () => ({ Camera: () => null, useCameraDevice: jest.fn() }));
 jest.mock('react-native-vision-camera-barcode-scanner', () => ({
   useBarcodeScannerOutput: jest.fn(),
@@ -21,6 +23,12 @@ it('reports the codes that have a text value', () => {
   const [{ onBarcodeScanned }] = jest.mocked(useBarcodeScannerOutput).mock.lastCall!;
   onBarcodeScanned([{ rawValue: undefined }, { rawValue: '123456' }] as Barcode[]);
   expect(onScan.mock.calls).toEqual([['123456']]);
+});
+
+it('enables multitasking when the session is configured', () => {
+  renderScanner();
+  screen.UNSAFE_getByType(Camera).props.onConfigured();
+  expect(enableCameraMultitasking).toHaveBeenCalled();
 });
 
 it('reports a camera error', () => {
