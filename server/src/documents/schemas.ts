@@ -46,7 +46,8 @@ export const documentUploadSchema = z
       description: 'The revision that this save replaces, or 0 for a new document',
     }),
     document: showDocumentSchema,
-    thumbnail: z.base64().nullable().optional().openapi({
+    // `parseUpload` checks the encoding while it decodes, at a fraction of the cost of `z.base64`.
+    thumbnail: z.string().nullable().optional().openapi({
       description: 'A JPEG in base64. null removes the stored one; omitting it keeps it',
     }),
   })

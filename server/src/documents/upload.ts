@@ -34,6 +34,10 @@ function serializeDocument(document: DocumentUpload['document']): string {
 
 function decodeThumbnail(base64: string): Buffer {
   const thumbnail = Buffer.from(base64, 'base64');
+  // The decoder skips characters that are not base64, which shortens its result.
+  if (thumbnail.length !== Buffer.byteLength(base64, 'base64')) {
+    throw new ApiError(400, 'invalidRequest', 'thumbnail must be base64');
+  }
   assertSize('thumbnail', thumbnail.length, MAX_THUMBNAIL_BYTES);
   if (!thumbnail.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) {
     throw new ApiError(400, 'invalidRequest', 'thumbnail must be a JPEG');

@@ -15,7 +15,7 @@ import {
  * disk. A database crash can lose the latest values; it also closes every socket, and the operator
  * sends tally again on reconnecting.
  */
-const TALLY_POOL_CONFIG = { max: 4, options: '-c synchronous_commit=off', idleTimeoutMillis: 0 };
+const TALLY_POOL_CONFIG = { max: 4, options: '-c synchronous_commit=off' };
 
 interface OpenConnection {
   socket: MessageSocket;

@@ -202,7 +202,7 @@ describe('limits', () => {
 
   it.each([
     ['a thumbnail that is not a JPEG', { thumbnail: btoa('<svg/>') }],
-    ['a thumbnail that is not base64', { thumbnail: '%%%' }],
+    ['a thumbnail that is not base64', { thumbnail: '/9j/%%%%' }],
     ['an id that differs from the path', { document: buildDocument() }],
     ['a name with U+0000', { document: { ...document, name: 'a\0' } }],
     ['an array as the document', { document: [] }],
