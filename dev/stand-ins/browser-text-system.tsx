@@ -11,8 +11,11 @@ export function createBrowserTextSystem(): TextSystem {
   const fontScale =
     parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_BROWSER_FONT_SIZE;
 
-  function scaleStyle(props: Pick<TextProps, 'style' | 'maxFontSizeMultiplier'>): TextStyle {
-    const scale = Math.min(fontScale, props.maxFontSizeMultiplier ?? Infinity);
+  function scaleStyle(
+    props: Pick<TextProps, 'style' | 'allowFontScaling' | 'maxFontSizeMultiplier'>,
+  ): TextStyle {
+    const { allowFontScaling = true, maxFontSizeMultiplier = Infinity } = props;
+    const scale = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier) : 1;
     const style = StyleSheet.flatten(props.style) ?? {};
     return {
       ...YOGA_STYLE,
