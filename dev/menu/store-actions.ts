@@ -4,6 +4,7 @@ import type { MenuAction } from './menu-actions';
 export const STORE_ACTIONS: MenuAction[] = [
   { label: 'Accept purchases', run: () => browserBilling.setAnswer('pro') },
   { label: 'Refuse purchases', run: () => browserBilling.setAnswer('refused') },
+  { label: 'Leave purchases pending', run: () => browserBilling.setAnswer('pending') },
   {
     label: 'End subscription',
     async run({ services }) {

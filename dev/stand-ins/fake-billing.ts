@@ -2,8 +2,8 @@ import type { Billing } from '../../src/platform/billing';
 import type { KeyValueStorage } from '../../src/platform/storage';
 import { createId } from '../../src/utils/create-id';
 
-/** `free` is a subscription that has lapsed. `refused` declines the next purchases. */
-export type StoreAnswer = 'pro' | 'free' | 'refused';
+/** `free` is a subscription that has lapsed. `refused` and `pending` answer the next purchases. */
+export type StoreAnswer = 'pro' | 'free' | 'refused' | 'pending';
 
 export interface FakeBilling extends Billing {
   setAnswer(answer: StoreAnswer): Promise<void>;
@@ -14,8 +14,9 @@ export function createFakeBilling(storage: KeyValueStorage): FakeBilling {
   return {
     setAnswer: (answer) => storage.setItem('answer', answer),
     async purchase() {
-      if ((await storage.getItem('answer')) === 'refused') {
-        return 'refused';
+      const answer = await storage.getItem('answer');
+      if (answer === 'refused' || answer === 'pending') {
+        return answer;
       }
       await storage.setItem('purchaseId', createId());
       return 'purchased';

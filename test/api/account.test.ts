@@ -195,10 +195,10 @@ describe('subscription', () => {
   it('picks up the approval of a pending purchase within 2 minutes', async () => {
     const device = await startSignedInDevice();
     const { billing } = device.platform;
-    const approvePurchase = billing.purchase;
-    billing.purchase = async () => 'pending';
+    await billing.setAnswer('pending');
     await device.subscription.purchasePro();
-    await approvePurchase('');
+    await billing.setAnswer('pro');
+    await billing.purchase(device.stores.account.getState().session!.userId);
     jest.advanceTimersByTime(2 * 60_000);
     await waitUntil(() => device.getEntitlement() === 'pro');
   });

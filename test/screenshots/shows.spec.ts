@@ -1,16 +1,7 @@
-import {
-  createShow,
-  getButton,
-  leaveShow,
-  openShowScreen,
-  runDevAction,
-  test,
-} from '../e2e/support/app-page';
+import { createShow, getButton, openShowScreen, runDevAction, test } from '../e2e/support/app-page';
 import { captureScreen } from './capture-screen';
 
 test('a first show', async ({ page }) => {
-  await getButton(page, 'New show').waitFor();
-  await captureScreen(page, 'documents-empty');
   await createShow(page);
   await captureScreen(page, 'switcher-empty');
   await getButton(page, 'Add source').click();
@@ -29,11 +20,4 @@ test('the sample show', async ({ page }) => {
   await captureScreen(page, 'sources');
   await getButton(page, 'More for Intro').click();
   await captureScreen(page, 'source-menu');
-  await getButton(page, 'Close').click();
-  await getButton(page, 'Back to Switcher').click();
-  await leaveShow(page);
-  await captureScreen(page, 'documents');
-  await getButton(page, 'More for Sunday').click();
-  await getButton(page, 'Delete').click();
-  await captureScreen(page, 'delete-show');
 });

@@ -7,6 +7,7 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useAppStore } from '../../hooks/use-runtime';
 import { useTheme } from '../../theme/theme';
+import { LegalLinks } from './LegalLinks';
 import type { Purchase, PurchaseAction } from './use-purchase';
 
 interface PurchaseControlsProps {
@@ -41,7 +42,10 @@ export function PurchaseControls({
         isBusy={purchase.runningAction === 'restore'}
         onPress={() => startAction('restore')}
       />
-      <Text classes="text-center text-xs text-muted">{t('subscription.terms')}</Text>
+      <View>
+        <Text classes="text-center text-xs text-muted">{t('subscription.renewalTerms')}</Text>
+        <LegalLinks />
+      </View>
     </View>
   );
 }

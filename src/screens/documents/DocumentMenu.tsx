@@ -8,7 +8,7 @@ import { MenuSheet } from '../../components/overlay/MenuSheet';
 import { NameSheet } from '../../components/overlay/NameSheet';
 import { useOpenOverlay } from '../../components/overlay/overlay-context';
 import type { ShowDocument } from '../../domain/document/document-schema';
-import { useRuntime } from '../../hooks/use-runtime';
+import { useAppStore, useRuntime } from '../../hooks/use-runtime';
 import { useToastOnError } from '../../hooks/use-task';
 
 interface DocumentMenuProps {
@@ -20,6 +20,7 @@ export function DocumentMenu({ document }: DocumentMenuProps): ReactElement {
   const { library } = useRuntime().services;
   const openOverlay = useOpenOverlay();
   const runTask = useToastOnError();
+  const hasBackup = useAppStore('backup', ({ records }) => document.id in records);
 
   const renameSheet = (
     <NameSheet
@@ -32,7 +33,7 @@ export function DocumentMenu({ document }: DocumentMenuProps): ReactElement {
   const deleteConfirmation = (
     <Confirmation
       title={t('documents.deleteTitle', { name: document.name })}
-      message={t('documents.deleteMessage')}
+      message={t(hasBackup ? 'documents.deleteBackedUpMessage' : 'documents.deleteMessage')}
       confirmLabel={t('common.delete')}
       onConfirm={() => library.deleteShow(document.id)}
     />

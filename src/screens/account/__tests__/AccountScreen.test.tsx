@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { createFakePlatform } from '../../../../test/fakes/fake-platform';
 import { press, renderApp, typeText } from '../../../../test/render-app';
 import { startTestRuntime } from '../../../../test/test-runtime';
-import { checkVideoSettingsGate } from '../../../services/account/gate-checks';
+import { checkVideoSettingsGate, offerSubscription } from '../../../services/account/gate-checks';
 
 async function renderFreeAccount(platform = createFakePlatform()) {
   const runtime = await startTestRuntime(platform);
@@ -35,6 +36,29 @@ it('asks for sign-in before a purchase', async () => {
   await renderFreeAccount();
   await press('Subscribe to Pro');
   expect(screen.getByText('Sign in to subscribe')).toBeOnTheScreen();
+});
+
+describe('the subscription sheet', () => {
+  async function renderSheet() {
+    const runtime = await renderFreeAccount();
+    await act(async () => offerSubscription(runtime.stores, 'resolution'));
+    return runtime;
+  }
+
+  it('says how the subscription renews', async () => {
+    await renderSheet();
+    expect(screen.getAllByText(/renews automatically each month/).at(-1)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Terms of use', 'terms'],
+    ['Privacy policy', 'privacy'],
+  ] as const)('links to the %s', async (label, name) => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+    const { platform } = await renderSheet();
+    await press(label, 'link');
+    expect(openUrl).toHaveBeenLastCalledWith(platform.legalUrls[name]);
+  });
 });
 
 it("names a phone's frame rate limit", async () => {
