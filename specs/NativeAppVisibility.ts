@@ -1,6 +1,9 @@
 import { TurboModuleRegistry, type CodegenTypes, type TurboModule } from 'react-native';
 
-/** Android only, where `AppState` reports `background` under a system dialog too. */
+/**
+ * Android only, where `AppState` reports `background` under a system dialog too. Once loaded, it
+ * also keeps JavaScript's timers running under such a dialog.
+ */
 export interface Spec extends TurboModule {
   /** Returns whether the activity is started, which includes paused behind a dialog. */
   isVisible(): boolean;

@@ -4,7 +4,7 @@ export interface Spec extends TurboModule {
   /**
    * Returns whether the system reduces performance to cool the device: a `thermalState` of
    * `serious` or above on iOS, and a `getCurrentThermalStatus()` of `THERMAL_STATUS_SEVERE` or
-   * above on Android (false below API 29).
+   * above on Android.
    */
   isOverheating(): boolean;
 }

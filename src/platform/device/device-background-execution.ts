@@ -7,13 +7,13 @@ import { requestNotificationPermission } from './device-permissions';
 const HAS_PROMPTED_KEY = 'hasRequestedNotificationPermission';
 
 /** Android runs timers in the background only while a headless task is unfinished. */
-function runOnAirTask(): Promise<void> {
-  // The service finishes the task when it stops.
+function keepTimersRunning(): Promise<void> {
+  // JsTimerLock.kt finishes the task.
   return new Promise(() => undefined);
 }
 
 export function createDeviceBackgroundExecution(): BackgroundExecution {
-  AppRegistry.registerHeadlessTask('OnAir', () => runOnAirTask);
+  AppRegistry.registerHeadlessTask('KeepTimersRunning', () => keepTimersRunning);
   return {
     async requestOnAirNotification() {
       if (NativeOnAirService && (await deviceKeyValueStorage.getItem(HAS_PROMPTED_KEY)) === null) {

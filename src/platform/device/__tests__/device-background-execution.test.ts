@@ -24,7 +24,7 @@ it('registers a headless task that does not finish by itself', async () => {
   const onFinish = jest.fn();
   void getTask()({}).finally(onFinish);
   await jest.runAllTimersAsync();
-  expect(taskKey).toBe('OnAir');
+  expect(taskKey).toBe('KeepTimersRunning');
   expect(onFinish).not.toHaveBeenCalled();
 });
 
