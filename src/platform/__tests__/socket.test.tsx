@@ -2,6 +2,7 @@ import { DeviceEventEmitter, NativeModules } from 'react-native';
 import { openWebSocket } from '../socket';
 
 // React Native's own WebSocket runs, over the Jest preset's mock of its native module.
+// eslint-disable-next-line @react-native/no-deep-imports -- It has no top-level export.
 global.WebSocket = require('react-native/Libraries/WebSocket/WebSocket').default;
 
 function openSocket() {

@@ -1,13 +1,12 @@
 import { proProductId } from '../../../app.json';
 import NativeBilling from '../../../specs/NativeBilling';
-import NativeBuildSettings from '../../../specs/NativeBuildSettings';
 import type { PlatformServices } from '../platform-services';
 import { openWebSocket } from '../socket';
-import { getApiUrl } from './device-api-url';
 import { deviceAudioDevices } from './device-audio-devices';
 import { createDeviceBackgroundExecution } from './device-background-execution';
 import { deviceBattery } from './device-battery';
 import { createDeviceBilling } from './device-billing';
+import { getApiUrl, getLegalUrls } from './device-build-settings';
 import { getDeviceClass } from './device-class';
 import { createDeviceEngine } from './device-engine';
 import { deviceExternalDisplay } from './device-external-display';
@@ -46,10 +45,7 @@ export function createDevicePlatform(): PlatformServices {
     keyboard: deviceKeyboard,
     keyValueStorage: deviceKeyValueStorage,
     languageTag: getLanguageTag(),
-    legalUrls: {
-      terms: NativeBuildSettings.getTermsUrl(),
-      privacy: NativeBuildSettings.getPrivacyUrl(),
-    },
+    legalUrls: getLegalUrls(),
     lifecycle: deviceLifecycle,
     mediaPicker: deviceMediaPicker,
     permissions: devicePermissions,
