@@ -91,7 +91,7 @@ void Pipeline::processFrame(int64_t timeUs, bool isLate) {
 }
 
 void Pipeline::reportStats(const FrameTick& tick, int64_t workTimeUs) {
-  interval_.lateFrameCount += tick.isLate ? 1 : 0;
+  interval_.lateFrameCount += tick.isLate || outputs_.isEncoderBehind() ? 1 : 0;
   interval_.workTimeUs += workTimeUs;
   if (++interval_.frameCount < format_.frameRate) {
     return;

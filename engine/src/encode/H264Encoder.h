@@ -6,10 +6,12 @@
 
 namespace takedeck {
 
-/** Constant-bitrate H.264 with a keyframe every 2 s. Owned by its encoder thread. */
+/** H.264 at a fixed bitrate. Owned by its encoder thread. */
 class H264Encoder final : public VideoEncoder {
  public:
-  H264Encoder(const std::string& encoderName, VideoFormat format, int bitrateKbps);
+  /** MediaCodec rounds `keyframeIntervalFrameCount` down to whole seconds, and at least one. */
+  H264Encoder(const std::string& encoderName, VideoFormat format, int bitrateKbps,
+              int keyframeIntervalFrameCount);
 
   void requestKeyframe() override { nextKeyframeSampleIndex_ = 0; }
   std::vector<FfmpegPtr<AVPacket>> encodePicture(const AVFrame& picture,
@@ -22,6 +24,7 @@ class H264Encoder final : public VideoEncoder {
  private:
   CodecSession session_;
   PictureScaler scaler_;
+  const int64_t keyframeIntervalSampleCount_;
   int64_t nextKeyframeSampleIndex_ = 0;
 };
 

@@ -69,8 +69,7 @@ void SharedEncoder::submitFrame(std::shared_ptr<const AVFrame> picture,
   if (clock_.isSimulated()) {
     tasks_.waitUntilIdle();
   }
-  // An encoder that is a second behind skips pictures, and never audio.
-  if (tasks_.getPendingCount() > static_cast<size_t>(frameRate_)) {
+  if (isBehind()) {
     picture.reset();
   }
   postTask([this, picture = std::move(picture), audioPackets = std::move(audioPackets),

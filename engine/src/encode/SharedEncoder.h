@@ -25,8 +25,14 @@ class SharedEncoder {
   void addSink(std::shared_ptr<PacketSink> sink);
   /** Ends the sink's stream after the frames that were submitted before. */
   void removeSink(std::shared_ptr<PacketSink> sink);
+  /** Skips `picture` while `isBehind`, and never `audioPackets`. */
   void submitFrame(std::shared_ptr<const AVFrame> picture, std::vector<EncodedPacket> audioPackets,
                    int64_t sampleIndex);
+
+  /** Whether more than a second of frames waits for the encoder thread. */
+  bool isBehind() const { return tasks_.getPendingCount() > static_cast<size_t>(frameRate_); }
+  /** Whether the destructor would return at once. */
+  bool isIdle() const { return tasks_.getPendingCount() == 0; }
 
  private:
   /** What must follow a picture that is still inside the video encoder. */

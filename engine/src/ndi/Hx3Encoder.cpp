@@ -7,7 +7,7 @@ namespace takedeck {
 namespace {
 
 constexpr int kProxyWidth = 640;
-constexpr int kGroupPictureCount = 20;
+constexpr int kHx3KeyframeIntervalFrameCount = 20;
 
 VideoFormat getStreamFormat(VideoFormat format, NdiBandwidth stream) {
   if (stream == NdiBandwidth::Proxy) {
@@ -26,14 +26,12 @@ int getBitrateKbps(VideoFormat format) {
 Hx3Encoder::Hx3Encoder(const std::string& encoderName, VideoFormat feedFormat, NdiBandwidth stream)
     : stream_(stream),
       format_(getStreamFormat(feedFormat, stream)),
-      encoder_(encoderName, format_, getBitrateKbps(format_)) {}
+      encoder_(encoderName, format_, getBitrateKbps(format_), kHx3KeyframeIntervalFrameCount) {}
 
 void Hx3Encoder::sendPicture(NdiSender& sender, const AVFrame& picture, int64_t sampleIndex) {
-  if (sender.isKeyframeRequired(stream_) || groupPictureCount_ == kGroupPictureCount) {
+  if (sender.isKeyframeRequired(stream_)) {
     encoder_.requestKeyframe();
-    groupPictureCount_ = 0;
   }
-  ++groupPictureCount_;
 
   const auto scaledPicture = Size{picture.width, picture.height} == format_.size
                                  ? nullptr
@@ -42,7 +40,7 @@ void Hx3Encoder::sendPicture(NdiSender& sender, const AVFrame& picture, int64_t 
        encoder_.encodePicture(scaledPicture ? *scaledPicture : picture, sampleIndex)) {
     const auto parameters = encoder_.getParameters();
     const std::span parameterSets(parameters->extradata, parameters->extradata_size);
-    sender.sendPacket(stream_, format_, writeHx3Packet(*packet, parameterSets));
+    sender.sendPacket(stream_, format_, writeHx3Packet(*packet, parameterSets), packet->pts);
   }
 }
 

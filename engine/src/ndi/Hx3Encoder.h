@@ -19,7 +19,6 @@ class Hx3Encoder {
   const VideoFormat format_;
   H264Encoder encoder_;
   PictureScaler scaler_;
-  int groupPictureCount_ = 0;
 };
 
 }  // namespace takedeck

@@ -5,6 +5,7 @@
 #include <cstring>
 
 #include "core/EngineError.h"
+#include "ndi/NdiRuntime.h"
 
 namespace takedeck {
 
@@ -13,7 +14,6 @@ namespace {
 constexpr uint32_t kH264Code = MKTAG('H', '2', '6', '4');
 constexpr uint32_t kHevcCode = MKTAG('H', 'E', 'V', 'C');
 constexpr uint32_t kKeyframeFlag = 1;
-constexpr int64_t kNdiTicksPerSecond = 10'000'000;
 
 struct [[gnu::packed]] Header {
   /** NDI calls it the version. A later one may be larger. */
@@ -34,7 +34,7 @@ std::vector<uint8_t> writeHx3Packet(const AVPacket& packet,
                                     std::span<const uint8_t> parameterSets) {
   const bool isKeyframe = (packet.flags & AV_PKT_FLAG_KEY) != 0;
   const auto trailer = parameterSets.first(isKeyframe ? parameterSets.size() : 0);
-  const int64_t pts = av_rescale(packet.pts, kNdiTicksPerSecond, kSampleRate);
+  const int64_t pts = convertSamplesToNdiTicks(packet.pts);
   const Header header{.headerByteCount = sizeof(Header),
                       .codecCode = kH264Code,
                       .pts = pts,

@@ -1,5 +1,6 @@
 #include "ndi/NdiOutput.h"
 
+#include "audio/AudioMixer.h"
 #include "core/EngineError.h"
 
 namespace takedeck {
@@ -9,6 +10,8 @@ namespace {
 /** A sender that is further behind skips pictures, and from the second count on also sound. */
 constexpr size_t kMaxUnsentPictureCount = 3;
 constexpr size_t kMaxPendingFrameCount = 60;
+constexpr std::chrono::microseconds kPictureDelay(
+    convertSamplesToUs(AudioMixer::kLatencySampleCount));
 
 }  // namespace
 
@@ -56,19 +59,30 @@ void NdiOutput::submitFrame(std::shared_ptr<const AVFrame> picture, std::span<co
     picture.reset();
   }
   postTask([this, picture = std::move(picture),
-            samples = std::vector(samples.begin(), samples.end()), tick] {
-    // The SDK stamps both with the time of sending, so sound goes before the slow compression.
-    sender_->sendAudio(samples);
-    if (!picture) {
-      return;
+            samples = std::vector(samples.begin(), samples.end()),
+            tick] { sendFrame(picture.get(), samples, tick); });
+}
+
+// The mix is later than its picture by the mixer's latency. Receivers synchronize either by
+// timecode or by the time of sending, which the SDK stamps, so the picture is delayed in both.
+void NdiOutput::sendFrame(const AVFrame* picture, std::span<const float> samples,
+                          const FrameTick& tick) {
+  sender_->sendAudio(samples, tick.sampleIndex);
+  if (picture == nullptr) {
+    return;
+  }
+  const int64_t sampleIndex = tick.sampleIndex + AudioMixer::kLatencySampleCount;
+  // An HX3 picture is delayed by its encoder.
+  for (const auto& encoder : encoders_) {
+    encoder->sendPicture(*sender_, *picture, sampleIndex);
+  }
+  if (encoders_.empty()) {
+    const bool isNextFrameWaiting = tasks_.getPendingCount() > 1;
+    if (!isNextFrameWaiting) {
+      std::this_thread::sleep_for(kPictureDelay);
     }
-    if (encoders_.empty()) {
-      sender_->sendPicture(*picture, tick.format.frameRate);
-    }
-    for (const auto& encoder : encoders_) {
-      encoder->sendPicture(*sender_, *picture, tick.sampleIndex);
-    }
-  });
+    sender_->sendPicture(*picture, tick.format.frameRate, sampleIndex);
+  }
 }
 
 void NdiOutput::stop() {

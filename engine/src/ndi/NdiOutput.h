@@ -32,6 +32,8 @@ class NdiOutput {
   /** Runs `task` unless the output has finished. An exception fails the output. */
   void postTask(std::function<void()> task);
   void openSender(VideoFormat format);
+  /** `picture` is null if it is skipped. */
+  void sendFrame(const AVFrame* picture, std::span<const float> samples, const FrameTick& tick);
   void finish(Json status);
   void emitStatus(Json status);
 

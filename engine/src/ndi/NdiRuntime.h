@@ -13,6 +13,13 @@
 
 namespace takedeck {
 
+/** The unit of NDI's timestamps and timecodes. */
+constexpr int64_t kNdiTicksPerSecond = 10'000'000;
+
+inline int64_t convertSamplesToNdiTicks(int64_t sampleCount) {
+  return av_rescale(sampleCount, kNdiTicksPerSecond, kSampleRate);
+}
+
 enum class NdiMode { Full, Hx3 };
 enum class NdiBandwidth { AudioOnly, Proxy, Full };
 enum class NdiTally { Idle, Preview, Program };
@@ -60,16 +67,17 @@ class NdiReceiver {
   virtual void controlPtz(const PtzControl& control) = 0;
 };
 
+/** Each `sampleIndex` is a time on the engine's timeline, which is sent as the timecode. */
 class NdiSender {
  public:
   virtual ~NdiSender() = default;
   /** `samples` are in the engine's format. */
-  virtual void sendAudio(std::span<const float> samples) = 0;
+  virtual void sendAudio(std::span<const float> samples, int64_t sampleIndex) = 0;
   /** `picture` is NV12 or YUV420P. */
-  virtual void sendPicture(const AVFrame& picture, int frameRate) = 0;
+  virtual void sendPicture(const AVFrame& picture, int frameRate, int64_t sampleIndex) = 0;
   /** These two need `canSendHx3`. `stream` is Proxy or Full. */
-  virtual void sendPacket(NdiBandwidth stream, VideoFormat format,
-                          std::span<const uint8_t> packet) = 0;
+  virtual void sendPacket(NdiBandwidth stream, VideoFormat format, std::span<const uint8_t> packet,
+                          int64_t sampleIndex) = 0;
   virtual bool isKeyframeRequired(NdiBandwidth stream) = 0;
 };
 

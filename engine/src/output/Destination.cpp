@@ -3,15 +3,9 @@
 #include "output/FileDestination.h"
 #include "output/RtmpDestination.h"
 #include "output/SrtDestination.h"
+#include "protocol/SrtLimits.h"
 
 namespace takedeck {
-
-namespace {
-
-constexpr int kMinSrtLatencyMs = 20;
-constexpr int kMaxSrtLatencyMs = 8000;
-
-}  // namespace
 
 std::unique_ptr<Destination> parseDestination(const Json& json, int bitrateKbps,
                                               const EngineOptions& options) {

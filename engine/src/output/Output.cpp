@@ -13,6 +13,8 @@ constexpr int64_t kConnectTimeoutUs = 10 * kMicrosecondsPerSecond;
 constexpr int64_t kWriteTimeoutUs = 5 * kMicrosecondsPerSecond;
 /** How long a stopped stream may take to send what it has queued. */
 constexpr int64_t kStopTimeoutUs = 300'000;
+/** Longer than the 5 s of frames that the render thread submits at once after a stall. */
+constexpr int kEncoderTimeoutSeconds = 10;
 
 constexpr int64_t kMaxStreamDelayUs = 1'500'000;
 /** Delay does not matter to a file, so its limit follows from memory. */
@@ -38,6 +40,18 @@ Output::~Output() {
   requestStop();
   queue_.close();
   thread_.join();
+}
+
+void Output::pushPacket(const EncodedPacket& packet) {
+  framesWithoutPacketCount_ = 0;
+  queue_.push(packet);
+}
+
+void Output::checkEncoderTimeout(const FrameTick& tick) {
+  if (isReadyForPackets() &&
+      ++framesWithoutPacketCount_ == kEncoderTimeoutSeconds * tick.format.frameRate) {
+    failStream("encoderFailed");
+  }
 }
 
 void Output::requestStop() {

@@ -20,7 +20,7 @@ class Output final : public PacketSink {
   ~Output() override;
 
   void beginStream(const StreamParameters& parameters) override { parameters_ = parameters; }
-  void pushPacket(const EncodedPacket& packet) override { queue_.push(packet); }
+  void pushPacket(const EncodedPacket& packet) override;
   void endStream() override { queue_.close(); }
   void failStream(const std::string& errorCode) override { queue_.close(errorCode); }
 
@@ -36,6 +36,12 @@ class Output final : public PacketSink {
 
   /** Call once a frame. Reports statistics, and a stop that a blocked thread cannot report. */
   void reportProgress(int64_t sampleIndex);
+
+  /**
+   * Call once a frame in real time. After 10 s of frames without a packet it ends the stream with
+   * `encoderFailed`, which an encoder that hangs inside a driver cannot do itself.
+   */
+  void checkEncoderTimeout(const FrameTick& tick);
 
   /** Whether the last status has been reported. */
   bool hasEnded() const;
@@ -73,6 +79,9 @@ class Output final : public PacketSink {
   /** The start of the interval that the next statistics cover. */
   std::optional<int64_t> statsSampleIndex_;
   int64_t statsByteCount_ = 0;
+
+  /** The frames that `checkEncoderTimeout` has counted since the last packet. */
+  std::atomic<int> framesWithoutPacketCount_ = 0;
 
   std::atomic<bool> isOpen_ = false;
   std::atomic<bool> isInterrupted_ = false;

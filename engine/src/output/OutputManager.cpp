@@ -10,13 +10,18 @@ namespace {
 
 constexpr int kMinBitrateKbps = 100;
 constexpr int kMaxBitrateKbps = 100'000;
+constexpr int kKeyframeIntervalSeconds = 2;
 
 AudioCodec parseAudioCodec(const Json& command) {
   if (!command.contains("audioCodec")) {
     return AudioCodec::Aac;
   }
-  return readEnum<AudioCodec>(command, "audioCodec",
-                              {{"aac", AudioCodec::Aac}, {"pcm", AudioCodec::Pcm}});
+  const auto codec = readEnum<AudioCodec>(command, "audioCodec",
+                                          {{"aac", AudioCodec::Aac}, {"pcm", AudioCodec::Pcm}});
+  if (codec == AudioCodec::Pcm && readString(command.at("destination"), "kind") != "srt") {
+    throw std::invalid_argument("audioCodec pcm needs a destination of kind srt");
+  }
+  return codec;
 }
 
 }  // namespace
@@ -42,12 +47,17 @@ OutputManager::~OutputManager() {
   }
   // The encoders deliver their last packets before the outputs close.
   encoders_.clear();
+  closingEncoders_.clear();
 }
 
 bool OutputManager::hasRunningOutput() const {
   return std::ranges::any_of(runs_, [](const auto& entry) {
     return !entry.second.subscriptions.empty() && !entry.second.output->hasEnded();
   });
+}
+
+bool OutputManager::isEncoderBehind() const {
+  return std::ranges::any_of(encoders_, [](const auto& entry) { return entry.second->isBehind(); });
 }
 
 void OutputManager::interruptRecordings() {
@@ -115,10 +125,11 @@ SharedEncoder& OutputManager::acquireEncoder(const EncoderKey& key, VideoFormat 
   if (!encoders_.contains(key)) {
     const auto createVideoEncoder = [name = context_.options.videoEncoderName, format,
                                      bitrateKbps = key.videoBitrateKbps] {
-      return std::make_unique<H264Encoder>(name, format, bitrateKbps);
+      return std::make_unique<H264Encoder>(name, format, bitrateKbps,
+                                           kKeyframeIntervalSeconds * format.frameRate);
     };
     encoders_.emplace(
-        key, std::make_shared<SharedEncoder>(*context_.options.clock, createVideoEncoder,
+        key, std::make_unique<SharedEncoder>(*context_.options.clock, createVideoEncoder,
                                              audioEncoder.getParameters(), format.frameRate));
   }
   return *encoders_.at(key);
@@ -133,10 +144,11 @@ void OutputManager::releaseUnusedEncoders() {
     if (isUsed) {
       ++encoder;
     } else {
-      context_.backgroundTasks.dispose(std::move(encoder->second));
+      closingEncoders_.push_back(std::move(encoder->second));
       encoder = encoders_.erase(encoder);
     }
   }
+  std::erase_if(closingEncoders_, [](const auto& encoder) { return encoder->isIdle(); });
   std::erase_if(audioEncoders_, [this](const auto& audioEntry) {
     return std::ranges::none_of(
         encoders_, [&](const auto& entry) { return entry.first.audioCodec == audioEntry.first; });
@@ -146,6 +158,9 @@ void OutputManager::releaseUnusedEncoders() {
 void OutputManager::processFrame(const FrameTick& tick, FeedRenderer& renderer,
                                  std::span<const float> samples) {
   for (auto& [runId, run] : runs_) {
+    if (!context_.options.clock->isSimulated()) {
+      run.output->checkEncoderTimeout(tick);
+    }
     run.output->reportProgress(tick.sampleIndex);
     releaseSubscriptions(run);
   }

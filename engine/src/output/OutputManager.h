@@ -21,6 +21,8 @@ class OutputManager {
   void interruptRecordings();
   /** Whether an output has an encoder, and so depends on the video format. */
   bool hasRunningOutput() const;
+  /** Whether an encoder skips pictures because it cannot keep up. */
+  bool isEncoderBehind() const;
 
  private:
   struct EncoderKey {
@@ -53,7 +55,9 @@ class OutputManager {
 
   EngineContext& context_;
   std::map<std::string, Run> runs_;
-  std::map<EncoderKey, std::shared_ptr<SharedEncoder>> encoders_;
+  std::map<EncoderKey, std::unique_ptr<SharedEncoder>> encoders_;
+  /** Unused encoders, kept until they are idle so that no thread waits for one that hangs. */
+  std::vector<std::unique_ptr<SharedEncoder>> closingEncoders_;
   /** Each exists while a video encoder uses it. */
   std::map<AudioCodec, AudioEncoder> audioEncoders_;
 };

@@ -4,13 +4,12 @@
 
 #include "core/EngineError.h"
 #include "output/ServerAddress.h"
+#include "protocol/SrtLimits.h"
 
 namespace takedeck {
 
 namespace {
 
-constexpr size_t kMinPassphraseLength = 10;
-constexpr size_t kMaxPassphraseLength = 79;
 constexpr size_t kMaxStreamIdLength = 512;
 
 /**
@@ -30,8 +29,7 @@ constexpr int kSendBufferMarginMs = 500;
 }  // namespace
 
 void SrtDestination::validateSecrets() const {
-  const size_t length = settings_.passphrase.size();
-  if (length > 0 && (length < kMinPassphraseLength || length > kMaxPassphraseLength)) {
+  if (!settings_.passphrase.empty() && !isValidSrtPassphrase(settings_.passphrase)) {
     throw EngineError("invalidDestination", "passphrase must have 10 to 79 bytes");
   }
   if (settings_.streamId.size() > kMaxStreamIdLength) {

@@ -1,17 +1,15 @@
-#include <condition_variable>
 #include <random>
 
-#include "Engine.h"
+#include "concurrency/ThreadedEngine.h"
 #include "live/LiveCommands.h"
 #include "support/EngineHarness.h"
-#include "video/EglContext.h"
 
 namespace takedeck::test {
 
 namespace {
 
 constexpr int kChangeCount = 40;
-constexpr auto kOnAirEventTimeout = std::chrono::seconds(120);
+constexpr const char* kPhonePassphrase = "phone-passphrase";
 
 /** Pushes pictures and sound like a capture thread, whether or not a source uses them. */
 void pushCameraInput(const std::stop_token& stopToken, PushedInputs& inputs) {
@@ -33,55 +31,35 @@ void pushCameraInput(const std::stop_token& stopToken, PushedInputs& inputs) {
 class OnAirChangeTest : public testing::Test {
  protected:
   void SetUp() override {
-    sendCommand(
-        {{"type", "setFormat"}, {"format", {{"width", 160}, {"height", 90}, {"frameRate", 30}}}});
-    sendCommand({{"type", "setSources"}, {"sources", sources}});
-    sendCommand(createSceneCommand(createScene({"camera", "clip"})));
-    sendCommand(createRecordCommand("show", media.getPath("show.mp4")));
-    attachMonitor(0, "program");
-    waitForStatus("show", "live");
-  }
-
-  void sendCommand(const Json& command) { engine->sendCommand(command.dump()); }
-
-  void attachMonitor(int monitorId, const std::string& feedId) {
-    engine->getMonitors().attachMonitor(
-        monitorId, feedId, std::make_shared<OffscreenSurface>(Size{64, 36}, [](const AVFrame&) {}));
-  }
-
-  void waitForEvent(const Json& expectedEvent) {
-    std::unique_lock lock(eventMutex);
-    if (!eventCondition.wait_for(lock, kOnAirEventTimeout,
-                                 [&] { return std::ranges::count(events, expectedEvent) > 0; })) {
-      throw std::runtime_error("Timeout waiting for " + expectedEvent.dump());
-    }
-  }
-
-  void waitForStatus(const std::string& runId, const std::string& status) {
-    waitForEvent({{"type", "outputStatus"}, {"runId", runId}, {"status", status}});
+    engine.sendCommand({{"type", "setSources"}, {"sources", sources}});
+    engine.sendCommand(createSceneCommand(createScene({"camera", "clip"})));
+    engine.sendCommand(createRecordCommand("show", media.getPath("show.mp4")));
+    engine.attachMonitor(0, "program");
+    engine.waitForOutputStatus("show", "live");
   }
 
   /** Returns when the render thread and the monitor thread have applied all earlier commands. */
   void waitForFrame() {
     const auto requestId = std::to_string(++thumbnailCount);
-    sendCommand({{"type", "captureThumbnail"},
-                 {"requestId", requestId},
-                 {"feed", "program"},
-                 {"path", media.getPath(requestId + ".jpg")}});
-    waitForEvent({{"type", "thumbnailCaptured"}, {"requestId", requestId}, {"isSaved", true}});
+    engine.sendCommand({{"type", "captureThumbnail"},
+                        {"requestId", requestId},
+                        {"feed", "program"},
+                        {"path", media.getPath(requestId + ".jpg")}});
+    engine.waitForEvent(
+        {{"type", "thumbnailCaptured"}, {"requestId", requestId}, {"isSaved", true}});
   }
 
   /** Keeps three random sources, and mixes between two that may have just been removed. */
   void changeSources() {
     std::ranges::shuffle(sources, generator);
     const std::vector<Json> openSources(sources.begin(), sources.begin() + 3);
-    sendCommand({{"type", "setSources"}, {"sources", openSources}});
+    engine.sendCommand({{"type", "setSources"}, {"sources", openSources}});
     for (const auto& source : openSources) {
       if (source["kind"] == "media") {
         auto seekCommand = createMediaCommand(source["id"], "seek");
         seekCommand["positionUs"] = generator() % 2'000'000;
-        sendCommand(seekCommand);
-        sendCommand(createMediaCommand(source["id"], "play"));
+        engine.sendCommand(seekCommand);
+        engine.sendCommand(createMediaCommand(source["id"], "play"));
       }
     }
     const auto fromId = readString(sources[generator() % sources.size()], "id");
@@ -90,9 +68,9 @@ class OnAirChangeTest : public testing::Test {
     scene["transition"] =
         createTransition(generator() % 2 == 0 ? "mix" : "videoWipe", fromId, toId, 0.5);
     scene["transition"]["wipeSourceId"] = "clip";
-    sendCommand(createSceneCommand(scene));
-    sendCommand(createUnityMixCommand(toId));
-    attachMonitor(1, toId);
+    engine.sendCommand(createSceneCommand(scene));
+    engine.sendCommand(createUnityMixCommand(toId));
+    engine.attachMonitor(1, toId);
   }
 
   /** Starts a run, changes the feed of the previous one, and stops the one before that. */
@@ -100,23 +78,48 @@ class OnAirChangeTest : public testing::Test {
     const auto runId = std::to_string(runIndex);
     auto startCommand = createRecordCommand(runId, media.getPath(runId + ".mp4"));
     startCommand["videoBitrateKbps"] = generator() % 2 == 0 ? 500 : 300;
-    sendCommand(startCommand);
-    sendCommand(
+    engine.sendCommand(startCommand);
+    engine.sendCommand(
         {{"type", "setOutputFeed"}, {"runId", std::to_string(runIndex - 1)}, {"feed", "preview"}});
-    sendCommand({{"type", "stopOutput"}, {"runId", std::to_string(runIndex - 2)}});
+    engine.sendCommand({{"type", "stopOutput"}, {"runId", std::to_string(runIndex - 2)}});
+  }
+
+  /** Puts an SRT source on air, and returns when `phone` sends pictures to it as the run "link". */
+  void connectPhone(ThreadedEngine& phone) {
+    const Json source{{"id", "phone"},
+                      {"kind", "srt"},
+                      {"bindAddress", "127.0.0.1"},
+                      {"port", 0},
+                      {"passphrase", kPhonePassphrase},
+                      {"latencyMs", 120},
+                      {"maxAudioLagMs", 20},
+                      {"signalLoss", createSignalLoss()}};
+    engine.sendCommand({{"type", "setSources"}, {"sources", Json::array({source})}});
+    engine.sendCommand(createSceneCommand(createScene({"phone"})));
+    engine.sendCommand(createUnityMixCommand("phone"));
+    const int port = engine.waitForEvent({{"type", "srtListening"}})["port"];
+
+    auto command = createOutputCommand("link", {{"kind", "srt"},
+                                                {"url", "srt://127.0.0.1:" + std::to_string(port)},
+                                                {"streamId", ""},
+                                                {"passphrase", kPhonePassphrase},
+                                                {"latencyMs", 120}});
+    command["audioCodec"] = "pcm";
+    phone.sendCommand(command);
+    engine.waitForEvent({{"type", "liveStatus"}, {"sourceId", "phone"}, {"status", "live"}});
   }
 
   void stopEngine() {
     cameraThread = {};
-    engine.reset();
+    engine.stop();
   }
 
   /** Call it after `stopEngine`. */
   void expectCompleteRecording() {
-    for (const auto& event : events) {
+    for (const auto& event : engine.getEvents()) {
       EXPECT_FALSE(event["type"] == "error" || event.contains("errorCode")) << event;
     }
-    waitForStatus("show", "stopped");
+    engine.waitForOutputStatus("show", "stopped");
     EXPECT_EQ(
         runProgram("ffmpeg -v error -xerror -i " + media.getPath("show.mp4") + " -f null - 2>&1"),
         "");
@@ -133,19 +136,8 @@ class OnAirChangeTest : public testing::Test {
       createCameraSource("camera"), createCaptureSource("capture", "microphone", {0})};
   std::mt19937 generator{1};
   int thumbnailCount = 0;
-  std::mutex eventMutex;
-  std::condition_variable eventCondition;
-  std::vector<Json> events;
-  std::unique_ptr<Engine> engine = std::make_unique<Engine>(
-      EngineOptions{.clock = std::make_shared<SteadyClock>(),
-                    .createGlContext = [] { return std::make_unique<EglContext>(); },
-                    .videoEncoderName = "libx264"},
-      [this](const std::string& eventJson) {
-        const std::lock_guard lock(eventMutex);
-        events.push_back(Json::parse(eventJson));
-        eventCondition.notify_all();
-      });
-  std::jthread cameraThread{pushCameraInput, std::ref(engine->getPushedInputs())};
+  ThreadedEngine engine;
+  std::jthread cameraThread{pushCameraInput, std::ref(engine.getPushedInputs())};
 };
 
 TEST_F(OnAirChangeTest, KeepsRecordingWhileSourcesAreAddedAndRemoved) {
@@ -162,6 +154,25 @@ TEST_F(OnAirChangeTest, KeepsRecordingWhileOutputsStartAndStop) {
     changeOutputs(index);
     waitForFrame();
   }
+  stopEngine();
+  expectCompleteRecording();
+}
+
+TEST_F(OnAirChangeTest, KeepsRecordingWhenASendingSrtPhoneIsRemoved) {
+  ThreadedEngine phone;
+  connectPhone(phone);
+  engine.sendCommand({{"type", "setSources"}, {"sources", sources}});
+  phone.waitForOutputStatus("link", "failed");
+  stopEngine();
+  expectCompleteRecording();
+}
+
+TEST_F(OnAirChangeTest, KeepsRecordingWhenAPhoneStopsItsSrtOutput) {
+  ThreadedEngine phone;
+  connectPhone(phone);
+  phone.sendCommand({{"type", "stopOutput"}, {"runId", "link"}});
+  phone.waitForOutputStatus("link", "stopped");
+  engine.waitForEvent({{"type", "liveStatus"}, {"sourceId", "phone"}, {"status", "lost"}});
   stopEngine();
   expectCompleteRecording();
 }

@@ -34,10 +34,11 @@ class FakeNdiRuntime::Sender final : public NdiSender {
  public:
   explicit Sender(FakeNdiRuntime& runtime) : runtime_(runtime) {}
 
-  void sendAudio(std::span<const float> /*samples*/) override {}
-  void sendPicture(const AVFrame& /*picture*/, int /*frameRate*/) override {}
-  void sendPacket(NdiBandwidth stream, VideoFormat format,
-                  std::span<const uint8_t> packet) override {
+  void sendAudio(std::span<const float> /*samples*/, int64_t /*sampleIndex*/) override {}
+  void sendPicture(const AVFrame& /*picture*/, int /*frameRate*/,
+                   int64_t /*sampleIndex*/) override {}
+  void sendPacket(NdiBandwidth stream, VideoFormat format, std::span<const uint8_t> packet,
+                  int64_t /*sampleIndex*/) override {
     runtime_.sendPacket(stream, {format.size, {packet.begin(), packet.end()}});
   }
   bool isKeyframeRequired(NdiBandwidth stream) override {

@@ -1,4 +1,5 @@
 #include <deque>
+#include <future>
 
 #include "encode/SharedEncoder.h"
 #include "encode/StreamSplicer.h"
@@ -140,6 +141,22 @@ TEST_F(HardwareEncoderTest, FailsWhenTheEncoderReturnsNothing) {
   submitFrames(200);
   encoders.clear();
   EXPECT_EQ(sink->status, "encoderFailed");
+}
+
+TEST_F(HardwareEncoderTest, SkipsPicturesAndKeepsAudioWhileItIsASecondBehind) {
+  const SteadyClock realTimeClock;
+  std::promise<void> opening;
+  const auto openSlowly = [&] {
+    opening.get_future().wait();
+    return std::make_unique<FakeHardwareEncoder>(0, 0);
+  };
+  auto& encoder = encoders.emplace_back(realTimeClock, openSlowly, nullptr, kFrameRate);
+  subscribeTo(encoder);
+  submitFrames(50);
+  EXPECT_TRUE(encoder.isBehind());
+  opening.set_value();
+  EXPECT_EQ(getReceivedFrames(StreamKind::Video), createRange(0, 30));
+  EXPECT_EQ(getReceivedFrames(StreamKind::Audio), createRange(0, 50));
 }
 
 TEST_F(HardwareEncoderTest, EndsOnTheOldFeedWhenStoppedBeforeTheNewOneHasAKeyframe) {

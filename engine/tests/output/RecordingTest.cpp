@@ -212,6 +212,13 @@ TEST_F(RecordingTest, ReportsStatisticsOnceASecond) {
   EXPECT_EQ(engine.getEvents("outputStats").size(), 3);
 }
 
+TEST_F(RecordingTest, RefusesPcm) {
+  auto command = createRecordCommand("run", path);
+  command["audioCodec"] = "pcm";
+  engine.sendCommand(command);
+  EXPECT_EQ(engine.getEvents("error").size(), 1);
+}
+
 TEST_F(RecordingTest, RefusesAFormatChange) {
   engine.sendCommand(createRecordCommand("run", path));
   engine.advanceFrames();

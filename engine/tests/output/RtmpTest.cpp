@@ -69,7 +69,7 @@ class RtmpTest : public testing::Test {
   const std::string url = "rtmp://127.0.0.1:" + std::to_string(findFreeTcpPort()) + "/live";
   std::future<std::string> receiverOutput;
   RtmpDestination destination{{.url = url, .streamKey = "key"}};
-  H264Encoder video{"libx264", kFormat, 100};
+  H264Encoder video{"libx264", kFormat, 100, 2 * kFrameRate};
   AudioEncoder audio{AudioCodec::Aac};
   FfmpegPtr<AVIOContext> connection;
   std::optional<Muxer> muxer;

@@ -60,12 +60,16 @@ Json createUnityMixCommand(const std::string& inputId) {
            {{"channels", Json::array({channel})}, {"masterGain", 1}, {"transitionId", nullptr}}}};
 }
 
-Json createRecordCommand(const std::string& runId, const std::string& path) {
+Json createOutputCommand(const std::string& runId, const Json& destination) {
   return {{"type", "startOutput"},
           {"runId", runId},
           {"feed", "program"},
           {"videoBitrateKbps", 500},
-          {"destination", {{"kind", "file"}, {"path", path}}}};
+          {"destination", destination}};
+}
+
+Json createRecordCommand(const std::string& runId, const std::string& path) {
+  return createOutputCommand(runId, {{"kind", "file"}, {"path", path}});
 }
 
 }  // namespace takedeck::test

@@ -24,6 +24,7 @@ Json createSceneCommand(const Json& scene);
 Json createMediaCommand(const std::string& sourceId, const std::string& action);
 /** Routes `inputId` to the master at unity gain on channel 1. */
 Json createUnityMixCommand(const std::string& inputId);
+Json createOutputCommand(const std::string& runId, const Json& destination);
 Json createRecordCommand(const std::string& runId, const std::string& path);
 
 }  // namespace takedeck::test

@@ -10,13 +10,14 @@ namespace {
 
 constexpr auto kEventTimeout = std::chrono::seconds(30);
 
-bool hasFields(const Json& event, const Json& fields) {
-  Json merged = event;
-  merged.update(fields);
-  return merged == event;
-}
-
 }  // namespace
+
+bool hasFields(const Json& event, const Json& fields) {
+  const auto items = fields.items();
+  return std::all_of(items.begin(), items.end(), [&](const auto& field) {
+    return event.contains(field.key()) && event.at(field.key()) == field.value();
+  });
+}
 
 EngineHarness::EngineHarness(const std::shared_ptr<NdiRuntime>& ndiRuntime)
     : context_({.clock = std::make_shared<SimulatedClock>(),

@@ -13,6 +13,8 @@
 
 namespace takedeck::test {
 
+bool hasFields(const Json& event, const Json& fields);
+
 /** Time that moves only when the test advances it. Any thread may read it. */
 class SimulatedClock final : public Clock {
  public:

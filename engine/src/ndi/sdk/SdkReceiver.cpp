@@ -11,7 +11,7 @@ namespace takedeck {
 
 namespace {
 
-constexpr int64_t kNdiTicksPerMicrosecond = 10;
+constexpr int64_t kNdiTicksPerMicrosecond = kNdiTicksPerSecond / kMicrosecondsPerSecond;
 constexpr int kStandardDefinitionWidth = 720;
 constexpr float kPresetRecallSpeed = 1.0F;
 

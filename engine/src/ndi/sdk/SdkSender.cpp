@@ -35,16 +35,17 @@ class SdkSender final : public NdiSender {
  public:
   explicit SdkSender(const std::string& name) : handle_(openSender(name)) {}
 
-  void sendAudio(std::span<const float> samples) override {
+  void sendAudio(std::span<const float> samples, int64_t sampleIndex) override {
     NDIlib_audio_frame_interleaved_32f_t audio;
     audio.sample_rate = kSampleRate;
     audio.no_channels = kAudioChannelCount;
     audio.no_samples = static_cast<int>(samples.size() / kAudioChannelCount);
+    audio.timecode = convertSamplesToNdiTicks(sampleIndex);
     audio.p_data = const_cast<float*>(samples.data());
     NDIlib_util_send_send_audio_interleaved_32f(handle_.get(), &audio);
   }
 
-  void sendPicture(const AVFrame& picture, int frameRate) override {
+  void sendPicture(const AVFrame& picture, int frameRate, int64_t sampleIndex) override {
     // The SDK takes the planes as one block.
     const auto pixelFormat = static_cast<AVPixelFormat>(picture.format);
     pixels_.resize(av_image_get_buffer_size(pixelFormat, picture.width, picture.height, 1));
@@ -53,15 +54,17 @@ class SdkSender final : public NdiSender {
     auto video = describeVideo({{picture.width, picture.height}, frameRate});
     video.FourCC =
         pixelFormat == AV_PIX_FMT_NV12 ? NDIlib_FourCC_type_NV12 : NDIlib_FourCC_type_I420;
+    video.timecode = convertSamplesToNdiTicks(sampleIndex);
     video.p_data = pixels_.data();
     video.line_stride_in_bytes = picture.width;
     NDIlib_send_send_video_v2(handle_.get(), &video);
   }
 
 #ifdef TAKEDECK_HAS_ADVANCED_NDI
-  void sendPacket(NdiBandwidth stream, VideoFormat format,
-                  std::span<const uint8_t> packet) override {
+  void sendPacket(NdiBandwidth stream, VideoFormat format, std::span<const uint8_t> packet,
+                  int64_t sampleIndex) override {
     auto video = describeStream(stream, format);
+    video.timecode = convertSamplesToNdiTicks(sampleIndex);
     video.p_data = const_cast<uint8_t*>(packet.data());
     // For a compressed picture this field holds the size.
     video.line_stride_in_bytes = static_cast<int>(packet.size());
@@ -82,7 +85,7 @@ class SdkSender final : public NdiSender {
   }
 #else
   void sendPacket(NdiBandwidth /*stream*/, VideoFormat /*format*/,
-                  std::span<const uint8_t> /*packet*/) override {
+                  std::span<const uint8_t> /*packet*/, int64_t /*sampleIndex*/) override {
     throw std::logic_error("sendPacket needs the Advanced SDK");
   }
 

@@ -2,6 +2,8 @@
 
 #include <algorithm>
 
+#include "audio/AudioBlock.h"
+
 namespace takedeck {
 
 namespace {
@@ -18,16 +20,6 @@ constexpr double kCorrectionTimeUs = 5'000'000;
 constexpr double kMaxStretch = 0.002;
 /** Frame times are rounded, so consecutive reads may be this far apart. */
 constexpr int64_t kRoundingSampleCount = 2;
-constexpr size_t kFadeSampleCount = 96;
-
-/** Ramps up from the first value of `samples`. On a reversed range it fades out. */
-template <typename Iterator>
-void applyFade(const Iterator& samples, size_t valueCount) {
-  const size_t fadeValueCount = std::min(valueCount, kFadeSampleCount * kAudioChannelCount);
-  for (size_t index = 0; index < fadeValueCount; ++index) {
-    samples[index] *= static_cast<float>(index) / static_cast<float>(fadeValueCount);
-  }
-}
 
 int64_t convertClockTimeToSamples(int64_t timeUs) {
   return av_rescale(timeUs, kSampleRate, kMicrosecondsPerSecond);
@@ -91,7 +83,7 @@ int64_t LiveAudioQueue::writeBlock(const AVFrame& block, int64_t dueTimeUs) {
 
 void LiveAudioQueue::appendSamples(std::span<float> samples) {
   if (std::exchange(isAfterSilence_, false)) {
-    applyFade(samples.begin(), samples.size());
+    fadeInStart(samples);
   }
   void* data = samples.data();
   av_audio_fifo_write(fifo_.get(), &data, static_cast<int>(samples.size() / kAudioChannelCount));
@@ -122,7 +114,7 @@ void LiveAudioQueue::readSamples(int64_t timeUs, std::span<float> samples) {
   startIndex_ = readIndex + sampleCount;
   if (readCount < sampleCount) {
     const auto sound = samples.first(readCount * kAudioChannelCount);
-    applyFade(sound.rbegin(), sound.size());
+    fadeOutEnd(sound);
     std::ranges::fill(samples.subspan(sound.size()), 0.0F);
     isAfterSilence_ = true;
   }

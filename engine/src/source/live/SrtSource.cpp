@@ -1,16 +1,13 @@
 #include "source/live/SrtSource.h"
 
+#include "protocol/SrtLimits.h"
 #include "source/live/TransportStreamReader.h"
 
 namespace takedeck {
 
 namespace {
 
-constexpr size_t kMinListenerPassphraseLength = 10;
-constexpr size_t kMaxListenerPassphraseLength = 79;
 constexpr int kMaxListenerPort = 65'535;
-constexpr int kMinLatencyMs = 20;
-constexpr int kMaxLatencyMs = 8'000;
 constexpr int64_t kMaxAudioLagMs = 100;
 
 constexpr int kPollTimeoutMs = 50;
@@ -24,14 +21,13 @@ constexpr int64_t kMaxPollIntervalUs = 5'000'000;
 constexpr int64_t kSocketReleaseDelayUs = 2'000'000;
 
 SrtListenerSettings parseSettings(const Json& descriptor) {
-  SrtListenerSettings settings{readString(descriptor, "bindAddress"),
-                               readNumber(descriptor, "port", 0, kMaxListenerPort),
-                               readString(descriptor, "passphrase"),
-                               readNumber(descriptor, "latencyMs", kMinLatencyMs, kMaxLatencyMs)};
-  const size_t length = settings.passphrase.size();
-  if (length < kMinListenerPassphraseLength || length > kMaxListenerPassphraseLength) {
+  SrtListenerSettings settings{
+      readString(descriptor, "bindAddress"), readNumber(descriptor, "port", 0, kMaxListenerPort),
+      readString(descriptor, "passphrase"),
+      readNumber(descriptor, "latencyMs", kMinSrtLatencyMs, kMaxSrtLatencyMs)};
+  if (!isValidSrtPassphrase(settings.passphrase)) {
     throw std::invalid_argument("passphrase must have 10 to 79 bytes, received " +
-                                std::to_string(length));
+                                std::to_string(settings.passphrase.size()));
   }
   return settings;
 }

@@ -11,7 +11,8 @@ using ByteReader = std::function<int(std::span<uint8_t> buffer)>;
 
 /**
  * Decodes the first video and audio streams of live MPEG-TS into `buffer`, until `readBytes` ends.
- * Throws `cannotDecode` for video other than H.264 or HEVC, and ignores sound other than AAC.
+ * Throws `cannotDecode` for video other than H.264 or HEVC, and ignores sound other than AAC
+ * or SMPTE 302M.
  */
 void readTransportStream(ByteReader readBytes, LiveBuffer& buffer);
 

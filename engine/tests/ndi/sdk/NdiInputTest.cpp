@@ -159,6 +159,12 @@ TEST_F(NdiInputTest, ReconnectsToASenderThatReturnsAndRestoresItsTally) {
   EXPECT_TRUE(engine.advanceUntil([&] { return camera->getTally().on_program; }));
 }
 
+TEST_F(NdiInputTest, ReportsTheSizeAndFrameRateOfItsSender) {
+  showCamera();
+  EXPECT_TRUE(waitForLatestEvent(
+      {{"type", "liveStatus"}, {"info", {{"width", 1280}, {"height", 720}, {"frameRate", 15}}}}));
+}
+
 }  // namespace takedeck::test
 
 #endif

@@ -51,6 +51,42 @@ class NdiOutputTest : public NdiSdkTest {
     return peak;
   }
 
+  struct FrameTimes {
+    int64_t timecode = 0;
+    int64_t timestamp = 0;
+  };
+
+  /** Returns how much later than the sound of its frame period each received picture is marked. */
+  std::vector<FrameTimes> measurePictureDelays() {
+    std::vector<FrameTimes> soundTimes;
+    std::vector<FrameTimes> pictureTimes;
+    std::vector<FrameTimes> delays;
+    engine.advanceUntil([&] {
+      NDIlib_audio_frame_v2_t audio;
+      while (NDIlib_recv_capture_v2(receiver.get(), nullptr, &audio, nullptr, 0) ==
+             NDIlib_frame_type_audio) {
+        soundTimes.push_back({audio.timecode, audio.timestamp});
+        NDIlib_recv_free_audio_v2(receiver.get(), &audio);
+      }
+      NDIlib_video_frame_v2_t video;
+      while (NDIlib_recv_capture_v2(receiver.get(), &video, nullptr, nullptr, 0) ==
+             NDIlib_frame_type_video) {
+        pictureTimes.push_back({video.timecode, video.timestamp});
+        NDIlib_recv_free_video_v2(receiver.get(), &video);
+      }
+      return std::min(soundTimes.size(), pictureTimes.size()) >= 30;
+    });
+    for (const auto& picture : pictureTimes) {
+      for (const auto& sound : soundTimes) {
+        if (std::abs(picture.timecode - sound.timecode) < kNdiTicksPerSecond / 60) {
+          delays.push_back(
+              {picture.timecode - sound.timecode, picture.timestamp - sound.timestamp});
+        }
+      }
+    }
+    return delays;
+  }
+
   NdiHandle<NDIlib_recv_instance_t> receiver;
 };
 
@@ -79,6 +115,16 @@ TEST_F(NdiOutputTest, SendsTheMasterMix) {
   engine.sendCommand(createUnityMixCommand("clip"));
   engine.sendCommand(createNdiOutputCommand("program", "full"));
   EXPECT_TRUE(engine.advanceUntil([&] { return std::abs(receivePeak() - 0.125) < 0.002; }));
+}
+
+TEST_F(NdiOutputTest, DelaysPicturesByTheLatencyOfTheMixer) {
+  const int64_t latencyTicks = convertSamplesToNdiTicks(AudioMixer::kLatencySampleCount);
+  engine.sendCommand(createNdiOutputCommand("program", "full"));
+  const auto delays = measurePictureDelays();
+  ASSERT_FALSE(delays.empty());
+  EXPECT_THAT(delays, testing::Each(testing::Field(&FrameTimes::timecode, latencyTicks)));
+  EXPECT_THAT(delays,
+              testing::Contains(testing::Field(&FrameTimes::timestamp, testing::Ge(latencyTicks))));
 }
 
 TEST_F(NdiOutputTest, SaysThatTheStandardSdkSendsFullBandwidthInPlaceOfHx3) {
