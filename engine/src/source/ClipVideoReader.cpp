@@ -9,21 +9,74 @@ constexpr int64_t kFrameDropDelayUs = 100'000;
 constexpr int64_t kKeyframeSkipDelayUs = 500'000;
 /** A reader that stays late still converts one frame in this many. */
 constexpr int kMaxLateFrameInterval = 6;
+/** Earlier frames are prefetched when the history has no more than this many backward steps. */
+constexpr size_t kPrefetchHistoryCount = 28;
 
 }  // namespace
 
-void ClipVideoReader::seek(const Request& request) {
+void ClipVideoReader::switchToSoftware() {
+  openHardware_ = nullptr;
+  prefetch_.reset();
+  cursor_.reset();
+}
+
+void ClipVideoReader::moveCursorTo(int64_t positionUs) {
+  cursor_->moveTo(positionUs, [this] { return signals_.isInterrupted.load(); });
+}
+
+bool ClipVideoReader::moveToPreviousFrame() {
+  const int64_t timeUs = cursor_->getTimeUs();
+  if (timeUs <= 0 || signals_.isInterrupted) {
+    return false;
+  }
+  if (prefetch_ && prefetch_->getPositionUs() == timeUs - 1) {
+    cursor_ = std::exchange(prefetch_, nullptr)->takeCursor();
+  }
+  moveCursorTo(timeUs - 1);
+  return cursor_->getTimeUs() < timeUs;
+}
+
+void ClipVideoReader::prefetchEarlierFrames() {
+  const int64_t positionUs = cursor_->getHistoryStartUs() - 1;
+  const bool isPrefetched = prefetch_ && prefetch_->getPositionUs() == positionUs;
+  if (positionUs < 0 || isPrefetched || cursor_->getHistoryCount() > kPrefetchHistoryCount) {
+    return;
+  }
+  prefetch_.reset();
+  prefetch_ = std::make_unique<CursorPrefetch>(
+      [path = path_, openHardware = openHardware_] {
+        return std::make_unique<FrameCursor>(path, openHardware);
+      },
+      positionUs, signals_.isInterrupted);
+}
+
+void ClipVideoReader::moveToRequest(const Request& request) {
   if (!cursor_) {
-    cursor_.emplace(path_, signals_.isInterrupted);
+    cursor_ = std::make_unique<FrameCursor>(path_, openHardware_);
+  }
+  if (request.frameOffset == 0) {
+    prefetch_.reset();
   }
   cursor_->setKeepsHistory(request.keepsHistory);
-  cursor_->moveTo(request.positionUs);
+  moveCursorTo(request.positionUs);
   int remainingCount = std::abs(request.frameOffset);
   while (remainingCount > 0 &&
-         (request.frameOffset > 0 ? cursor_->moveForward() : cursor_->moveBackward())) {
+         (request.frameOffset > 0 ? cursor_->moveForward() : moveToPreviousFrame())) {
     --remainingCount;
   }
   cursor_->setKeepsHistory(false);
+  if (request.frameOffset < 0) {
+    prefetchEarlierFrames();
+  }
+}
+
+void ClipVideoReader::seek(const Request& request) {
+  try {
+    moveToRequest(request);
+  } catch (const HardwareDecoderError&) {
+    switchToSoftware();
+    moveToRequest(request);
+  }
   loopStartUs_ = 0;
   isCurrentFrameRead_ = false;
 }
@@ -34,7 +87,7 @@ int64_t ClipVideoReader::getEndUs() {
 
 void ClipVideoReader::startLoop(int64_t loopStartUs) {
   loopStartUs_ = loopStartUs;
-  cursor_->moveTo(0);
+  moveCursorTo(0);
 }
 
 void ClipVideoReader::moveToNextFrame() {
@@ -60,12 +113,28 @@ void ClipVideoReader::catchUp() {
   }
 }
 
-ClipVideoReader::Item ClipVideoReader::readItem() {
-  if (std::exchange(isCurrentFrameRead_, true)) {
+ClipVideoReader::Item ClipVideoReader::readNextItem() {
+  if (isCurrentFrameRead_) {
+    prefetch_.reset();
     moveToNextFrame();
     catchUp();
   }
-  return {loopStartUs_ + cursor_->getTimeUs(), getEndUs(), cursor_->getFrame()};
+  Item item{loopStartUs_ + cursor_->getTimeUs(), getEndUs(), cursor_->getFrame()};
+  isCurrentFrameRead_ = true;
+  return item;
+}
+
+ClipVideoReader::Item ClipVideoReader::readItem() {
+  const int64_t loopStartUs = loopStartUs_;
+  const int64_t positionUs = cursor_->getTimeUs();
+  try {
+    return readNextItem();
+  } catch (const HardwareDecoderError&) {
+    switchToSoftware();
+    moveToRequest({.positionUs = positionUs});
+    loopStartUs_ = loopStartUs;
+    return readNextItem();
+  }
 }
 
 }  // namespace takedeck

@@ -1,7 +1,9 @@
 #pragma once
 
-#include <optional>
+#include <atomic>
+#include <memory>
 
+#include "source/CursorPrefetch.h"
 #include "source/FrameCursor.h"
 
 namespace takedeck {
@@ -9,7 +11,11 @@ namespace takedeck {
 /** Containers round timestamps, Matroska to whole milliseconds. */
 constexpr int64_t kTimestampToleranceUs = 1000;
 
-/** Reads a clip's pictures without end. Owned by its decoder thread. */
+/**
+ * Reads a clip's pictures without end. Owned by its decoder thread.
+ *
+ * After a hardware decoder has failed, software continues from the same frame.
+ */
 class ClipVideoReader {
  public:
   /** What follows the last frame: the first one again, with rising times, or the last one. */
@@ -40,17 +46,24 @@ class ClipVideoReader {
 
   /** `signals` must outlive the reader. */
   ClipVideoReader(std::string path, int64_t durationUs, EndBehavior endBehavior,
-                  const Signals& signals)
+                  const Signals& signals, HardwareDecoderFactory openHardware = openHardwareDecoder)
       : path_(std::move(path)),
         durationUs_(durationUs),
         endBehavior_(endBehavior),
-        signals_(signals) {}
+        signals_(signals),
+        openHardware_(std::move(openHardware)) {}
 
   /** The next item is the requested frame of the first loop. */
   void seek(const Request& request);
   Item readItem();
 
  private:
+  void switchToSoftware();
+  void moveCursorTo(int64_t positionUs);
+  void moveToRequest(const Request& request);
+  bool moveToPreviousFrame();
+  void prefetchEarlierFrames();
+  Item readNextItem();
   int64_t getEndUs();
   int64_t getDelayUs() { return signals_.playheadUs - getEndUs(); }
   void moveToNextFrame();
@@ -61,7 +74,11 @@ class ClipVideoReader {
   int64_t durationUs_;
   EndBehavior endBehavior_;
   const Signals& signals_;
-  std::optional<FrameCursor> cursor_;
+  /** Null after a hardware decoder has failed. */
+  HardwareDecoderFactory openHardware_;
+  std::unique_ptr<FrameCursor> cursor_;
+  /** During backward steps: the cursor that takes over when the history of `cursor_` ends. */
+  std::unique_ptr<CursorPrefetch> prefetch_;
   int64_t loopStartUs_ = 0;
   bool isCurrentFrameRead_ = false;
 };

@@ -1,6 +1,7 @@
 #include "source/FrameCursor.h"
 
 #include <algorithm>
+#include <cmath>
 
 #include "core/EngineError.h"
 
@@ -84,15 +85,55 @@ void FrameCursor::seekBefore(int64_t positionUs) {
   }
 }
 
-void FrameCursor::moveTo(int64_t positionUs) {
+size_t FrameCursor::getHistoryCapacity() const {
+  return keepsHistory_ ? maxHistoryCount_ : kMinHistoryCount;
+}
+
+/** Returns the time before which frames would leave the history on the way to `positionUs`. */
+std::optional<int64_t> FrameCursor::findDropEndUs(int64_t positionUs) const {
+  // Older codecs come in containers whose packet and frame timestamps differ.
+  const AVCodecID codecId = decoder_.getStream().codecpar->codec_id;
+  const double frameRate = decoder_.getFrameRate();
+  if ((codecId != AV_CODEC_ID_H264 && codecId != AV_CODEC_ID_HEVC) || !(frameRate > 0)) {
+    return std::nullopt;
+  }
+  const int64_t dropEndUs =
+      positionUs - std::llround((getHistoryCapacity() + 1) * kMicrosecondsPerSecond / frameRate);
+  return dropEndUs > window_.back().timeUs ? std::optional(dropEndUs) : std::nullopt;
+}
+
+void FrameCursor::decodeUpTo(int64_t positionUs, const std::function<bool()>& isInterrupted) {
+  while (!isInterrupted() && getNextTimeUs().value_or(INT64_MAX) <= positionUs) {
+    moveForward();
+  }
+}
+
+void FrameCursor::moveTo(int64_t positionUs, const std::function<bool()>& isInterrupted) {
   if (!isReachableWithoutSeek(positionUs)) {
     seekBefore(positionUs);
   }
   while (index_ > 0 && getTimeUs() > positionUs) {
     --index_;
   }
-  while (!isInterrupted_ && getNextTimeUs().value_or(INT64_MAX) <= positionUs) {
-    moveForward();
+  const auto dropEndUs = findDropEndUs(positionUs);
+  if (!dropEndUs) {
+    decodeUpTo(positionUs, isInterrupted);
+    return;
+  }
+
+  decoder_.dropFramesBefore(*dropEndUs);
+  decodeUpTo(positionUs, isInterrupted);
+  setDropsFrames(false);
+  if (getTimeUs() >= *dropEndUs) {
+    for (; window_.front().timeUs < *dropEndUs; --index_) {
+      window_.pop_front();
+    }
+  } else if (isInterrupted()) {
+    hasDroppedFrames_ = true;
+  } else {
+    // The visible frame is far longer than the frame rate says, so it may have been dropped.
+    seekBefore(positionUs);
+    decodeUpTo(positionUs, isInterrupted);
   }
 }
 
@@ -101,19 +142,11 @@ bool FrameCursor::moveForward() {
     return false;
   }
   ++index_;
-  while (index_ > (keepsHistory_ ? maxHistoryCount_ : kMinHistoryCount)) {
+  while (index_ > getHistoryCapacity()) {
     window_.pop_front();
     --index_;
   }
   return true;
-}
-
-bool FrameCursor::moveBackward() {
-  const int64_t timeUs = getTimeUs();
-  if (timeUs > 0 && !isInterrupted_) {
-    moveTo(timeUs - 1);
-  }
-  return getTimeUs() < timeUs;
 }
 
 bool FrameCursor::skipToKeyframe(int64_t positionUs) {
@@ -123,7 +156,7 @@ bool FrameCursor::skipToKeyframe(int64_t positionUs) {
 }
 
 void FrameCursor::setDropsFrames(bool dropsFrames) {
-  decoder_.setDropsFrames(dropsFrames);
+  decoder_.dropFramesBefore(dropsFrames ? INT64_MAX : INT64_MIN);
   hasDroppedFrames_ = hasDroppedFrames_ || dropsFrames;
 }
 

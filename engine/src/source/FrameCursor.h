@@ -1,7 +1,7 @@
 #pragma once
 
-#include <atomic>
 #include <deque>
+#include <functional>
 
 #include "source/FrameConverter.h"
 #include "source/StreamDecoder.h"
@@ -16,15 +16,16 @@ namespace takedeck {
  */
 class FrameCursor {
  public:
-  /** While `isInterrupted` is set, a move ends at the frame that it has reached. */
-  FrameCursor(const std::string& path, const std::atomic<bool>& isInterrupted)
-      : decoder_(path, AVMEDIA_TYPE_VIDEO), isInterrupted_(isInterrupted) {}
+  FrameCursor(const std::string& path, const HardwareDecoderFactory& openHardware)
+      : decoder_(path, AVMEDIA_TYPE_VIDEO, openHardware) {}
 
-  /** Moves to the frame that is visible at `positionUs`. The first call must be this one. */
-  void moveTo(int64_t positionUs);
-  /** These return false and stay at the last or first frame. */
+  /**
+   * Moves to the frame that is visible at `positionUs`, or to the one that it has reached when
+   * `isInterrupted` returns true. The first call must be this one.
+   */
+  void moveTo(int64_t positionUs, const std::function<bool()>& isInterrupted);
+  /** Returns false and stays at the last frame. */
   bool moveForward();
-  bool moveBackward();
   /** Skips to the first keyframe from `positionUs`. After false, `moveTo` must follow. */
   bool skipToKeyframe(int64_t positionUs);
 
@@ -34,6 +35,9 @@ class FrameCursor {
   void setDropsFrames(bool dropsFrames);
 
   int64_t getTimeUs() const { return window_[index_].timeUs; }
+  /** The frames before the current one that need no decoding, and the time of the earliest. */
+  size_t getHistoryCount() const { return index_; }
+  int64_t getHistoryStartUs() const { return window_.front().timeUs; }
   /** Returns nothing at the last frame. */
   std::optional<int64_t> getNextTimeUs();
   VideoFramePtr getFrame();
@@ -49,11 +53,13 @@ class FrameCursor {
   bool decodeNextFrame();
   bool isReachableWithoutSeek(int64_t positionUs) const;
   void seekBefore(int64_t positionUs);
+  void decodeUpTo(int64_t positionUs, const std::function<bool()>& isInterrupted);
+  std::optional<int64_t> findDropEndUs(int64_t positionUs) const;
+  size_t getHistoryCapacity() const;
   void clearWindow();
 
   StreamDecoder decoder_;
   FrameConverter converter_;
-  const std::atomic<bool>& isInterrupted_;
   std::deque<Entry> window_;
   size_t index_ = 0;
   size_t maxHistoryCount_ = 0;

@@ -20,12 +20,12 @@ bool isTruncated(const StreamDecoder& decoder) {
 
 void readClipTiming(const StreamDecoder& decoder, MediaInfo& info) {
   AVFormatContext& demuxer = decoder.getDemuxer();
-  AVStream& stream = decoder.getStream();
+  const AVStream& stream = decoder.getStream();
   if ((stream.disposition & AV_DISPOSITION_ATTACHED_PIC) != 0 || decoder.getDurationUs() <= 0) {
     throw EngineError("noVideo", "The file has a still picture and no video");
   }
   info.durationUs = decoder.getDurationUs();
-  info.frameRate = av_q2d(av_guess_frame_rate(&demuxer, &stream, nullptr));
+  info.frameRate = decoder.getFrameRate();
   const AVCodec* audioCodec = nullptr;
   info.hasAudio = av_find_best_stream(&demuxer, AVMEDIA_TYPE_AUDIO, -1, -1, &audioCodec, 0) >= 0;
 }

@@ -1,34 +1,20 @@
 #include "source/StreamDecoder.h"
 
-#include <filesystem>
-
 #include "core/EngineError.h"
+#include "source/MediaFile.h"
 
 namespace takedeck {
 
 namespace {
 
-/** Playlist formats are left out, because they would open further files and URLs. */
-constexpr const char* kAllowedFormats =
-    "mov,matroska,avi,mpegts,mpeg,flv,mxf,asf,ogg,gif,apng,mp3,wav,aac,flac,"
-    "image2,png_pipe,jpeg_pipe,webp_pipe,bmp_pipe,tiff_pipe";
 constexpr int kMaxPictureSide = 16'384;
-constexpr int kDecoderThreadCount = 2;
+/** More than a hardware decoder buffers for input and reordering together. */
+constexpr int kMaxPendingPacketCount = 64;
 /** Sound that outlasts the picture by less than this is the audio encoder's padding. */
 constexpr int64_t kMaxAudioPaddingUs = 100'000;
 constexpr AVRational kPositionTimeBase{1, kMicrosecondsPerSecond};
 
-/** Tells a container that is cut short from a file that is no media at all. */
-bool hasKnownSignature(const std::string& url) {
-  AVIOContext* openedInput = nullptr;
-  avio_open(&openedInput, url.c_str(), AVIO_FLAG_READ);
-  const FfmpegPtr<AVIOContext> input(openedInput);
-  const AVInputFormat* format = nullptr;
-  return input &&
-         av_probe_input_buffer2(input.get(), &format, "", nullptr, 0, 0) > AVPROBE_SCORE_EXTENSION;
-}
-
-const AVCodec* findDecoder(const AVStream& stream) {
+FfmpegPtr<AVCodecContext> openSoftwareDecoder(const AVStream& stream) {
   // WebM stores alpha as a second bitstream, which only libvpx decodes.
   const AVDictionaryEntry* alphaMode = av_dict_get(stream.metadata, "alpha_mode", nullptr, 0);
   const AVCodecID codecId = stream.codecpar->codec_id;
@@ -42,7 +28,18 @@ const AVCodec* findDecoder(const AVStream& stream) {
     throw EngineError("unsupportedCodec",
                       std::string("No decoder for ") + avcodec_get_name(stream.codecpar->codec_id));
   }
-  return codec;
+  auto decoder = allocateDecoder(*codec, stream);
+  checkFfmpeg(avcodec_open2(decoder.get(), nullptr, nullptr), "avcodec_open2", "unsupportedCodec");
+  return decoder;
+}
+
+/**
+ * MediaCodec orders pictures by their timestamps, and FFmpeg applies the discard flag of an edit
+ * list to whichever picture MediaCodec returns next.
+ */
+bool canDecodePacket(const AVCodecContext& decoder, const AVPacket& packet) {
+  return (decoder.codec->capabilities & AV_CODEC_CAP_HARDWARE) == 0 ||
+         (packet.pts != AV_NOPTS_VALUE && (packet.flags & AV_PKT_FLAG_DISCARD) == 0);
 }
 
 /** Position 0 is the first picture for every stream, so that they stay in sync. */
@@ -57,45 +54,37 @@ int64_t findStartTimeUs(AVFormatContext& demuxer) {
 
 }  // namespace
 
-DemuxerPtr openMediaFile(const std::string& path) {
-  std::error_code sizeError;
-  const auto byteCount = std::filesystem::file_size(path, sizeError);
-  if (sizeError || byteCount == 0) {
-    throw EngineError(sizeError ? "fileMissing" : "emptyFile", "Cannot read " + path);
+StreamDecoder::StreamDecoder(std::string path, AVMediaType mediaType,
+                             const HardwareDecoderFactory& openHardware)
+    : path_(std::move(path)) {
+  openDemuxer(mediaType);
+  decoder_ = openHardware ? openHardware(*stream_) : nullptr;
+  isHardware_ = decoder_ != nullptr;
+  if (!isHardware_) {
+    decoder_ = openSoftwareDecoder(*stream_);
   }
-
-  const std::string url = "file:" + path;
-  FfmpegOptions options{{"protocol_whitelist", "file"},
-                        {"format_whitelist", kAllowedFormats},
-                        {"pattern_type", "none"}};
-  AVFormatContext* openedDemuxer = nullptr;
-  if (avformat_open_input(&openedDemuxer, url.c_str(), nullptr, options.getAddress()) < 0) {
-    throw EngineError(hasKnownSignature(url) ? "damagedFile" : "notMedia", "Cannot open " + path);
-  }
-  DemuxerPtr demuxer(openedDemuxer);
-  checkFfmpeg(avformat_find_stream_info(demuxer.get(), nullptr), "avformat_find_stream_info",
-              "damagedFile");
-  return demuxer;
 }
 
-StreamDecoder::StreamDecoder(const std::string& path, AVMediaType mediaType)
-    : path_(path), demuxer_(openMediaFile(path)), startTimeUs_(findStartTimeUs(*demuxer_)) {
+void StreamDecoder::openDemuxer(AVMediaType mediaType) {
+  demuxer_ = openMediaFile(path_);
+  startTimeUs_ = findStartTimeUs(*demuxer_);
+  isAtStart_ = true;
+  minKeyframeUs_.reset();
   const int streamIndex = av_find_best_stream(demuxer_.get(), mediaType, -1, -1, nullptr, 0);
   stream_ = demuxer_->streams[checkFfmpeg(streamIndex, "av_find_best_stream", "noVideo")];
   if (std::max(stream_->codecpar->width, stream_->codecpar->height) > kMaxPictureSide) {
-    throw EngineError("pictureTooLarge", "A side of " + path + " exceeds 16384 pixels");
+    throw EngineError("pictureTooLarge", "A side of " + path_ + " exceeds 16384 pixels");
   }
   for (unsigned index = 0; index < demuxer_->nb_streams; ++index) {
     demuxer_->streams[index]->discard =
         demuxer_->streams[index] == stream_ ? AVDISCARD_DEFAULT : AVDISCARD_ALL;
   }
+}
 
-  const AVCodec* codec = findDecoder(*stream_);
-  decoder_.reset(avcodec_alloc_context3(codec));
-  avcodec_parameters_to_context(decoder_.get(), stream_->codecpar);
-  decoder_->pkt_timebase = stream_->time_base;
-  decoder_->thread_count = kDecoderThreadCount;
-  checkFfmpeg(avcodec_open2(decoder_.get(), codec, nullptr), "avcodec_open2", "unsupportedCodec");
+void StreamDecoder::checkHardware(bool isWorking, const char* failure) const {
+  if (isHardware_ && !isWorking) {
+    throw HardwareDecoderError(std::string("The hardware decoder ") + failure);
+  }
 }
 
 bool StreamDecoder::isSkipped(const AVPacket& packet) {
@@ -106,17 +95,28 @@ bool StreamDecoder::isSkipped(const AVPacket& packet) {
   return minKeyframeUs_.has_value();
 }
 
+void StreamDecoder::sendPacket(const AVPacket& packet) {
+  checkHardware(canDecodePacket(*decoder_, packet), "cannot time the packet");
+  pendingPacketCount_ += (packet.flags & AV_PKT_FLAG_DISCARD) == 0 ? 1 : 0;
+  checkHardware(pendingPacketCount_ <= kMaxPendingPacketCount, "returns no pictures");
+  const bool isDroppable =
+      packet.pts != AV_NOPTS_VALUE ? convertToUs(packet.pts) < dropEndUs_ : dropEndUs_ == INT64_MAX;
+  decoder_->skip_frame = isDroppable ? AVDISCARD_NONREF : AVDISCARD_DEFAULT;
+  checkHardware(avcodec_send_packet(decoder_.get(), &packet) >= 0, "refused a packet");
+}
+
 void StreamDecoder::sendNextPacket() {
   isAtStart_ = false;
   const FfmpegPtr<AVPacket> packet(av_packet_alloc());
   while (av_read_frame(demuxer_.get(), packet.get()) >= 0) {
     if (packet->stream_index == stream_->index && !isSkipped(*packet)) {
-      avcodec_send_packet(decoder_.get(), packet.get());
+      sendPacket(*packet);
       return;
     }
     av_packet_unref(packet.get());
   }
-  avcodec_send_packet(decoder_.get(), nullptr);
+  // MediaCodec asks for input again if it takes more than a second to drain.
+  checkHardware(avcodec_send_packet(decoder_.get(), nullptr) >= 0, "did not drain");
 }
 
 FfmpegPtr<AVFrame> StreamDecoder::decodeFrame() {
@@ -124,14 +124,35 @@ FfmpegPtr<AVFrame> StreamDecoder::decodeFrame() {
   while (true) {
     const int result = avcodec_receive_frame(decoder_.get(), frame.get());
     if (result == 0) {
+      frame = downloadPicture(std::move(frame));
+      checkHardware(frame != nullptr, "lost a picture");
+      pendingPacketCount_ = 0;
+      hasDecodedFrame_ = true;
       return frame;
     }
     if (result == AVERROR_EOF) {
+      checkHardware(hasDecodedFrame_ || pendingPacketCount_ == 0, "returned no picture");
       return nullptr;
     }
+    checkHardware(result == AVERROR(EAGAIN), "failed");
     if (result == AVERROR(EAGAIN)) {
       sendNextPacket();
     }
+  }
+}
+
+void StreamDecoder::flushDecoder() {
+  avcodec_flush_buffers(decoder_.get());
+  pendingPacketCount_ = 0;
+}
+
+void StreamDecoder::reopenAtStart() {
+  openDemuxer(decoder_->codec_type);
+  if (isHardware_) {
+    // Opening one would take longer than the read-ahead of a looping clip lasts.
+    flushDecoder();
+  } else {
+    decoder_ = openSoftwareDecoder(*stream_);
   }
 }
 
@@ -145,12 +166,12 @@ void StreamDecoder::seek(int64_t positionUs) {
                                   AVSEEK_FLAG_BACKWARD) >= 0) {
     skipToKeyframe(INT64_MIN);
   } else if (!isAtStart_) {
-    *this = StreamDecoder(path_, stream_->codecpar->codec_type);
+    reopenAtStart();
   }
 }
 
 void StreamDecoder::skipToKeyframe(int64_t positionUs) {
-  avcodec_flush_buffers(decoder_.get());
+  flushDecoder();
   minKeyframeUs_ = positionUs;
   isAtStart_ = false;
 }
@@ -159,6 +180,10 @@ std::optional<int64_t> StreamDecoder::findKeyframeUs(int64_t positionUs) const {
   const AVIndexEntry* entry = avformat_index_get_entry_from_timestamp(
       stream_, convertToTimestamp(positionUs), AVSEEK_FLAG_BACKWARD);
   return entry != nullptr ? std::optional(convertToUs(entry->timestamp)) : std::nullopt;
+}
+
+double StreamDecoder::getFrameRate() const {
+  return av_q2d(av_guess_frame_rate(demuxer_.get(), stream_, nullptr));
 }
 
 int64_t StreamDecoder::getDurationUs() const {

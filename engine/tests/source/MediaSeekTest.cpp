@@ -97,6 +97,22 @@ TEST_F(MediaSeekTest, M2StepsByFramesAtAVariableFrameRate) {
   EXPECT_EQ(stepBy(2), 138);
 }
 
+TEST_F(MediaSeekTest, SeeksIntoAFrameThatLastsTenSeconds) {
+  // With a fixed pattern of three B-frames, no frame refers to frame 101.
+  openClip({"held.mp4", "-vf \"setpts='if(lte(N,101),N,N+300)'\" -fps_mode vfr " + kLongGop +
+                            " -x264-params b-adapt=0:b-pyramid=none"});
+  EXPECT_EQ(seekTo(getFrameTimeUs(390)), 101);
+}
+
+TEST_F(MediaSeekTest, PlaysOnFromAFrameThatBackwardStepsPrefetched) {
+  openClip();
+  seekTo(getFrameTimeUs(240));
+  for (int stepCount = 0; stepCount < 130; ++stepCount) {
+    stepBy(-1);
+  }
+  EXPECT_EQ(playFrames(51), 160);
+}
+
 TEST_F(MediaSeekTest, StepsBackwardFromTheEndOfAnAviWithReorderedFrames) {
   openClip({"reordered.avi", "-c:v mpeg4 -bf 2 -q:v 1"});
   const int lastIndex = stepBy(1000);
