@@ -2,11 +2,8 @@
 
 #include <algorithm>
 
-extern "C" {
-#include <libavutil/hwcontext.h>
-}
-
 #include "core/EngineError.h"
+#include "source/HardwareDecoder.h"
 
 namespace takedeck {
 
@@ -14,25 +11,6 @@ namespace {
 
 constexpr int kSliceThreadCount = 2;
 constexpr int64_t kMaxPixelCount = 4096 * 4096;
-
-/** Returns a picture in main memory, or null if the hardware decoder has lost it. */
-FfmpegPtr<AVFrame> downloadPicture(FfmpegPtr<AVFrame> picture) {
-  if (picture->hw_frames_ctx == nullptr) {
-    return picture;
-  }
-  FfmpegPtr<AVFrame> copy(av_frame_alloc());
-  if (av_hwframe_transfer_data(copy.get(), picture.get(), 0) < 0) {
-    return nullptr;
-  }
-  av_frame_copy_props(copy.get(), picture.get());
-  return copy;
-}
-
-const AVCodec* findMediaCodecDecoder(AVCodecID codecId) {
-  const std::string name = std::string(avcodec_get_name(codecId)) + "_mediacodec";
-  const bool isVideo = avcodec_get_type(codecId) == AVMEDIA_TYPE_VIDEO;
-  return isVideo ? avcodec_find_decoder_by_name(name.c_str()) : nullptr;
-}
 
 /** `picture` was decoded from `keyframe`. Returns null if the device refuses the stream. */
 FfmpegPtr<AVCodecContext> openMediaCodec(const AVCodec& codec, const AVFrame& picture,
@@ -87,11 +65,7 @@ PacketDecoder::PacketDecoder(AVCodecID codecId, LiveBuffer& buffer,
   // Each frame thread would add a frame of delay.
   context_->thread_type = FF_THREAD_SLICE;
   context_->thread_count = kSliceThreadCount;
-  if (codec->type == AVMEDIA_TYPE_VIDEO) {
-    // This succeeds only on iOS. Without a device, or if it refuses a stream, FFmpeg uses software.
-    av_hwdevice_ctx_create(&context_->hw_device_ctx, AV_HWDEVICE_TYPE_VIDEOTOOLBOX, nullptr,
-                           nullptr, 0);
-  }
+  attachVideoToolbox(*context_);
   checkFfmpeg(avcodec_open2(context_.get(), codec, nullptr), "avcodec_open2", "cannotDecode");
 }
 
