@@ -25,8 +25,10 @@ export function App({ runtime }: AppProps): ReactElement {
           <I18nextProvider i18n={i18n}>
             <StatusBar barStyle="dark-content" />
             <OverlayHost>
-              <GraphicsHost />
-              <ErrorBoundary>
+              <ErrorBoundary canLeaveShow>
+                <GraphicsHost />
+              </ErrorBoundary>
+              <ErrorBoundary canLeaveShow>
                 <NavigationContainer documentTitle={{ enabled: false }}>
                   <RootNavigator />
                 </NavigationContainer>

@@ -1,36 +1,11 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { Component, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { ThemeProvider, useTheme } from '../theme/theme';
-import { Button } from './Button';
-import { EmptyState } from './EmptyState';
+import { Component, type ReactNode } from 'react';
+import { ThemeProvider } from '../theme/theme';
+import { FailureScreen, type FailureScreenProps } from './FailureScreen';
 
-interface ErrorBoundaryProps {
+interface ErrorBoundaryProps extends Pick<FailureScreenProps, 'canLeaveShow'> {
   /** Called before the children are mounted again. */
   onRecover?(): void;
   children: ReactNode;
-}
-
-function FailureScreen({ onRecover }: { onRecover(): void }): ReactElement {
-  const { t } = useTranslation();
-  const { tw } = useTheme();
-  return (
-    <View style={tw('absolute inset-0 bg-background')}>
-      <EmptyState
-        icon={TriangleAlert}
-        title={t('errors.screen.title')}
-        message={t('errors.screen.message')}
-      >
-        <Button
-          size="large"
-          variant="primary"
-          label={t('errors.screen.action')}
-          onPress={onRecover}
-        />
-      </EmptyState>
-    </View>
-  );
 }
 
 /** Replaces a screen that throws. Stores, services and the engine are outside React and keep running. */
@@ -52,7 +27,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasFailed: bo
     }
     return (
       <ThemeProvider scheme="dark">
-        <FailureScreen onRecover={this.recover} />
+        <FailureScreen canLeaveShow={this.props.canLeaveShow} onRecover={this.recover} />
       </ThemeProvider>
     );
   }

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createColorSource, createShow } from '../../../test/factories';
 import { press, renderApp } from '../../../test/render-app';
 import { openTestShow } from '../../../test/test-runtime';
+import { i18n } from '../../i18n';
 
 /** Renders a recording show whose video views throw until `repairViews` is called. */
 async function renderFailingSwitcher() {
@@ -30,4 +31,16 @@ it('leads back to the Switcher', async () => {
   repairViews();
   await press('Go back');
   expect(screen.getByRole('button', { name: 'CUT' })).toBeOnTheScreen();
+});
+
+it('keeps the screen on while a screen has failed', async () => {
+  const { platform } = await renderFailingSwitcher();
+  expect(platform.keepAwake.isScreenKeptOn()).toBe(true);
+});
+
+it('leads out of a show whose Switcher keeps failing', async () => {
+  await renderFailingSwitcher();
+  await press('Leave show');
+  await press(i18n.t('show.leaveLiveAction'));
+  expect(await screen.findByRole('button', { name: 'New show' })).toBeOnTheScreen();
 });
