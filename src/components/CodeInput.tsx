@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../theme/theme';
 import { CODE_LENGTH, parseCode } from '../utils/parse-code';
+import { ErrorText } from './ErrorText';
 import { CONSOLE_FONT_SCALE, Text, TextInput } from './Text';
 
 /** UIKit delivers no touches to a view whose opacity is 0.01 or less. */
@@ -67,6 +68,7 @@ export function CodeInput({
         </View>
         <TextInput
           aria-label={label}
+          accessibilityHint={errorMessage}
           value={value}
           autoFocus={autoFocus}
           caretHidden
@@ -81,11 +83,7 @@ export function CodeInput({
           ]}
         />
       </View>
-      {errorMessage && (
-        <Text role="alert" classes="text-danger">
-          {errorMessage}
-        </Text>
-      )}
+      {errorMessage && <ErrorText message={errorMessage} />}
     </View>
   );
 }

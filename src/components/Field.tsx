@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type TextInputProps } from 'react-native';
 import { FONT_FAMILIES, useTheme } from '../theme/theme';
 import { IconButton } from './Button';
+import { ErrorText } from './ErrorText';
 import { Icon, type IconComponent } from './Icon';
 import { Text, TextInput } from './Text';
 
@@ -59,6 +60,7 @@ export function Field({
         {icon && <Icon icon={icon} color="muted" />}
         <TextInput
           aria-label={label}
+          accessibilityHint={errorMessage ?? hint}
           placeholder={icon ? label : undefined}
           secureTextEntry={isSecret && !isRevealed}
           {...props}
@@ -84,9 +86,7 @@ export function Field({
         )}
       </View>
       {errorMessage ? (
-        <Text role="alert" classes="text-danger">
-          {errorMessage}
-        </Text>
+        <ErrorText message={errorMessage} />
       ) : (
         hint && <Text classes="text-muted">{hint}</Text>
       )}

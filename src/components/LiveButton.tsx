@@ -53,6 +53,7 @@ export function LiveButton({
         accessible
         role="button"
         aria-label={label}
+        aria-disabled={isLocked}
         accessibilityActions={ACTIVATE_ACTIONS}
         onAccessibilityAction={isLocked ? undefined : (onTouchDown ?? onTap)}
         {...props}

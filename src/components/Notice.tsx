@@ -5,6 +5,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/use-announcement';
 import { useTheme } from '../theme/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -24,9 +25,10 @@ interface NoticeProps {
   classes?: ClassValue;
 }
 
-/** An inline message or banner. */
+/** An inline message or banner. All but the informative `accent` tone are announced. */
 export function Notice({ tone, message, action, classes }: NoticeProps): ReactElement {
   const { tw } = useTheme();
+  useAnnouncement(tone === 'accent' ? undefined : message);
   return (
     <View
       style={tw(

@@ -1,6 +1,10 @@
 import type { ClassValue } from 'clsx';
-import { useContext, type ReactElement } from 'react';
-import type { TextInputProps, TextProps as NativeTextProps } from 'react-native';
+import { useContext, type ReactElement, type Ref } from 'react';
+import type {
+  Text as NativeText,
+  TextInputProps,
+  TextProps as NativeTextProps,
+} from 'react-native';
 import { FONT_FAMILIES, useTheme } from '../theme/theme';
 import { MaxFontScaleContext, TextSystemContext } from './text-system';
 
@@ -8,6 +12,7 @@ import { MaxFontScaleContext, TextSystemContext } from './text-system';
 export const CONSOLE_FONT_SCALE = 1.15;
 
 export interface TextProps extends NativeTextProps {
+  ref?: Ref<NativeText>;
   font?: keyof typeof FONT_FAMILIES;
   /** Added to the defaults `text-sm text-text`. */
   classes?: ClassValue;

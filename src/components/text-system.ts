@@ -1,4 +1,4 @@
-import { createContext, useContext, type ComponentType } from 'react';
+import { createContext, useContext, type ComponentType, type RefAttributes } from 'react';
 import {
   Text,
   TextInput,
@@ -11,7 +11,7 @@ const MAX_FONT_SCALE = 1.6;
 
 /** The components that draw text at the size chosen in the system's settings. */
 export interface TextSystem {
-  Text: ComponentType<TextProps>;
+  Text: ComponentType<TextProps & RefAttributes<Text>>;
   TextInput: ComponentType<TextInputProps>;
   /** Replaces the window's `fontScale`. */
   fontScale?: number;

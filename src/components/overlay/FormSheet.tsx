@@ -33,6 +33,7 @@ export function FormSheet({ form, submitLabel, children, ...props }: FormSheetPr
     <Sheet
       {...props}
       onDismiss={form.isDirty ? confirmDiscard : closeOverlay}
+      notice={form.submitErrorMessage && <Notice tone="danger" message={form.submitErrorMessage} />}
       footer={
         <>
           <Button size="large" label={t('common.cancel')} onPress={closeOverlay} classes="flex-1" />
@@ -48,7 +49,6 @@ export function FormSheet({ form, submitLabel, children, ...props }: FormSheetPr
       }
     >
       {children}
-      {form.submitErrorMessage && <Notice tone="danger" message={form.submitErrorMessage} />}
     </Sheet>
   );
 }

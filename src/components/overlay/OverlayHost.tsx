@@ -1,5 +1,5 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { Modal, StyleSheet, View, type ModalProps } from 'react-native';
+import { Keyboard, Modal, StyleSheet, View, type ModalProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useAppStore } from '../../hooks/use-runtime';
 import { ThemeProvider, type Scheme } from '../../theme/theme';
@@ -8,6 +8,7 @@ import { ErrorBoundary } from '../ErrorBoundary';
 import { SheetLock } from '../lock/SheetLock';
 import { useShowLock } from '../lock/use-show-lock';
 import {
+  IsTopOverlayContext,
   OpenOverlayContext,
   OverlayControlsContext,
   type OverlayControls,
@@ -48,7 +49,9 @@ function OverlayStack({ overlays }: { overlays: Overlay[] }): ReactElement {
           {overlays.map(({ id, element, scheme, controls }) => (
             <View key={id} aria-hidden={id !== topOverlay.id} style={StyleSheet.absoluteFill}>
               <ThemeProvider scheme={scheme}>
-                <OverlayControlsContext value={controls}>{element}</OverlayControlsContext>
+                <OverlayControlsContext value={controls}>
+                  <IsTopOverlayContext value={id === topOverlay.id}>{element}</IsTopOverlayContext>
+                </OverlayControlsContext>
               </ThemeProvider>
             </View>
           ))}
@@ -71,6 +74,8 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   }
 
   const openOverlay = useCallback((element: ReactElement, scheme: Scheme) => {
+    // A sheet avoids only a keyboard that opens after it.
+    Keyboard.dismiss();
     const id = createId();
     const closeOverlay = (): void =>
       setOverlays((current) => current.filter((overlay) => overlay.id !== id));

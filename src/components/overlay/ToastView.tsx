@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Animated } from 'react-native';
+import { Animated } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntrance } from '../../hooks/use-entrance';
 import { useAppStore } from '../../hooks/use-runtime';
@@ -12,12 +12,11 @@ const VISIBLE_DURATION_MS = 5000;
 /** Takes no touches and sits at the top, so that it never blocks a live control. */
 function VisibleToast({ toast }: { toast: Toast }): ReactElement {
   const { tw } = useTheme();
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   const entranceStyle = useEntrance(-8);
   const dismissToast = useAppStore('toasts', (state) => state.dismissToast);
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(dismissToast, VISIBLE_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast, dismissToast]);
@@ -25,8 +24,8 @@ function VisibleToast({ toast }: { toast: Toast }): ReactElement {
   return (
     <Animated.View
       style={[
-        tw('absolute inset-x-3 items-center'),
-        { top: top + 8, pointerEvents: 'none' },
+        tw('absolute items-center px-3'),
+        { top: top + 8, left, right, pointerEvents: 'none' },
         entranceStyle,
       ]}
     >

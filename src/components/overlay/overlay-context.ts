@@ -12,6 +12,7 @@ export const OpenOverlayContext = createContext<
   ((element: ReactElement, scheme: Scheme) => void) | null
 >(null);
 export const OverlayControlsContext = createContext<OverlayControls | null>(null);
+export const IsTopOverlayContext = createContext(false);
 
 /** Returns a function that shows a sheet above everything, by default in the caller's theme. */
 export function useOpenOverlay(sheetScheme?: Scheme): (element: ReactElement) => void {

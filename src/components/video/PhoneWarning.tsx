@@ -39,6 +39,7 @@ export function PhoneWarning({ source, isCompact }: PhoneWarningProps): ReactEle
   }
   return (
     <View
+      accessible
       role="img"
       aria-label={warning.label}
       style={tw(
