@@ -7,7 +7,8 @@
 namespace takedeck {
 
 constexpr size_t kVideoReadAheadCount = 6;
-constexpr size_t kAudioReadAheadCount = 32;
+/** 2 s of AAC, which the render thread reads at once after a stall of that length. */
+constexpr size_t kAudioReadAheadCount = 96;
 
 /** The decoder threads of one open clip. Used by the render thread, destroyed in the background. */
 struct ClipDecoders {
