@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChannelCondition } from '../../domain/audio/channel-condition';
 import { formatDecibels } from '../../domain/audio/decibels';
-import { CONSOLE_FONT_SCALE, Text } from '../Text';
+import { Text } from '../Text';
 
 interface LevelTextProps {
   levelDb: number | null;
@@ -20,7 +20,6 @@ export function LevelText({ levelDb, condition, classes }: LevelTextProps): Reac
     <Text
       font={problem ? 'semibold' : 'mono'}
       numberOfLines={1}
-      maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
       classes={['text-xs', condition && (problem ? 'text-warning' : 'text-muted'), classes]}
     >
       {problem ? t(`mixer.deviceProblems.${problem}`) : formatDecibels(levelDb)}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../../hooks/use-runtime';
-import { Text } from '../Text';
+import { CONSOLE_FONT_SCALE, Text } from '../Text';
 
 interface DragHintProps {
   hasSelection: boolean;
@@ -14,7 +14,11 @@ export function DragHint({ hasSelection, warning }: DragHintProps): ReactElement
   const { t } = useTranslation();
   const dragMode = useAppStore('dragMode', (state) => state.dragMode);
   return (
-    <Text numberOfLines={2} classes={['text-center', warning ? 'text-danger' : 'text-muted']}>
+    <Text
+      numberOfLines={2}
+      maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
+      classes={['text-center', warning ? 'text-danger' : 'text-muted']}
+    >
       {warning ?? t(`layouts.hints.${hasSelection ? dragMode : 'select'}`)}
     </Text>
   );

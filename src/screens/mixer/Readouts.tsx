@@ -1,7 +1,7 @@
 import type { ClassValue } from 'clsx';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CONSOLE_FONT_SCALE, Text } from '../../components/Text';
+import { Text } from '../../components/Text';
 import { convertGainToDb, formatDecibels } from '../../domain/audio/decibels';
 import type { Loudness } from '../../domain/engine/audio-protocol';
 import { getChannelPeak, type LevelState } from '../../stores/level-store';
@@ -13,11 +13,7 @@ export function PeakReadout({ index }: { index: number }): ReactElement {
     useCallback((levels: LevelState) => convertGainToDb(getChannelPeak(levels, index)), [index]),
   );
   return (
-    <Text
-      font="mono"
-      maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
-      classes={['text-xs', peakDb >= 0 ? 'text-danger' : 'text-muted']}
-    >
+    <Text font="mono" classes={['text-xs', peakDb >= 0 ? 'text-danger' : 'text-muted']}>
       {t('mixer.peak', { level: formatDecibels(peakDb) })}
     </Text>
   );
@@ -41,12 +37,7 @@ export function LoudnessReadout({
     ),
   );
   return (
-    <Text
-      font="mono"
-      numberOfLines={1}
-      maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
-      classes={classes}
-    >
+    <Text font="mono" numberOfLines={1} classes={classes}>
       {hasUnit ? t('mixer.loudness.value', { level }) : level}
     </Text>
   );

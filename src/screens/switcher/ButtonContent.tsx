@@ -1,7 +1,7 @@
 import type { ClassValue } from 'clsx';
 import type { ReactElement } from 'react';
 import { Icon, type IconComponent } from '../../components/Icon';
-import { CONSOLE_FONT_SCALE, Text } from '../../components/Text';
+import { Text } from '../../components/Text';
 import type { ColorName } from '../../theme/colors';
 
 export interface ButtonShapeProps {
@@ -35,7 +35,6 @@ export function ButtonContent({
       <Text
         font="semibold"
         numberOfLines={1}
-        maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
         classes={[`text-${color}`, isStacked ? 'text-xs' : 'shrink']}
       >
         {label}

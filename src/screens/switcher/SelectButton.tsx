@@ -1,8 +1,9 @@
+import type { ClassValue } from 'clsx';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { Icon, type IconComponent } from '../../components/Icon';
 import { useOpenOverlay } from '../../components/overlay/overlay-context';
-import { CONSOLE_FONT_SCALE, Text } from '../../components/Text';
+import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useScreenClass } from '../../hooks/use-screen-class';
 
@@ -14,6 +15,8 @@ interface SelectButtonProps {
   /** Follows `value` in the font for figures. */
   detail?: string;
   sheet: ReactElement;
+  /** Sets the width. By default, the button takes the free width of its row. */
+  classes?: ClassValue;
 }
 
 /** Shows a setting's value, and opens the sheet that changes it. */
@@ -23,6 +26,7 @@ export function SelectButton({
   value,
   detail,
   sheet,
+  classes = 'flex-1',
 }: SelectButtonProps): ReactElement {
   const { isPhone, isLandscape } = useScreenClass();
   const openOverlay = useOpenOverlay();
@@ -31,18 +35,13 @@ export function SelectButton({
       aria-label={label}
       aria-valuetext={value}
       onPress={() => openOverlay(sheet)}
-      classes="h-11 shrink grow flex-row items-center gap-1.5 rounded-control bg-control px-2.5"
+      classes={['h-11 flex-row items-center gap-1.5 rounded-control bg-control px-2.5', classes]}
     >
       <Icon icon={icon} />
-      <Text
-        font="semibold"
-        numberOfLines={1}
-        maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
-        classes="shrink grow"
-      >
+      <Text font="semibold" numberOfLines={1} classes="shrink grow">
         {value}
         {detail && (
-          <Text font="mono" maxFontSizeMultiplier={CONSOLE_FONT_SCALE} classes="text-xs text-muted">
+          <Text font="mono" classes="text-xs text-muted">
             {` ${detail}`}
           </Text>
         )}

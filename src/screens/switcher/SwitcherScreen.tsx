@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ShowPage } from '../../components/show/ShowPage';
+import { CONSOLE_FONT_SCALE } from '../../components/Text';
+import { MaxFontScaleContext } from '../../components/text-system';
 import { useMeasuredSize } from '../../hooks/use-measured-size';
 import { useScreenClass } from '../../hooks/use-screen-class';
 import { useTheme } from '../../theme/theme';
@@ -17,7 +19,9 @@ export function SwitcherScreen(): ReactElement {
   return (
     <ShowPage>
       <View onLayout={onLayout} style={tw('flex-1', isPhone ? 'mx-2.5 mb-2' : 'mx-3 mb-3')}>
-        {isPhone ? <PhoneConsole size={size} /> : <TabletConsole size={size} />}
+        <MaxFontScaleContext value={CONSOLE_FONT_SCALE}>
+          {isPhone ? <PhoneConsole size={size} /> : <TabletConsole size={size} />}
+        </MaxFontScaleContext>
       </View>
     </ShowPage>
   );

@@ -1,10 +1,10 @@
 import type { ClassValue } from 'clsx';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, TextInput, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { VERBATIM_INPUT } from '../../../components/Field';
-import { CONSOLE_FONT_SCALE, Text } from '../../../components/Text';
-import { isRotationField } from '../../../domain/layout/layer-fields';
+import { CONSOLE_FONT_SCALE, Text, TextInput } from '../../../components/Text';
+import { getFieldUnit, isRotationField } from '../../../domain/layout/layer-fields';
 import { FONT_FAMILIES, useTheme } from '../../../theme/theme';
 import type { LayerInput } from './use-layer-input';
 
@@ -25,9 +25,8 @@ export function NumberField({
   classes,
 }: NumberFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { tw, scheme } = useTheme();
+  const { tw } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const isRotation = isRotationField(field);
   const validBorder = isFocused ? 'border-accent' : 'border-border';
 
   return (
@@ -39,15 +38,13 @@ export function NumberField({
       )}
     >
       <Text maxFontSizeMultiplier={CONSOLE_FONT_SCALE} classes="absolute right-2 text-muted">
-        {isRotation ? '°' : '%'}
+        {getFieldUnit(field)}
       </Text>
       <TextInput
         {...VERBATIM_INPUT}
         aria-label={t(`layouts.fields.${field}`)}
-        keyboardType={isRotation ? SIGNED_KEYBOARD : 'decimal-pad'}
-        keyboardAppearance={scheme}
+        keyboardType={isRotationField(field) ? SIGNED_KEYBOARD : 'decimal-pad'}
         returnKeyType="done"
-        disableFullscreenUI
         selectTextOnFocus
         maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
         value={text}

@@ -10,7 +10,7 @@ import { useChannel } from '../../../components/audio/use-channel';
 import { Button, IconButton } from '../../../components/Button';
 import { Icon, type IconComponent } from '../../../components/Icon';
 import { useOpenOverlay } from '../../../components/overlay/overlay-context';
-import { CONSOLE_FONT_SCALE, Text } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { canFollowVideo } from '../../../domain/audio/channel-assignment';
 import { useRuntime, useShow } from '../../../hooks/use-runtime';
@@ -55,12 +55,7 @@ export function ChannelBar({
         ]}
       >
         <Icon icon={isFree ? Plus : icon} />
-        <Text
-          font="semibold"
-          numberOfLines={1}
-          maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
-          classes="flex-1"
-        >
+        <Text font="semibold" numberOfLines={1} classes="flex-1">
           {isFree ? t('mixer.inputs.choose') : name}
         </Text>
         <Icon icon={accessoryIcon} />
@@ -90,7 +85,6 @@ export function ChannelStatus({ index }: ChannelProps): ReactElement {
     <Text
       font="medium"
       numberOfLines={1}
-      maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
       classes={[
         'shrink text-xs',
         isFree || condition === 'offProgram' ? 'text-muted' : 'text-warning',
@@ -158,12 +152,7 @@ export function ChannelControls({ index }: ChannelProps): ReactElement {
             group ? `bg-${group.color}` : 'border border-muted',
           )}
         />
-        <Text
-          font="semibold"
-          numberOfLines={1}
-          maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
-          classes="flex-1"
-        >
+        <Text font="semibold" numberOfLines={1} classes="flex-1">
           {groupText}
         </Text>
         <Icon icon={ChevronDown} />

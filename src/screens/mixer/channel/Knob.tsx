@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { getAdjustableProps } from '../../../components/adjustable';
-import { CONSOLE_FONT_SCALE, SectionLabel, Text } from '../../../components/Text';
+import { SectionLabel, Text } from '../../../components/Text';
 import type { AudioChannel } from '../../../domain/audio/audio-schema';
 import { useDragGesture } from '../../../hooks/use-drag-gesture';
 import { useRuntime } from '../../../hooks/use-runtime';
@@ -72,11 +72,7 @@ export function Knob({ channel, name, isCompact = false, onAdjust }: KnobProps):
           color={name === 'pan' ? 'key' : 'accent'}
           isTouched={isTouched}
         />
-        {!isCompact && (
-          <Text font="mono" maxFontSizeMultiplier={CONSOLE_FONT_SCALE}>
-            {formatValue(value)}
-          </Text>
-        )}
+        {!isCompact && <Text font="mono">{formatValue(value)}</Text>}
       </View>
     </GestureDetector>
   );

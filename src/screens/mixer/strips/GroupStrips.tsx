@@ -6,7 +6,7 @@ import { Fader } from '../../../components/audio/Fader';
 import { LevelText } from '../../../components/audio/LevelText';
 import { Icon } from '../../../components/Icon';
 import { useOpenOverlay } from '../../../components/overlay/overlay-context';
-import { CONSOLE_FONT_SCALE, Text } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { MAX_GROUP_COUNT, type AudioGroup } from '../../../domain/audio/audio-schema';
 import { useRuntime, useShow } from '../../../hooks/use-runtime';
@@ -78,11 +78,7 @@ export function GroupStrips(): ReactElement {
         ]}
       >
         {!isFull && <Icon icon={Plus} color={isEmpty ? 'accent' : 'text'} size={16} />}
-        <Text
-          font="semibold"
-          maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
-          classes={isEmpty && 'text-accent'}
-        >
+        <Text font="semibold" classes={isEmpty && 'text-accent'}>
           {isFull
             ? t('mixer.groups.full', { limit: MAX_GROUP_COUNT })
             : t(isPhone ? 'mixer.groups.new' : 'mixer.groups.newShort')}

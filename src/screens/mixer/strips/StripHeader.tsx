@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { CONSOLE_FONT_SCALE, Text } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { Touchable, type TouchableProps } from '../../../components/Touchable';
 import type { ColorName } from '../../../theme/colors';
 import { useTheme } from '../../../theme/theme';
@@ -32,12 +32,7 @@ export function StripHeader({
         </Text>
         {badge}
       </View>
-      <Text
-        font="semibold"
-        numberOfLines={1}
-        maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
-        classes={`max-w-full text-xs text-${nameColor}`}
-      >
+      <Text font="semibold" numberOfLines={1} classes={`max-w-full text-xs text-${nameColor}`}>
         {name}
       </Text>
     </Touchable>

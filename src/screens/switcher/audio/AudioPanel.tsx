@@ -10,7 +10,7 @@ import { ChannelMeter, MasterMeters } from '../../../components/audio/Meters';
 import { MuteButton } from '../../../components/audio/MuteButton';
 import { useChannel } from '../../../components/audio/use-channel';
 import { IconButton } from '../../../components/Button';
-import { CONSOLE_FONT_SCALE, Text } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { ShowDocument } from '../../../domain/document/document-schema';
 import { useAppStore, useRuntime, useShow } from '../../../hooks/use-runtime';
@@ -27,7 +27,7 @@ function getUsedChannelIndices({ audio }: ShowDocument): number[] {
 
 function RowLabel({ children }: { children: string }): ReactElement {
   return (
-    <Text font="semibold" numberOfLines={1} maxFontSizeMultiplier={CONSOLE_FONT_SCALE}>
+    <Text font="semibold" numberOfLines={1}>
       {children}
     </Text>
   );

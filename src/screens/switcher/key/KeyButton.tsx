@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LiveButton } from '../../../components/LiveButton';
 import { useOpenOverlay } from '../../../components/overlay/overlay-context';
-import { CONSOLE_FONT_SCALE, Text } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { useAction } from '../../../hooks/use-action';
 import { useTheme } from '../../../theme/theme';
 import { KeySourceSheet } from './KeySourceSheet';
@@ -31,12 +31,7 @@ export function KeyButton({ classes }: { classes?: ClassValue }): ReactElement {
       ]}
     >
       <View style={tw('h-2 w-2 rounded-full', isActive ? 'bg-on-fill' : 'border border-muted')} />
-      <Text
-        font="semibold"
-        numberOfLines={1}
-        maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
-        classes={isActive ? 'text-on-fill' : idleText}
-      >
+      <Text font="semibold" numberOfLines={1} classes={isActive ? 'text-on-fill' : idleText}>
         {label}
       </Text>
     </LiveButton>

@@ -8,7 +8,7 @@ import { Icon } from '../../../components/Icon';
 import { CropToggle } from '../../../components/layout/CropToggle';
 import { useLayerSourcePicker } from '../../../components/layout/use-layer-source-picker';
 import { useLayoutActions } from '../../../components/layout/use-layout-actions';
-import { CONSOLE_FONT_SCALE, Text } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { Layout } from '../../../domain/layout/layout-schema';
 import { useCompositionName } from '../../../hooks/use-composition';
@@ -42,18 +42,13 @@ function LayerChip({ number, sourceId, isSelected, onPress }: LayerChipProps): R
       ]}
     >
       {number ? (
-        <Text font="mono" maxFontSizeMultiplier={CONSOLE_FONT_SCALE} classes="text-accent">
+        <Text font="mono" classes="text-accent">
           {number}
         </Text>
       ) : (
         <Icon icon={Wallpaper} color="accent" size={14} />
       )}
-      <Text
-        font="medium"
-        numberOfLines={1}
-        maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
-        classes="shrink"
-      >
+      <Text font="medium" numberOfLines={1} classes="shrink">
         {name}
       </Text>
     </Touchable>

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { LayoutPicture } from '../../../components/layout/LayoutPicture';
 import { useLayoutActions } from '../../../components/layout/use-layout-actions';
-import { CONSOLE_FONT_SCALE, Text } from '../../../components/Text';
+import { Text } from '../../../components/Text';
+import { VideoLabel } from '../../../components/video/VideoLabel';
 import type { Layout } from '../../../domain/layout/layout-schema';
 import { useTally } from '../../../hooks/use-composition';
 import { useTheme } from '../../../theme/theme';
@@ -12,11 +13,17 @@ import { useSwitchOnTap } from '../use-switch-on-tap';
 
 const MAX_TAP_DISTANCE = 10;
 
+interface LayoutButtonProps {
+  layout: Layout;
+  /** Without it, the name is a label on the picture. */
+  hasCaption: boolean;
+}
+
 /**
  * Switches like a tile, but when the finger lifts: the buttons scroll, and two quick swipes must
  * not take a layout to Program. A long press opens its menu.
  */
-export function LayoutButton({ layout }: { layout: Layout }): ReactElement {
+export function LayoutButton({ layout, hasCaption }: LayoutButtonProps): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { openLayoutMenu } = useLayoutActions();
@@ -53,14 +60,17 @@ export function LayoutButton({ layout }: { layout: Layout }): ReactElement {
         style={tw('gap-1', isPressed && 'opacity-80')}
       >
         <LayoutPicture layout={layout} />
-        <Text
-          font="medium"
-          numberOfLines={1}
-          maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
-          classes={['text-center text-xs', tally === 'idle' && 'text-muted']}
-        >
-          {layout.name}
-        </Text>
+        {hasCaption ? (
+          <Text
+            font="medium"
+            numberOfLines={1}
+            classes={['text-center text-xs', tally === 'idle' && 'text-muted']}
+          >
+            {layout.name}
+          </Text>
+        ) : (
+          <VideoLabel isCompact label={layout.name} />
+        )}
       </View>
     </GestureDetector>
   );

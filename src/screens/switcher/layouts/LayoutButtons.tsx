@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { useLayoutActions } from '../../../components/layout/use-layout-actions';
-import { CONSOLE_FONT_SCALE, SectionLabel, Text } from '../../../components/Text';
+import { SectionLabel, Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useMeasuredSize } from '../../../hooks/use-measured-size';
 import { useShow } from '../../../hooks/use-runtime';
@@ -17,6 +17,7 @@ import { usePreviewLayout } from './use-preview-layout';
 const MIN_GRID_CELL_WIDTH = 96;
 const MIN_PHONE_GRID_HEIGHT = 120;
 const STRIP_CELL_WIDTH = 98;
+const MIN_CAPTIONED_STRIP_HEIGHT = 74;
 
 function NewLayoutButton(): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +29,7 @@ function NewLayoutButton(): ReactElement {
       classes="aspect-video flex-row items-center justify-center gap-1.5 rounded-video border border-border"
     >
       <Icon icon={Plus} color="muted" size={16} />
-      <Text font="medium" maxFontSizeMultiplier={CONSOLE_FONT_SCALE} classes="text-muted">
+      <Text font="medium" classes="text-muted">
         {t('layouts.new')}
       </Text>
     </Touchable>
@@ -44,6 +45,7 @@ export function LayoutButtons(): ReactElement {
   const previewLayout = usePreviewLayout();
   const [{ width, height }, onLayout] = useMeasuredSize();
   const isStrip = isPhone && height < MIN_PHONE_GRID_HEIGHT;
+  const hasCaptions = !isStrip || height >= MIN_CAPTIONED_STRIP_HEIGHT;
   const columnCount = isStrip ? 1 : Math.max(2, Math.floor(width / MIN_GRID_CELL_WIDTH));
 
   return (
@@ -68,15 +70,16 @@ export function LayoutButtons(): ReactElement {
                 { width: isStrip ? STRIP_CELL_WIDTH : `${100 / columnCount}%` },
               ]}
             >
-              {layout ? <LayoutButton layout={layout} /> : <NewLayoutButton />}
+              {layout ? (
+                <LayoutButton layout={layout} hasCaption={hasCaptions} />
+              ) : (
+                <NewLayoutButton />
+              )}
             </View>
           )}
           ListFooterComponent={
             layouts.length === 0 ? (
-              <Text
-                maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
-                classes={['p-1 text-muted', isStrip && 'w-48 pl-2 pt-2']}
-              >
+              <Text classes={['p-1 text-muted', isStrip && 'w-48 pl-2 pt-2']}>
                 {t('layouts.emptyHint')}
               </Text>
             ) : undefined

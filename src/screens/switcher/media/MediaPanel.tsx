@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CONSOLE_FONT_SCALE, Text } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { useConsoleState } from '../../../hooks/use-action';
 import { useMeasuredSize } from '../../../hooks/use-measured-size';
 import { useRuntime } from '../../../hooks/use-runtime';
@@ -38,7 +38,7 @@ function PhoneClipControls({ clipId, name }: { clipId: string; name: string }): 
         <JogDial />
       </DialDiameterContext>
       <View style={tw('flex-1')}>
-        <Text font="semibold" numberOfLines={1} maxFontSizeMultiplier={CONSOLE_FONT_SCALE}>
+        <Text font="semibold" numberOfLines={1}>
           {name}
         </Text>
         <ScrubBar clipId={clipId} />

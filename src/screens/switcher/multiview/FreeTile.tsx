@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../../components/Icon';
 import { useOpenOverlay } from '../../../components/overlay/overlay-context';
-import { CONSOLE_FONT_SCALE, Text } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { AddSourceSheet } from '../../sources/AddSourceSheet';
 
@@ -17,12 +17,7 @@ export function FreeTile({ hasShortLabel }: { hasShortLabel: boolean }): ReactEl
       classes="flex-1 items-center justify-center gap-0.5 rounded-video border border-dashed border-muted border-opacity-40"
     >
       <Icon icon={Plus} color="muted" />
-      <Text
-        font="medium"
-        numberOfLines={1}
-        maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
-        classes="text-xs text-muted"
-      >
+      <Text font="medium" numberOfLines={1} classes="text-xs text-muted">
         {t(hasShortLabel ? 'common.add' : 'sources.add')}
       </Text>
     </Touchable>

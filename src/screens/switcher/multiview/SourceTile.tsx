@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '../../../components/Icon';
 import { LevelMeter } from '../../../components/LevelMeter';
 import { LiveButton } from '../../../components/LiveButton';
-import { CONSOLE_FONT_SCALE, Text } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { SOURCE_ICONS } from '../../../components/video/source-icons';
 import { SourcePicture } from '../../../components/video/SourcePicture';
 import { TallyMark } from '../../../components/video/TallyMark';
@@ -51,11 +51,7 @@ export function SourceTile({ sourceId, number, variant }: SourceTileProps): Reac
           <VideoLabel label={name} side={kind === 'title' ? 'right' : 'left'} isCompact={isCompact}>
             {!isCompact && kind && (
               <>
-                <Text
-                  font="medium"
-                  maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
-                  classes="text-xs text-video-muted"
-                >
+                <Text font="medium" classes="text-xs text-video-muted">
                   {number}
                 </Text>
                 <Icon icon={SOURCE_ICONS[kind]} color="on-fill" size={12} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CONSOLE_FONT_SCALE, Text } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useAppStore } from '../../../hooks/use-runtime';
 import { useTheme } from '../../../theme/theme';
@@ -34,11 +34,7 @@ export function BusSelector(): ReactElement {
             <View
               style={tw('flex-1 justify-center rounded-video px-2.5', selectedClasses?.container)}
             >
-              <Text
-                font="semibold"
-                maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
-                classes={['text-xs', selectedClasses?.text ?? 'text-muted']}
-              >
+              <Text font="semibold" classes={['text-xs', selectedClasses?.text ?? 'text-muted']}>
                 {t(`common.${bus}`)}
               </Text>
             </View>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { CONSOLE_FONT_SCALE, Text } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { useTheme } from '../../../theme/theme';
 import { BusSelector } from './BusSelector';
 
@@ -9,12 +9,7 @@ export function PanelHeader({ title }: { title: string }): ReactElement {
   const { tw } = useTheme();
   return (
     <View style={tw('flex-row items-center gap-2')}>
-      <Text
-        font="semibold"
-        numberOfLines={1}
-        maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
-        classes="flex-1 pl-0.5"
-      >
+      <Text font="semibold" numberOfLines={1} classes="flex-1 pl-0.5">
         {title}
       </Text>
       <BusSelector />

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconComponent } from '../../../components/Icon';
-import { CONSOLE_FONT_SCALE, Text } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { useTheme } from '../../../theme/theme';
 
 interface PanelMessageProps {
@@ -17,9 +17,7 @@ export function PanelMessage({ message, icon, children }: PanelMessageProps): Re
   return (
     <View style={tw('flex-1 items-center justify-center gap-3 rounded-control bg-inset px-4')}>
       {icon && <Icon icon={icon} color="muted" size={28} />}
-      <Text maxFontSizeMultiplier={CONSOLE_FONT_SCALE} classes="text-center text-muted">
-        {message}
-      </Text>
+      <Text classes="text-center text-muted">{message}</Text>
       {children}
     </View>
   );

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/Button';
 import { useOpenOverlay } from '../../../components/overlay/overlay-context';
-import { CONSOLE_FONT_SCALE, Text } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { stepTransitionDuration } from '../../../domain/switcher/transition-settings';
 import { useRuntime, useShow } from '../../../hooks/use-runtime';
@@ -32,9 +32,7 @@ export function DurationStepper(): ReactElement {
         type === 'videoWipe' ? 'w-28' : 'flex-1',
       ]}
     >
-      <Text font="mono" maxFontSizeMultiplier={CONSOLE_FONT_SCALE}>
-        {durationText}
-      </Text>
+      <Text font="mono">{durationText}</Text>
     </Touchable>
   );
 

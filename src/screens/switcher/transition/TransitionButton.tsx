@@ -31,6 +31,7 @@ export function TransitionButton(): ReactElement {
       value={t(`switcher.types.${type}`)}
       detail={type === 'cut' ? undefined : t('switcher.durationValue', { durationMs })}
       sheet={<TransitionSheet />}
+      classes="min-w-24"
     />
   );
 }

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, type IconComponent } from '../../../components/Icon';
-import { CONSOLE_FONT_SCALE, Text } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { TRANSITION_TYPES, type TransitionType } from '../../../domain/switcher/switcher-schema';
 import { isTransitionTypeAvailable } from '../../../domain/switcher/transition-settings';
@@ -58,7 +58,6 @@ export function TransitionTypePicker(): ReactElement {
             <Text
               font="semibold"
               numberOfLines={1}
-              maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
               classes={['text-xs', isSelected && 'text-accent']}
             >
               {t(`switcher.types.${type}`)}

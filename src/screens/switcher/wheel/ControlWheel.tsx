@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
-import { CONSOLE_FONT_SCALE, SectionLabel, Text } from '../../../components/Text';
+import { SectionLabel, Text } from '../../../components/Text';
 import { useMeasuredSize } from '../../../hooks/use-measured-size';
 import { useAppStore, useShow } from '../../../hooks/use-runtime';
 import { useTheme } from '../../../theme/theme';
@@ -35,12 +35,7 @@ export function ControlWheel(): ReactElement {
         <SectionLabel>{t('switcher.wheel.title')}</SectionLabel>
         <View style={tw('flex-1 flex-row items-center justify-end gap-1.5')}>
           <Icon icon={target?.icon ?? Timer} color={color} size={14} />
-          <Text
-            font="semibold"
-            numberOfLines={1}
-            maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
-            classes={`shrink text-xs text-${color}`}
-          >
+          <Text font="semibold" numberOfLines={1} classes={`shrink text-xs text-${color}`}>
             {name ?? t('switcher.duration')}
           </Text>
         </View>
