@@ -37,11 +37,11 @@ export function BusMonitor({
           tone={bus}
           label={busName}
           edge={isCompact ? 'bottom' : 'top'}
-          isCompact={isCompact}
+          isCompact={isCompact || isPhone}
         />
         {!isCompact &&
           (isPhone ? (
-            <VideoLabel label={name} edge="top" side="right" />
+            <VideoLabel isCompact label={name} edge="top" side="right" />
           ) : (
             <VideoLabel label={name} />
           ))}
