@@ -1,7 +1,8 @@
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { FormScrollView } from '../../components/FormScrollView';
 import { HomePage, useHomeContentStyle } from '../../components/HomePage';
 import { useAppStore } from '../../hooks/use-runtime';
 import { useScreenClass } from '../../hooks/use-screen-class';
@@ -33,16 +34,12 @@ export function AccountScreen(): ReactElement {
   return (
     <HomePage icon={User} title={t('account.title')} subtitle={email ?? t('account.subtitle')}>
       <KeyboardAvoidingView behavior="padding" style={tw('flex-1')}>
-        <ScrollView
-          key={email}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={contentStyle}
-        >
+        <FormScrollView key={email} contentContainerStyle={contentStyle}>
           <View style={tw('gap-5 pt-3', isLandscape && 'flex-row items-start')}>
             <View style={columnStyle}>{firstColumn}</View>
             <View style={columnStyle}>{secondColumn}</View>
           </View>
-        </ScrollView>
+        </FormScrollView>
       </KeyboardAvoidingView>
     </HomePage>
   );

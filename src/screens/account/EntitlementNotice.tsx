@@ -1,8 +1,8 @@
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { NoticeButton } from '../../components/NoticeButton';
 import {
   findCacheFault,
   MAX_OFFLINE_DURATION_MS,
@@ -36,12 +36,10 @@ export function EntitlementNotice(): ReactElement | null {
       tone="warning"
       message={describeCache(cache)}
       action={
-        <Button
-          variant="ghost"
+        <NoticeButton
           label={t('common.retry')}
           isBusy={isRunning}
           onPress={() => runTask(subscription.refreshEntitlement)}
-          classes="-mr-3 shrink-0 px-3"
         />
       }
     />

@@ -47,7 +47,7 @@ function PlanColumn({ plan, priceLabel }: PlanColumnProps): ReactElement {
             />
           )}
         </View>
-        <Text font="medium" classes={isPro ? 'text-text' : 'text-muted'}>
+        <Text font={isPro ? 'semibold' : 'medium'} classes={['text-base', !isPro && 'text-muted']}>
           {priceLabel}
         </Text>
       </View>

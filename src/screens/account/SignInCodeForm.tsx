@@ -70,14 +70,14 @@ export function SignInCodeForm({
           onPress={() => submitCode(code)}
         />
         <View style={tw('-mx-4 flex-row flex-wrap items-center justify-between')}>
-          <Button variant="ghost" label={t('account.signIn.changeEmail')} onPress={onChangeEmail} />
+          <Button variant="link" label={t('account.signIn.changeEmail')} onPress={onChangeEmail} />
           {remainingMs > 0 ? (
             <Text classes="px-4 text-muted">
               {t('account.signIn.resendIn', { time: remainingTime })}
             </Text>
           ) : (
             <Button
-              variant="ghost"
+              variant="link"
               label={t('account.signIn.resend')}
               disabled={isRunning}
               onPress={resendCode}

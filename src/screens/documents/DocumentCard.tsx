@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Gradient } from '../../components/Gradient';
 import { Icon } from '../../components/Icon';
 import { useOpenOverlay } from '../../components/overlay/overlay-context';
 import { Text } from '../../components/Text';
@@ -14,6 +15,7 @@ import type { ShowDocument } from '../../domain/document/document-schema';
 import { formatVideoSettings } from '../../domain/document/video-settings';
 import { useAppStore, useRuntime } from '../../hooks/use-runtime';
 import { getThumbnailPath } from '../../services/library/storage-paths';
+import { SWATCHES } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
 import { BackupStatusButton } from './BackupStatusButton';
 import { DocumentMenu } from './DocumentMenu';
@@ -34,6 +36,7 @@ export const DocumentCard = memo(function DocumentCardContent({
   const { platform, services, stores } = useRuntime();
   const openOverlay = useOpenOverlay();
   const thumbnailTimeMs = useAppStore('library', (state) => state.thumbnailTimesMs[document.id]);
+  const hasBackupButton = useAppStore('account', ({ session }) => session !== null);
   // The query makes the image cache load a replaced file.
   const thumbnailUri = `${platform.fileSystem.getUri(getThumbnailPath(document.id))}?time=${thumbnailTimeMs}`;
   const details = `${formatUpdatedTime(Date.parse(document.updatedAt), nowMs)} · ${t('documents.sourceCount', { count: document.sources.length })}`;
@@ -60,13 +63,18 @@ export const DocumentCard = memo(function DocumentCardContent({
           )}
         >
           {thumbnailTimeMs === undefined ? (
-            <Icon icon={Clapperboard} color="accent" size={36} />
+            <>
+              <Gradient colors={[SWATCHES.navy, SWATCHES.blue]} angleDegrees={135} />
+              <View style={tw('rounded-full bg-on-fill/15 p-4')}>
+                <Icon icon={Clapperboard} color="on-fill" size={28} />
+              </View>
+            </>
           ) : (
             <Image source={{ uri: thumbnailUri }} style={tw('absolute inset-0')} />
           )}
           <VideoLabel font="mono" label={formatVideoSettings(document)} />
         </View>
-        <View style={tw('gap-0.5 pb-1.5 pl-2 pr-22 pt-3')}>
+        <View style={tw('gap-0.5 pb-1.5 pl-2 pt-3', hasBackupButton ? 'pr-22' : 'pr-11')}>
           <Text font="semibold" numberOfLines={1} classes="text-base">
             {document.name}
           </Text>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { NoticeButton } from '../../components/NoticeButton';
 import { useAppStore, useRuntime } from '../../hooks/use-runtime';
 
 /** Says why shows of the account may be missing from the list. */
@@ -22,13 +22,7 @@ export function RestoreNotice({ hasShows }: { hasShows: boolean }): ReactElement
   }
   if (isWaiting) {
     const retryButton = (
-      <Button
-        variant="ghost"
-        label={t('common.retry')}
-        isBusy={isSyncing}
-        onPress={backup.synchronize}
-        classes="-mr-3 shrink-0 px-3"
-      />
+      <NoticeButton label={t('common.retry')} isBusy={isSyncing} onPress={backup.synchronize} />
     );
     return <Notice tone="warning" message={t('backup.restoreFailed')} action={retryButton} />;
   }

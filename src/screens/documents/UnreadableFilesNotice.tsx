@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { NoticeButton } from '../../components/NoticeButton';
 import { Confirmation } from '../../components/overlay/Confirmation';
 import { useOpenOverlay } from '../../components/overlay/overlay-context';
 import { useAppStore, useRuntime } from '../../hooks/use-runtime';
@@ -40,7 +40,7 @@ export function UnreadableFilesNotice({
     <Notice
       tone="warning"
       message={t(`documents.unreadable.${errorCode}`, { count })}
-      action={action && <Button {...action} variant="ghost" classes="-mr-3 shrink-0 px-3" />}
+      action={action && <NoticeButton {...action} />}
     />
   );
 }

@@ -75,6 +75,9 @@ export function createBackupLedger({ platform, stores }: ServiceContext): Backup
     }
   }
 
+  // Screens read the records while signed out too. After a failure, the next task loads them.
+  enqueue(readRecords).catch(() => undefined);
+
   return {
     claimDocuments: (documentIds, ownerEmail) =>
       enqueueTask((records) =>
