@@ -4,7 +4,7 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
 }
 
-/** The Keychain or Keystore, for stream keys and tokens. */
+/** The Keychain or Keystore, for stream keys and tokens. Android rejects an empty value. */
 export interface SecureStorage extends KeyValueStorage {
   getAllKeys(): Promise<string[]>;
 }
