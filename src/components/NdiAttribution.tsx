@@ -2,7 +2,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
-import { NDI_URL } from '../config/third-party-software';
+import { NDI_URL } from '../config/links';
 import { useToastOnError } from '../hooks/use-task';
 import { useTheme } from '../theme/theme';
 import { Button } from './Button';

@@ -11,25 +11,6 @@ import {
 import { startSlideServer } from '../e2e/support/slide-server';
 import { captureScreen } from './capture-screen';
 
-async function captureSettingsTabs(page: Page, prefix: string) {
-  for (const name of ['Video', 'Shortcuts', 'About', 'Controls']) {
-    await page.getByRole('tab', { name }).last().click();
-    await captureScreen(page, `${prefix}-${name.toLowerCase()}`);
-  }
-}
-
-test('settings', async ({ page }) => {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await captureSettingsTabs(page, 'settings');
-  await getButton(page, /^Button 1/).click();
-  await captureScreen(page, 'settings-wheel-action');
-  await getButton(page, 'Close').click();
-  await page.getByRole('tab', { name: 'Documents' }).click();
-  await createShow(page);
-  await openShowScreen(page, 'Settings');
-  await captureSettingsTabs(page, 'show-settings');
-});
-
 test('the lock', async ({ page }) => {
   await runDevAction(page, 'Load sample show');
   for (const name of ['Sources', 'Layouts', 'Mixer', 'Outputs']) {

@@ -10,7 +10,7 @@ import { ScrollView, View } from 'react-native';
 import { TabBar } from '../../components/TabBar';
 import { useScreenClass } from '../../hooks/use-screen-class';
 import { useTheme } from '../../theme/theme';
-import { AboutTab } from './AboutTab';
+import { AboutTab } from './about/AboutTab';
 import { ControlsTab } from './ControlsTab';
 import { SettingsSidebar } from './SettingsSidebar';
 import { ShortcutsTab } from './ShortcutsTab';

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { createShow } from '../../../../test/factories';
 import { press, renderApp } from '../../../../test/render-app';
 import { openTestShow, startTestRuntime } from '../../../../test/test-runtime';
@@ -78,6 +79,21 @@ it('lists the shortcuts as key caps', async () => {
   await press('Shortcuts', 'tab');
   expect(screen.getByLabelText('Shift + 1–9')).toBeOnTheScreen();
   expect(screen.getByLabelText('Cmd / Ctrl + L')).toBeOnTheScreen();
+});
+
+it('links to the privacy policy', async () => {
+  const { platform } = await renderHomeSettings();
+  await press('About', 'tab');
+  await press('Privacy policy', 'link');
+  expect(Linking.openURL).toHaveBeenCalledWith(platform.legalUrls.privacy);
+});
+
+it('shows the full text of a licence', async () => {
+  await renderHomeSettings();
+  await press('About', 'tab');
+  await press('Open-source licences');
+  await press('FFmpeg');
+  expect(screen.getByText(/^GNU LESSER GENERAL PUBLIC LICENSE/)).toBeOnTheScreen();
 });
 
 it('keeps the screen on only while a show is open', async () => {

@@ -1,0 +1,1 @@
+export const NDI_URL = 'https://ndi.video';
