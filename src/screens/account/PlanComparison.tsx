@@ -7,9 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { StatusPill } from '../../components/StatusPill';
-import { Text } from '../../components/Text';
+import { CONSOLE_FONT_SCALE, Text } from '../../components/Text';
+import { useFontScale } from '../../components/text-system';
 import type { Entitlement } from '../../domain/entitlement/gates';
 import { useAppStore } from '../../hooks/use-runtime';
+import { useScreenClass } from '../../hooks/use-screen-class';
 import { useTheme } from '../../theme/theme';
 
 const FEATURES = ['inputs', 'resolution', 'watermark'] as const;
@@ -21,9 +23,10 @@ const FEATURE_ICONS = {
 interface PlanColumnProps {
   plan: Entitlement;
   priceLabel: string;
+  isStacked: boolean;
 }
 
-function PlanColumn({ plan, priceLabel }: PlanColumnProps): ReactElement {
+function PlanColumn({ plan, priceLabel, isStacked }: PlanColumnProps): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const isCurrent = useAppStore('account', ({ entitlement }) => entitlement === plan);
@@ -31,11 +34,12 @@ function PlanColumn({ plan, priceLabel }: PlanColumnProps): ReactElement {
   return (
     <View
       style={tw(
-        'flex-1 gap-3 rounded-card border p-3.5',
+        'gap-3 rounded-card border p-3',
+        !isStacked && 'flex-1',
         isPro ? 'border-accent bg-accent-soft' : 'border-border',
       )}
     >
-      <View style={tw('gap-0.5')}>
+      <View style={tw('grow gap-0.5')}>
         <View style={tw('flex-row flex-wrap items-center justify-between gap-1')}>
           <Text font="semibold" classes="text-lg">
             {t(`subscription.${plan}`)}
@@ -52,7 +56,7 @@ function PlanColumn({ plan, priceLabel }: PlanColumnProps): ReactElement {
         </Text>
       </View>
       {FEATURES.map((feature) => (
-        <View key={feature} style={tw('flex-row gap-2')}>
+        <View key={feature} style={tw('flex-row items-center gap-2')}>
           <Icon icon={FEATURE_ICONS[plan][feature]} color={isPro ? 'accent' : 'muted'} />
           <Text font={isPro ? 'medium' : 'regular'} classes={['flex-1', !isPro && 'text-muted']}>
             {t(`subscription.features.${plan}.${feature}`)}
@@ -63,14 +67,16 @@ function PlanColumn({ plan, priceLabel }: PlanColumnProps): ReactElement {
   );
 }
 
-/** Free and Pro side by side. */
+/** Free and Pro side by side, or stacked if large text leaves no room for that. */
 export function PlanComparison({ proPriceLabel }: { proPriceLabel: string }): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const { isPhone } = useScreenClass();
+  const isStacked = useFontScale() > CONSOLE_FONT_SCALE && isPhone;
   return (
-    <View style={tw('flex-row gap-2.5')}>
-      <PlanColumn plan="free" priceLabel={t('subscription.freePrice')} />
-      <PlanColumn plan="pro" priceLabel={proPriceLabel} />
+    <View style={tw('gap-2.5', !isStacked && 'flex-row')}>
+      <PlanColumn plan="free" isStacked={isStacked} priceLabel={t('subscription.freePrice')} />
+      <PlanColumn plan="pro" isStacked={isStacked} priceLabel={proPriceLabel} />
     </View>
   );
 }

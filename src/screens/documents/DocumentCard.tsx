@@ -24,12 +24,15 @@ import { formatUpdatedTime } from './format-updated-time';
 interface DocumentCardProps {
   document: ShowDocument;
   nowMs: number;
+  /** Omits the source count. */
+  isCompact: boolean;
 }
 
 /** Memoized, because the list stays mounted and changes with every autosave of an open show. */
 export const DocumentCard = memo(function DocumentCardContent({
   document,
   nowMs,
+  isCompact,
 }: DocumentCardProps): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
@@ -39,7 +42,9 @@ export const DocumentCard = memo(function DocumentCardContent({
   const hasBackupButton = useAppStore('account', ({ session }) => session !== null);
   // The query makes the image cache load a replaced file.
   const thumbnailUri = `${platform.fileSystem.getUri(getThumbnailPath(document.id))}?time=${thumbnailTimeMs}`;
-  const details = `${formatUpdatedTime(Date.parse(document.updatedAt), nowMs)} · ${t('documents.sourceCount', { count: document.sources.length })}`;
+  const updatedTime = formatUpdatedTime(Date.parse(document.updatedAt), nowMs);
+  const sourceCount = t('documents.sourceCount', { count: document.sources.length });
+  const details = isCompact ? updatedTime : `${updatedTime} · ${sourceCount}`;
 
   /** Another device's save or deletion may have arrived since the last render. */
   function openShow(): void {

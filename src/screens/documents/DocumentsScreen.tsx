@@ -27,6 +27,7 @@ export function DocumentsScreen(): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { isPhone, isLandscape } = useScreenClass();
+  const isCompact = isPhone && isLandscape;
   const contentStyle = useHomeContentStyle(CARD_GAP / 2);
   const nowMs = useNow(TIME_REFRESH_INTERVAL_MS);
   const documents = useAppStore('library', (state) => state.documents);
@@ -59,7 +60,7 @@ export function DocumentsScreen(): ReactElement {
         hasShows && (
           <>
             {isLandscape && searchField}
-            {(isLandscape || !isPhone) && <QuickMulticamButton />}
+            {(isLandscape || !isPhone) && <QuickMulticamButton isCompact={isPhone} />}
             <NewShowButton />
           </>
         )
@@ -67,10 +68,12 @@ export function DocumentsScreen(): ReactElement {
     >
       <CardGrid
         items={matches}
-        minCardWidth={isPhone && isLandscape ? 240 : 320}
+        minCardWidth={isCompact ? 240 : 320}
         gap={CARD_GAP}
         contentContainerStyle={contentStyle}
-        renderCard={(document) => <DocumentCard document={document} nowMs={nowMs} />}
+        renderCard={(document) => (
+          <DocumentCard document={document} nowMs={nowMs} isCompact={isCompact} />
+        )}
         ListHeaderComponent={
           <View style={tw('gap-2 px-2.5 pb-1')}>
             {hasShows && !isLandscape && (
