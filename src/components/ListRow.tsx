@@ -34,7 +34,7 @@ export function ListRow({
       <View style={tw('flex-1')}>
         <Text
           font="medium"
-          numberOfLines={2}
+          numberOfLines={3}
           classes={['text-base', isDestructive && 'text-danger']}
         >
           {title}

@@ -18,6 +18,7 @@ interface TabListProps {
   selectedName: string | undefined;
   onSelect(name: string): void;
   isVertical?: boolean;
+  iconPosition?: 'above' | 'beside' | 'none';
   classes?: ClassValue;
 }
 
@@ -26,17 +27,20 @@ export function TabList({
   selectedName,
   onSelect,
   isVertical = false,
+  iconPosition = 'above',
   classes,
 }: TabListProps): ReactElement {
   const { tw, scheme, cardShadow } = useTheme();
   const isLight = scheme === 'light';
+  const isStacked = iconPosition === 'above';
+  const isLarge = isLight && isStacked;
   return (
     <View
       role="tablist"
       style={[
         tw(
           'border bg-tab-bar',
-          isLight ? 'rounded-bar border-surface p-1.5' : 'rounded-card border-border p-1',
+          isLarge ? 'rounded-bar border-surface p-1.5' : 'rounded-card border-border p-1',
           !isVertical && 'flex-row',
           classes,
         ),
@@ -45,7 +49,7 @@ export function TabList({
     >
       {tabs.map(({ name, label, icon }) => {
         const isSelected = name === selectedName;
-        const selectedText = isLight ? 'text-text' : 'text-accent';
+        const selectedText = isLarge ? 'text-text' : 'text-accent';
         return (
           <Touchable
             key={name}
@@ -53,19 +57,22 @@ export function TabList({
             aria-label={label}
             aria-selected={isSelected}
             onPress={() => onSelect(name)}
-            style={isSelected ? cardShadow : undefined}
+            style={isSelected && isLarge ? cardShadow : undefined}
             classes={[
-              'flex-1 items-center justify-center gap-1',
-              isLight ? 'min-h-13 rounded-card' : 'min-h-11 rounded-[14px]',
-              isSelected && (isLight ? 'bg-surface' : 'bg-accent-soft'),
+              'flex-1 items-center justify-center',
+              isStacked ? 'gap-1' : 'flex-row gap-2',
+              isLarge ? 'min-h-13 rounded-card' : 'min-h-11 rounded-[14px]',
+              isSelected && (isLarge ? 'bg-surface' : 'bg-accent-soft'),
             ]}
           >
-            <Icon icon={icon} color={isSelected ? 'accent' : 'muted'} size={isLight ? 21 : 19} />
+            {iconPosition !== 'none' && (
+              <Icon icon={icon} color={isSelected ? 'accent' : 'muted'} size={isLarge ? 21 : 19} />
+            )}
             <Text
               font={isLight ? 'semibold' : 'medium'}
               numberOfLines={1}
               maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
-              classes={['text-xs', isSelected ? selectedText : 'text-muted']}
+              classes={[isStacked && 'text-xs', isSelected ? selectedText : 'text-muted']}
             >
               {label}
             </Text>
@@ -79,7 +86,7 @@ export function TabList({
 interface TabBarProps
   extends
     Pick<BottomTabBarProps, 'state' | 'navigation'>,
-    Pick<TabListProps, 'tabs' | 'isVertical' | 'classes'> {}
+    Pick<TabListProps, 'tabs' | 'isVertical' | 'iconPosition' | 'classes'> {}
 
 /** The `tabBar` of a bottom-tab navigator whose routes are named like `tabs`. */
 export function TabBar({ state, navigation, ...props }: TabBarProps): ReactElement {

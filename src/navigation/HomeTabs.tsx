@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TabBar } from '../components/TabBar';
 import { useAppStore } from '../hooks/use-runtime';
+import { useScreenClass } from '../hooks/use-screen-class';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { JoinScreen } from '../screens/camera/JoinScreen';
 import { DocumentsScreen } from '../screens/documents/DocumentsScreen';
@@ -24,12 +25,14 @@ const HOME_TABS = [
   { name: 'Settings', labelKey: 'settings.title', icon: Settings, component: HomeSettingsScreen },
 ] as const;
 
-const TAB_WIDTH = 112;
+const TAB_WIDTHS = { above: 112, beside: 136 };
 const MIN_BOTTOM_MARGIN = 16;
 
 export function HomeTabs(): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const { isPhone, isLandscape } = useScreenClass();
+  const iconPosition = isPhone && isLandscape ? 'beside' : 'above';
   const rootNavigation = useRootNavigation();
   const isShowOpen = useAppStore('document', ({ document }) => document !== null);
   const isInCameraMode = useAppStore('cameraMode', ({ settings }) => settings !== null);
@@ -60,7 +63,8 @@ export function HomeTabs(): ReactElement {
             state={state}
             navigation={navigation}
             tabs={tabs}
-            classes={`w-full max-w-[${tabs.length * TAB_WIDTH}px]`}
+            iconPosition={iconPosition}
+            classes={`w-full max-w-[${tabs.length * TAB_WIDTHS[iconPosition]}px]`}
           />
         </View>
       )}

@@ -43,7 +43,7 @@ export const lightColors = {
   danger: '#C62828',
   'danger-soft': '#FDEEEE',
   backdrop: 'rgba(23, 35, 56, 0.4)',
-  'tab-bar': 'rgba(248, 252, 255, 0.96)',
+  'tab-bar': '#F8FCFF',
 };
 
 export type Colors = typeof lightColors;

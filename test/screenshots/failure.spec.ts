@@ -1,4 +1,4 @@
-import { createShow, getButton, openShowScreen, test } from '../e2e/support/app-page';
+import { createShow, getButton, isPhone, test } from '../e2e/support/app-page';
 import { captureScreen } from './capture-screen';
 
 test('a screen that fails on air', async ({ context }) => {
@@ -8,12 +8,17 @@ test('a screen that fails on air', async ({ context }) => {
   await createShow(page);
   await getButton(page, 'Go live').click();
   await getButton(page, /^Output status/).waitFor();
+  if (isPhone(page)) {
+    await getButton(page, 'Show menu').click();
+    await getButton(page, 'Close').waitFor();
+  }
+  // Every view with `onLayout` that mounts from here on throws.
   await page.evaluate(() => {
     ResizeObserver.prototype.observe = () => {
       throw new Error('The view failed');
     };
   });
-  await openShowScreen(page, 'Settings');
+  await getButton(page, 'Settings').click();
   await getButton(page, 'Go back').waitFor();
   await page.clearConsoleMessages();
   await captureScreen(page, 'screen-failed');

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, type IconComponent } from '../../components/Icon';
-import { Text } from '../../components/Text';
+import { CONSOLE_FONT_SCALE, Text } from '../../components/Text';
 import type { KeyCombination } from '../../platform/hardware-keyboard';
 import { useTheme } from '../../theme/theme';
 
@@ -28,7 +28,9 @@ export function KeyCaps({ shortcut }: { shortcut: KeyCombination }): ReactElemen
           {KEY_ICONS[label] ? (
             <Icon icon={KEY_ICONS[label]} size={14} />
           ) : (
-            <Text font="mono">{label}</Text>
+            <Text font="mono" maxFontSizeMultiplier={CONSOLE_FONT_SCALE}>
+              {label}
+            </Text>
           )}
         </View>
       ))}

@@ -74,7 +74,13 @@ export function SettingsTabs({ bottomPadding }: SettingsTabsProps): ReactElement
           hasSidebar ? (
             <SettingsSidebar state={state} navigation={navigation} tabs={tabs} />
           ) : (
-            <TabBar state={state} navigation={navigation} tabs={tabs} classes="mx-4" />
+            <TabBar
+              state={state}
+              navigation={navigation}
+              tabs={tabs}
+              iconPosition="none"
+              classes="mx-4"
+            />
           )
         }
       >
