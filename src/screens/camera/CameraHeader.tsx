@@ -5,6 +5,7 @@ import { BatteryIcon, LinkIcon } from '../../components/LinkIndicators';
 import { CONSOLE_FONT_SCALE, Text } from '../../components/Text';
 import type { CameraSettings } from '../../domain/camera/camera-session';
 import type { VideoFormat } from '../../domain/engine/scene-protocol';
+import { useAnnouncement } from '../../hooks/use-announcement';
 import { useAppStore } from '../../hooks/use-runtime';
 import { useScreenClass } from '../../hooks/use-screen-class';
 import { useTheme } from '../../theme/theme';
@@ -54,6 +55,8 @@ export function CameraHeader({ tally, settings, format }: CameraHeaderProps): Re
   const { isPhone, isLandscape } = useScreenClass();
   const { pill, color } = TALLY_LOOKS[tally];
   const state = t(`camera.tally.${tally}`);
+  const tallyLabel = t('camera.tallyLabel', { state });
+  useAnnouncement(tallyLabel);
   const isNarrow = isPhone && !isLandscape;
 
   const identity = (
@@ -75,8 +78,7 @@ export function CameraHeader({ tally, settings, format }: CameraHeaderProps): Re
         <View
           accessible
           role="status"
-          aria-live="assertive"
-          aria-label={t('camera.tallyLabel', { state })}
+          aria-label={tallyLabel}
           style={tw('min-h-10 flex-row items-center gap-2 rounded-full px-4', pill)}
         >
           <View style={tw('h-2 w-2 rounded-full', `bg-${color}`)} />

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ErrorText } from '../../../components/ErrorText';
 import { SectionLabel, Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { LayerField } from '../../../domain/layout/layer-fields';
@@ -56,11 +57,7 @@ function Section({
         )}
       </View>
       {children}
-      {errorMessage && (
-        <Text role="alert" classes="text-danger">
-          {errorMessage}
-        </Text>
-      )}
+      {errorMessage && <ErrorText message={errorMessage} />}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { ClassValue } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { Card } from '../../../components/Card';
+import { FormScrollView } from '../../../components/FormScrollView';
 import { useTheme } from '../../../theme/theme';
 
 interface ScrollingCardProps {
@@ -13,9 +13,7 @@ export function ScrollingCard({ classes, children }: ScrollingCardProps): ReactE
   const { tw } = useTheme();
   return (
     <Card classes={['overflow-hidden', classes]}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={tw('gap-2 p-2')}>
-        {children}
-      </ScrollView>
+      <FormScrollView contentContainerStyle={tw('gap-2 p-2')}>{children}</FormScrollView>
     </Card>
   );
 }
