@@ -55,6 +55,9 @@ test('outputs on air', async ({ page }) => {
   await runDevAction(page, 'Plug in display');
   await getButton(page, 'Start HDMI').click();
   await captureScreen(page, 'outputs-display-only');
+  await getButton(page, 'Stop HDMI').dispatchEvent('click');
+  await getButton(page, 'Stop').dispatchEvent('click');
+  await runDevAction(page, 'Unplug display');
   await getButton(page, 'Go live').click();
   await expect(getOutputSummary(page)).toHaveText(/LIVE/);
   await captureScreen(page, 'outputs-live');

@@ -50,6 +50,7 @@ test('the camera', async ({ page }) => {
   await getButton(phone, 'Cancel').click();
   await getButton(page, 'Leave show').click();
   await getButton(page, 'Leave').click();
+  await phone.getByLabel('Tally: Tally offline').waitFor();
   await runDevAction(phone, 'Interrupt this camera');
   await captureScreen(phone, 'phones-camera-faults');
   await runDevAction(phone, 'Deny camera');

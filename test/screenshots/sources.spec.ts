@@ -8,6 +8,7 @@ import {
   runDevAction,
   test,
 } from '../e2e/support/app-page';
+import { addNdiSource } from '../e2e/support/ndi-page';
 import { captureScreen } from './capture-screen';
 
 const LONGEST_NAME = 'Wide shot from the back of the hall, above the mixing desk 2';
@@ -61,6 +62,7 @@ test('the sample show’s sources', async ({ page }) => {
   await openShowScreen(page, 'Sources');
   await page.getByText(/ fps$/).first().waitFor();
   await captureScreen(page, 'sources-live');
+  await addNdiSource(page, 'STUDIO-PC (Band)');
   await runDevAction(page, 'Free');
   await runDevAction(page, 'Stop sender Lectern');
   await page.getByText('Signal lost').last().waitFor();

@@ -6,7 +6,8 @@ import { useAppStore, useRuntime } from '../../hooks/use-runtime';
 import { useTheme } from '../../theme/theme';
 import { Button } from '../Button';
 import { Card } from '../Card';
-import { ListRow } from '../ListRow';
+import { IconBox } from '../Icon';
+import { Text } from '../Text';
 
 /** After a crash, offers to reopen the show and restart the outputs that were running. */
 export function ResumeShowNotice(): ReactElement | null {
@@ -25,12 +26,16 @@ export function ResumeShowNotice(): ReactElement | null {
 
   return (
     <Card classes="flex-row flex-wrap items-center gap-x-4 gap-y-2 border-accent p-3">
-      <View role="alert" style={tw('min-w-72 flex-1')}>
-        <ListRow
-          icon={RotateCcw}
-          title={t('outputs.resume.message', { name: document.name })}
-          subtitle={t('outputs.resume.outputs', { names: names.join(', ') })}
-        />
+      <View role="alert" style={tw('min-w-72 flex-1 flex-row items-center gap-3')}>
+        <IconBox icon={RotateCcw} />
+        <View style={tw('flex-1')}>
+          <Text font="medium" classes="text-base">
+            {t('outputs.resume.message', { name: document.name })}
+          </Text>
+          <Text classes="text-muted">
+            {t('outputs.resume.outputs', { names: names.join(', ') })}
+          </Text>
+        </View>
       </View>
       <View style={tw('ml-auto flex-row gap-2')}>
         <Button

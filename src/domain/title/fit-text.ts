@@ -54,14 +54,14 @@ export function measureText(text: string, font: TitleFont): number {
 
 /** Breaks at spaces, and inside a word only if it is wider than `maxWidthEms` by itself. */
 function wrapText(text: string, font: TitleFont, maxWidthEms: number): string[] {
-  const fits = (line: string): boolean => measureText(line.trimEnd(), font) <= maxWidthEms;
+  const isWithinWidth = (line: string): boolean => measureText(line.trimEnd(), font) <= maxWidthEms;
   const segments = (text.match(/\S+ ?/g) ?? []).flatMap((word) =>
-    fits(word) ? word : splitGraphemes(word),
+    isWithinWidth(word) ? word : splitGraphemes(word),
   );
   const lines: string[] = [];
   for (const segment of segments) {
     const lastLine = lines.at(-1);
-    if (lastLine !== undefined && fits(lastLine + segment)) {
+    if (lastLine !== undefined && isWithinWidth(lastLine + segment)) {
       lines[lines.length - 1] = lastLine + segment;
     } else {
       lines.push(segment);

@@ -9,7 +9,7 @@ import { useAnnouncement } from '../../hooks/use-announcement';
 import { useAppStore } from '../../hooks/use-runtime';
 import { useScreenClass } from '../../hooks/use-screen-class';
 import { useTheme } from '../../theme/theme';
-import { TALLY_LOOKS, type DisplayedTally } from './tally-looks';
+import { TALLY_STYLES, type DisplayedTally } from './tally-styles';
 
 const CHIP_CLASSES =
   'min-h-8 flex-row items-center gap-1.5 rounded-full border border-on-video-border bg-scrim px-3';
@@ -53,7 +53,7 @@ export function CameraHeader({ tally, settings, format }: CameraHeaderProps): Re
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { isPhone, isLandscape } = useScreenClass();
-  const { pill, color } = TALLY_LOOKS[tally];
+  const { pill, color } = TALLY_STYLES[tally];
   const state = t(`camera.tally.${tally}`);
   const tallyLabel = t('camera.tallyLabel', { state });
   useAnnouncement(tallyLabel);
@@ -85,7 +85,10 @@ export function CameraHeader({ tally, settings, format }: CameraHeaderProps): Re
           <Text
             font="bold"
             maxFontSizeMultiplier={1}
-            classes={[`uppercase tracking-wide text-${color}`, tally !== 'offline' && 'text-base']}
+            classes={[
+              tally === 'offline' ? 'text-sm' : 'text-base',
+              `uppercase tracking-wide text-${color}`,
+            ]}
           >
             {state}
           </Text>

@@ -7,6 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../components/Icon';
 import { Confirmation } from '../../components/overlay/Confirmation';
 import { useOpenOverlay } from '../../components/overlay/overlay-context';
+import { CONSOLE_FONT_SCALE } from '../../components/Text';
+import { MaxFontScaleContext } from '../../components/text-system';
 import { buildCameraFormat } from '../../domain/camera/camera-scene';
 import type { CameraSettings } from '../../domain/camera/camera-session';
 import { useKeepAwake } from '../../hooks/use-keep-awake';
@@ -16,7 +18,7 @@ import { CameraControls } from './CameraControls';
 import { CameraHeader } from './CameraHeader';
 import { CameraNotices } from './CameraNotices';
 import { CameraPermissionButton } from './CameraPermissionButton';
-import { TALLY_LOOKS } from './tally-looks';
+import { TALLY_STYLES } from './tally-styles';
 import { useLens } from './use-lens';
 import { usePermission } from './use-permission';
 import { Viewfinder } from './Viewfinder';
@@ -85,7 +87,9 @@ function ActiveCamera({ settings }: { settings: CameraSettings }): ReactElement 
         ]}
       >
         <CameraHeader tally={tally} settings={settings} format={format} />
-        {hasCamera && <CameraNotices />}
+        <MaxFontScaleContext value={CONSOLE_FONT_SCALE}>
+          {hasCamera && <CameraNotices />}
+        </MaxFontScaleContext>
         <View style={[tw('flex-1'), { pointerEvents: 'box-none' }]}>
           {!hasCamera && cameraPermission.status !== null && (
             <ViewfinderMessage
@@ -108,7 +112,7 @@ function ActiveCamera({ settings }: { settings: CameraSettings }): ReactElement 
       </View>
       <View
         testID="camera-tally-border"
-        style={[TALLY_BORDER_STYLE, tw(TALLY_LOOKS[tally].border)]}
+        style={[TALLY_BORDER_STYLE, tw(TALLY_STYLES[tally].border)]}
       />
     </View>
   );

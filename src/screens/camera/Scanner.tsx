@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
+import { CONSOLE_FONT_SCALE, Text } from '../../components/Text';
 import { useAppStore, useRuntime } from '../../hooks/use-runtime';
 import { useTheme } from '../../theme/theme';
 import { CameraPermissionButton } from './CameraPermissionButton';
@@ -86,6 +86,7 @@ export function Scanner(): ReactElement | null {
         <View style={tw('rounded-badge px-2.5 py-1.5', isWrongCode ? 'bg-caution' : 'bg-scrim')}>
           <Text
             role="status"
+            maxFontSizeMultiplier={CONSOLE_FONT_SCALE}
             font="semibold"
             classes={['text-center', isWrongCode ? 'text-on-key' : 'text-on-fill']}
           >

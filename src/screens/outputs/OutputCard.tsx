@@ -13,10 +13,12 @@ import { useOutputCondition } from '../../components/outputs/use-output-conditio
 import { useRetryCountdown } from '../../components/outputs/use-retry-countdown';
 import { useOpenOverlay } from '../../components/overlay/overlay-context';
 import { StatusPill } from '../../components/StatusPill';
-import { Text } from '../../components/Text';
+import { CONSOLE_FONT_SCALE, Text } from '../../components/Text';
+import { useFontScale } from '../../components/text-system';
 import { Touchable } from '../../components/Touchable';
 import { isStreamOutput, type Output } from '../../domain/output/output-schema';
 import { useAppStore, useRuntime } from '../../hooks/use-runtime';
+import { useScreenClass } from '../../hooks/use-screen-class';
 import { getNdiOutputMode } from '../../stores/ndi-store';
 import { useTheme } from '../../theme/theme';
 import { MatrixButton } from './MatrixButton';
@@ -85,13 +87,15 @@ export function OutputCard({ output }: OutputCardProps): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const openOverlay = useOpenOverlay();
-  const { label, tone } = useOutputCondition(output);
+  const { isPhone } = useScreenClass();
+  const hasLargeText = useFontScale() > CONSOLE_FONT_SCALE;
+  const { label, tone, isActive } = useOutputCondition(output);
   const ndiMode = useAppStore('ndi', getNdiOutputMode);
 
   return (
     <Card role="group" aria-label={output.name} classes="grow gap-2.5 p-3">
       <View style={tw('flex-row items-center gap-3')}>
-        <IconBox icon={OUTPUT_ICONS[output.kind]} />
+        {!hasLargeText && <IconBox icon={OUTPUT_ICONS[output.kind]} />}
         <View style={tw('flex-1')}>
           <Text font="semibold" numberOfLines={1} classes="text-base">
             {output.name}
@@ -109,7 +113,7 @@ export function OutputCard({ output }: OutputCardProps): ReactElement {
         />
       </View>
       <MatrixButton output={output} />
-      <OutputHealthView output={output} />
+      {(isActive || !isPhone) && <OutputHealthView output={output} />}
       <OutputMessage output={output} />
       <View style={tw('mt-auto flex-row items-center gap-2')}>
         <GoLiveCheckbox output={output} />

@@ -8,6 +8,7 @@ import { Notice } from '../../components/Notice';
 import { HealthNotices } from '../../components/outputs/HealthNotices';
 import { useOpenOverlay } from '../../components/overlay/overlay-context';
 import { ShowPage } from '../../components/show/ShowPage';
+import { useFontScale } from '../../components/text-system';
 import { Text } from '../../components/Text';
 import { getShowEntitlement } from '../../domain/entitlement/gates';
 import { isStreamOutput } from '../../domain/output/output-schema';
@@ -53,6 +54,7 @@ function OutputNotices(): ReactElement {
 export function OutputsScreen(): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const fontScale = useFontScale();
   const openOverlay = useOpenOverlay();
   const outputs = useShow((document) => document.outputs);
   const activeCount = useAppStore('outputs', (state) => getActiveOutputIds(state).length);
@@ -61,7 +63,7 @@ export function OutputsScreen(): ReactElement {
     <ShowPage title={t('outputs.title')}>
       <CardGrid
         items={outputs.some(isStreamOutput) ? outputs : [...outputs, FIRST_STREAM_ITEM]}
-        minCardWidth={350}
+        minCardWidth={350 * fontScale}
         gap={12}
         contentContainerStyle={tw('px-1.5 pb-1.5')}
         renderCard={(item) => ('kind' in item ? <OutputCard output={item} /> : <FirstStreamCard />)}

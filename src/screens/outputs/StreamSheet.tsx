@@ -5,6 +5,8 @@ import { Field, VERBATIM_INPUT } from '../../components/Field';
 import { FormSheet } from '../../components/overlay/FormSheet';
 import { useForm } from '../../components/overlay/use-form';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { CONSOLE_FONT_SCALE } from '../../components/Text';
+import { useFontScale } from '../../components/text-system';
 import type { StreamOutput } from '../../domain/output/output-schema';
 import { normalizeStreamAddress, type StreamAddress } from '../../domain/output/stream-address';
 import { findStreamPreset } from '../../domain/output/stream-presets';
@@ -41,6 +43,7 @@ export function StreamSheet({ output, savedAddress }: StreamSheetProps): ReactEl
         submitted.passphrase,
       ),
   });
+  const hasColumns = useFontScale() <= CONSOLE_FONT_SCALE;
   const { kind } = values;
   const preset = findStreamPreset(output.url);
   const hasPastedKey =
@@ -100,13 +103,13 @@ export function StreamSheet({ output, savedAddress }: StreamSheetProps): ReactEl
         errorMessage={errors.name}
         onChangeText={(name) => setValues({ name })}
       />
-      <View style={tw('flex-row gap-3')}>
+      <View style={tw('gap-3', hasColumns && 'flex-row')}>
         <BitrateField
           output={output}
           value={values.bitrate}
           errorMessage={errors.bitrate}
           onChangeText={(bitrate) => setValues({ bitrate })}
-          classes="flex-1"
+          classes={hasColumns && 'flex-1'}
         />
         {kind === 'srt' && (
           <Field
@@ -115,7 +118,7 @@ export function StreamSheet({ output, savedAddress }: StreamSheetProps): ReactEl
             value={values.latency}
             errorMessage={errors.latency}
             onChangeText={(latency) => setValues({ latency })}
-            classes="flex-1"
+            classes={hasColumns && 'flex-1'}
           />
         )}
       </View>

@@ -41,7 +41,7 @@ export function AddSourceSheet(): ReactElement {
     pickAndImport([kind, origin], (file) => services.sources.addFileSource(kind, file));
   }
 
-  function continueIn(sheet: ReactElement): void {
+  function replaceSheet(sheet: ReactElement): void {
     closeOverlay();
     openOverlay(sheet);
   }
@@ -51,13 +51,13 @@ export function AddSourceSheet(): ReactElement {
       title: t('sources.kinds.camera'),
       hint: t('phones.addHint'),
       icon: SOURCE_ICONS.camera,
-      onSelect: () => checkInputGate(stores, 'camera') && continueIn(<PairingSheet />),
+      onSelect: () => checkInputGate(stores, 'camera') && replaceSheet(<PairingSheet />),
     },
     {
       title: t('sources.kinds.ndi'),
       hint: t('ndi.addHint'),
       icon: SOURCE_ICONS.ndi,
-      onSelect: () => checkInputGate(stores, 'ndi') && continueIn(<NdiSourceSheet />),
+      onSelect: () => checkInputGate(stores, 'ndi') && replaceSheet(<NdiSourceSheet />),
     },
     {
       title: t('sources.addOptions.media'),
@@ -81,19 +81,19 @@ export function AddSourceSheet(): ReactElement {
       title: t('sources.kinds.title'),
       hint: t('graphics.title.addHint'),
       icon: SOURCE_ICONS.title,
-      onSelect: () => continueIn(<TitleSheet />),
+      onSelect: () => replaceSheet(<TitleSheet />),
     },
     {
       title: t('sources.kinds.web'),
       hint: t('graphics.web.addHint'),
       icon: SOURCE_ICONS.web,
-      onSelect: () => continueIn(<WebSourceSheet />),
+      onSelect: () => replaceSheet(<WebSourceSheet />),
     },
     {
       title: t('sources.kinds.color'),
       hint: t('sources.addOptions.colorHint'),
       icon: SOURCE_ICONS.color,
-      onSelect: () => continueIn(<ColorSourceSheet />),
+      onSelect: () => replaceSheet(<ColorSourceSheet />),
     },
   ];
 

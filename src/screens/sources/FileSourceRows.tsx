@@ -19,10 +19,8 @@ interface FileSourceRowsProps {
 export function FileSourceRows({ source }: FileSourceRowsProps): ReactElement {
   const { t } = useTranslation();
   const { sources } = useRuntime().services;
-  const hasFailed = useAppStore(
-    'sources',
-    ({ statuses }) => statuses[source.id]?.status === 'error',
-  );
+  const status = useAppStore('sources', ({ statuses }) => statuses[source.id]);
+  const hasFailed = status?.type === 'sourceStatus' && status.status === 'error';
   const { pickAndImport, isBusy, notice } = useFileImport();
 
   function replaceFrom(origin: 'files' | 'photos'): void {
@@ -32,6 +30,13 @@ export function FileSourceRows({ source }: FileSourceRowsProps): ReactElement {
   return (
     <>
       {notice && <Notice {...notice} classes="mb-2" />}
+      {hasFailed && !notice && (
+        <Notice
+          tone="warning"
+          message={t(`errors.media.${status.errorCode}`, { name: source.name })}
+          classes="mb-2"
+        />
+      )}
       {source.kind === 'media' && (
         <>
           <SwitchRow

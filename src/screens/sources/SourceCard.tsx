@@ -36,7 +36,7 @@ export function SourceCard({ source }: SourceCardProps): ReactElement {
   const format = useAppStore('sources', ({ statuses }) => formatSourceInfo(statuses[source.id]));
 
   return (
-    <Card>
+    <Card classes="grow">
       <Touchable
         aria-label={t('common.moreFor', { name: source.name })}
         accessibilityHint={condition.label}
@@ -47,24 +47,24 @@ export function SourceCard({ source }: SourceCardProps): ReactElement {
           {tally !== 'idle' && <VideoLabel edge="top" tone={tally} label={t(`common.${tally}`)} />}
           {format && source.kind !== 'title' && <VideoLabel font="mono" label={format} />}
         </SourcePicture>
-        <View style={tw('flex-row items-center gap-3 px-2 pb-1 pt-2.5')}>
-          <View style={tw('flex-1 gap-0.5')}>
-            <Text font="semibold" numberOfLines={1} classes="text-base">
+        <View style={tw('gap-1 px-2 pb-1 pt-2.5')}>
+          <View style={tw('flex-row items-center gap-2')}>
+            <Text font="semibold" numberOfLines={1} classes="flex-1 text-base">
               {source.name}
             </Text>
+            <Icon icon={Ellipsis} color="muted" size={20} />
+          </View>
+          <View style={tw('flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1')}>
             {source.kind === 'camera' ? (
               <PhoneHealthLine source={source} />
             ) : (
               <View style={tw('flex-row items-center gap-1.5')}>
                 <Icon icon={SOURCE_ICONS[source.kind]} color="muted" size={14} />
-                <Text numberOfLines={1} classes="shrink text-muted">
-                  {t(`sources.kinds.${source.kind}`)}
-                </Text>
+                <Text classes="text-muted">{t(`sources.kinds.${source.kind}`)}</Text>
               </View>
             )}
+            <StatusPill tone={condition.tone} label={condition.label} />
           </View>
-          <StatusPill tone={condition.tone} label={condition.label} />
-          <Icon icon={Ellipsis} color="muted" size={20} />
         </View>
       </Touchable>
     </Card>

@@ -8,6 +8,7 @@ import { CardGrid } from '../../components/CardGrid';
 import { EmptyState } from '../../components/EmptyState';
 import { useOpenOverlay } from '../../components/overlay/overlay-context';
 import { ShowPage } from '../../components/show/ShowPage';
+import { useFontScale } from '../../components/text-system';
 import { Text } from '../../components/Text';
 import { useShow } from '../../hooks/use-runtime';
 import { useTheme } from '../../theme/theme';
@@ -19,6 +20,7 @@ import { SourceCard } from './SourceCard';
 export function SourcesScreen(): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const fontScale = useFontScale();
   const openOverlay = useOpenOverlay();
   const sources = useShow((document) => document.sources);
   const addButton = (
@@ -43,7 +45,7 @@ export function SourcesScreen(): ReactElement {
       <WaitingPhonesNotice />
       <CardGrid
         items={sources}
-        minCardWidth={264}
+        minCardWidth={264 * fontScale}
         gap={12}
         contentContainerStyle={tw('grow px-1.5 pb-1.5')}
         renderCard={(source) => <SourceCard source={source} />}

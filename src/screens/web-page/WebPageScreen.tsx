@@ -7,7 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { ShowPage } from '../../components/show/ShowPage';
-import { Text } from '../../components/Text';
+import { CONSOLE_FONT_SCALE, Text } from '../../components/Text';
+import { MaxFontScaleContext } from '../../components/text-system';
 import { BusMonitor } from '../../components/video/BusMonitor';
 import { FRAME_ASPECT_RATIO } from '../../domain/document/video-settings';
 import { findSource } from '../../domain/source/source-edits';
@@ -32,21 +33,23 @@ export function WebPageScreen({ route }: StackScreenProps<ShowRoutes, 'WebPage'>
   const isOnAir = useTally(sourceId) === 'program';
   const [area, onLayout] = useMeasuredSize();
   useSuspendedShortcuts();
-  const isSideways = isPhone && isLandscape;
+  const isLandscapePhone = isPhone && isLandscape;
 
   return (
     <ShowPage title={source?.name ?? t('sources.kinds.web')}>
-      <View style={tw('flex-1 gap-3 px-3 pb-3', isSideways && 'flex-row')}>
+      <View style={tw('flex-1 gap-3 px-3 pb-3', isLandscapePhone && 'flex-row')}>
         <View onLayout={onLayout} style={tw('flex-1 items-center justify-center')}>
           {source?.kind === 'web' && area.width > 0 && (
-            <PageStage
-              source={source}
-              width={Math.min(area.width, area.height * FRAME_ASPECT_RATIO)}
-            />
+            <MaxFontScaleContext value={CONSOLE_FONT_SCALE}>
+              <PageStage
+                source={source}
+                width={Math.min(area.width, area.height * FRAME_ASPECT_RATIO)}
+              />
+            </MaxFontScaleContext>
           )}
         </View>
-        <View style={tw('gap-3', isSideways && 'w-64', !isPhone && 'flex-row')}>
-          <BusMonitor bus="program" classes={!isSideways && 'w-60 self-center'} />
+        <View style={tw('gap-3', isLandscapePhone && 'w-64', !isPhone && 'flex-row')}>
+          <BusMonitor bus="program" classes={!isLandscapePhone && 'w-60 self-center'} />
           <View style={tw('grow gap-2', !isPhone && 'flex-1')}>
             <View style={tw('flex-row items-center gap-2 pl-1')}>
               <View style={tw('flex-1')}>
@@ -65,7 +68,10 @@ export function WebPageScreen({ route }: StackScreenProps<ShowRoutes, 'WebPage'>
               />
             </View>
             <View
-              style={tw('grow flex-row gap-2', !isSideways && (isPhone ? 'min-h-32' : 'min-h-20'))}
+              style={tw(
+                'grow flex-row gap-2',
+                !isLandscapePhone && (isPhone ? 'min-h-32' : 'min-h-20'),
+              )}
             >
               <Button
                 size="large"

@@ -4,20 +4,10 @@ import { isProOnlyInput } from '../../domain/entitlement/gates';
 import { isNdiSource, type NdiSource } from '../../domain/ndi/ndi-source';
 import { SIGNAL_LOSS_POLICY } from '../../domain/source/signal-loss';
 import { findSource } from '../../domain/source/source-edits';
-import { getVisibleSourceIds } from '../../domain/switcher/tally';
 import type { Stores } from '../../stores/create-stores';
-import { getActiveOutputIds } from '../../stores/output-store';
 import { omitKey } from '../../utils/omit-key';
 import type { ServiceContext } from '../service-context';
-import { getSourceTally, subscribeToTally } from '../source/source-tally';
-
-function isRoutedToOutput(stores: Stores, document: ShowDocument, sourceId: string): boolean {
-  const activeIds = getActiveOutputIds(stores.outputs.getState());
-  return document.outputs.some(
-    ({ id, matrixSource }) =>
-      activeIds.includes(id) && getVisibleSourceIds(document, matrixSource).includes(sourceId),
-  );
-}
+import { getRoutedOutputs, getSourceTally, subscribeToTally } from '../source/source-tally';
 
 function buildDescriptor(
   stores: Stores,
@@ -25,7 +15,8 @@ function buildDescriptor(
   { id, ndiName, ndiMode }: NdiSource,
 ): NdiSourceDescriptor {
   const tally = getSourceTally(stores, id);
-  const isInUse = tally !== 'idle' || isRoutedToOutput(stores, document, id);
+  const isInUse =
+    tally !== 'idle' || getRoutedOutputs(document, stores.outputs.getState(), id).length > 0;
   return {
     id,
     kind: 'ndi',

@@ -1,9 +1,10 @@
 import type { ShowDocument } from '../../domain/document/document-schema';
 import { getShowVideoSettings } from '../../domain/entitlement/gates';
 import { countEncoders } from '../../domain/output/encoder-count';
-import type { Output } from '../../domain/output/output-schema';
+import type { Output, OutputKind } from '../../domain/output/output-schema';
+import { i18n } from '../../i18n';
 import { getNdiOutputMode } from '../../stores/ndi-store';
-import { getActiveOutputIds } from '../../stores/output-store';
+import { getActiveOutputIds, getOutputStatus } from '../../stores/output-store';
 import { assertEncoderCount } from '../account/gate-checks';
 import type { ServiceContext } from '../service-context';
 import { getUserMessage } from '../user-error';
@@ -46,17 +47,31 @@ export function createOutputSupervisor(
     }
   });
 
-  for (const [kind, { availability }] of Object.entries(drivers)) {
-    const applyAvailability = (): void => {
-      stores.outputs.setState(({ unavailableReasons }) => ({
-        unavailableReasons: { ...unavailableReasons, [kind]: availability?.getUnavailableReason() },
-      }));
-      getOutputs()
-        .filter((output) => output.kind === kind)
-        .forEach(({ id }) => runners.get(id)?.handleAvailabilityChange());
-    };
-    applyAvailability();
-    availability?.subscribe(applyAvailability);
+  /** An output that was refused for `reason` stays marked as not started, without the old cause. */
+  function updateRefusal(outputId: string, reason: string): void {
+    const status = getOutputStatus(stores.outputs.getState(), outputId);
+    if (status.state === 'idle' && status.validationMessage === reason) {
+      const validationMessage = i18n.t('outputs.errors.availableAgain');
+      setOutputStatus(stores, outputId, { state: 'idle', validationMessage });
+    }
+  }
+
+  function applyAvailability(kind: OutputKind): void {
+    const { unavailableReasons } = stores.outputs.getState();
+    const previousReason = unavailableReasons[kind];
+    const reason = drivers[kind].availability?.getUnavailableReason();
+    stores.outputs.setState({ unavailableReasons: { ...unavailableReasons, [kind]: reason } });
+    for (const { id } of getOutputs().filter((output) => output.kind === kind)) {
+      runners.get(id)?.handleAvailabilityChange();
+      if (previousReason && !reason) {
+        updateRefusal(id, previousReason);
+      }
+    }
+  }
+
+  for (const kind of Object.keys(drivers) as OutputKind[]) {
+    applyAvailability(kind);
+    drivers[kind].availability?.subscribe(() => applyAvailability(kind));
   }
 
   function assertEncoderAvailable(document: ShowDocument, output: Output): void {

@@ -1,20 +1,30 @@
 import type { ShowDocument } from '../../domain/document/document-schema';
+import { isStreamOutput, type Output } from '../../domain/output/output-schema';
 import { getTally, getVisibleSourceIds, type Tally } from '../../domain/switcher/tally';
 import type { Stores } from '../../stores/create-stores';
 import { getOutputStatus, isOutputActive, type OutputState } from '../../stores/output-store';
 
-/** Returns whether a running stream has the source itself, not a bus, as its matrix source. */
-export function isRoutedToStream(
+type OutputStatuses = Pick<OutputState, 'statuses'>;
+
+/** Returns the running outputs that have the source itself, not a bus, as their matrix source. */
+export function getRoutedOutputs(
   document: ShowDocument,
-  outputState: Pick<OutputState, 'statuses'>,
+  outputState: OutputStatuses,
   sourceId: string,
-): boolean {
-  return document.outputs.some(
-    ({ id, kind, matrixSource }) =>
-      (kind === 'rtmp' || kind === 'srt') &&
+): Output[] {
+  return document.outputs.filter(
+    ({ id, matrixSource }) =>
       isOutputActive(getOutputStatus(outputState, id)) &&
       getVisibleSourceIds(document, matrixSource).includes(sourceId),
   );
+}
+
+export function isRoutedToStream(
+  document: ShowDocument,
+  outputState: OutputStatuses,
+  sourceId: string,
+): boolean {
+  return getRoutedOutputs(document, outputState, sourceId).some(isStreamOutput);
 }
 
 /** Returns the tally to send to a phone or an NDI sender. */

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createColorSource, createShow } from '../../../../test/factories';
 import { press, renderApp, typeText } from '../../../../test/render-app';
 import { openTestShow } from '../../../../test/test-runtime';
@@ -16,6 +16,17 @@ it('M7: names a refused file and the cause', async () => {
   await press('Add source');
   await press('Video file');
   expect(screen.getByRole('alert')).toHaveTextContent(/^“Intro.mp4” is damaged or incomplete/);
+});
+
+it('reports an import that fails after its sheet was closed', async () => {
+  const { platform, stores } = await renderSources();
+  let failCopy = () => {};
+  platform.fileSystem.importFile = () => new Promise((_, reject) => (failCopy = reject));
+  await press('Add source');
+  await press('Video file');
+  await press('Close');
+  await act(async () => failCopy());
+  expect(stores.toasts.getState().toast?.message).toMatch(/^“Intro.mp4” couldn’t be copied/);
 });
 
 it('refuses a colour that is not hex', async () => {

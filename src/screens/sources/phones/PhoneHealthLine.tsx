@@ -14,7 +14,7 @@ export function PhoneHealthLine({ source }: { source: PhoneSource }): ReactEleme
   const { isPaired, linkQuality, batteryPercent: percent } = usePhoneHealth(source);
   const hasLeft = !isPaired && linkQuality === 'offline';
   return (
-    <View style={tw('flex-row items-center gap-1.5')}>
+    <View style={tw('max-w-full flex-row items-center gap-1.5')}>
       <LinkIcon quality={linkQuality} />
       <Text numberOfLines={1} classes="mr-1 shrink text-muted">
         {t(hasLeft ? 'phones.notPaired' : `phones.link.${linkQuality}`)}

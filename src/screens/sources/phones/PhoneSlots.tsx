@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../../components/Button';
 import { Icon, IconBox } from '../../../components/Icon';
-import { Text } from '../../../components/Text';
+import { CONSOLE_FONT_SCALE, Text } from '../../../components/Text';
+import { useFontScale } from '../../../components/text-system';
 import { Touchable } from '../../../components/Touchable';
 import { VideoFrame } from '../../../components/video/VideoFrame';
 import type { SessionCamera } from '../../../domain/camera/camera-session';
@@ -73,10 +74,11 @@ export function WaitingSlot({
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { phones } = useRuntime().services;
+  const hasLargeText = useFontScale() > CONSOLE_FONT_SCALE;
   const runTask = useToastOnError();
   return (
     <View style={tw(SLOT_CLASSES, 'border-accent bg-accent-soft')}>
-      <IconBox icon={Smartphone} />
+      {!hasLargeText && <IconBox icon={Smartphone} />}
       <SlotText name={name}>
         <Text role="status" numberOfLines={1} classes="text-video-muted">
           {t('phones.pairing.wantsToJoin')}

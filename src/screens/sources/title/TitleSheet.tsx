@@ -103,7 +103,9 @@ export function TitleSheet({ source }: TitleSheetProps): ReactElement {
       {isOnAir && <Notice tone="warning" message={t('graphics.title.onAir')} />}
       <View style={tw('gap-4', hasColumns && 'flex-row')}>
         <View style={tw('gap-2.5', hasColumns && 'flex-1')}>
-          <TitlePreview {...content} heading={heading} subheading={subheading} />
+          <View style={tw(isPhone && isLandscape && 'w-52 self-center')}>
+            <TitlePreview {...content} heading={heading} subheading={subheading} />
+          </View>
           <TemplatePicker
             value={values.template}
             color={content.color}

@@ -14,7 +14,17 @@ const SLOT_ROWS = [
 ];
 const STORE_HOLD_MS = 700;
 
-function PresetButton({ sourceId, slot }: { sourceId: string; slot: number }): ReactElement {
+interface PresetGridProps {
+  sourceId: string;
+  /** Shortens the hint on an empty slot. */
+  isCompact?: boolean;
+}
+
+function PresetButton({
+  sourceId,
+  isCompact,
+  slot,
+}: PresetGridProps & { slot: number }): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { platform, services, stores } = useRuntime();
@@ -59,8 +69,8 @@ function PresetButton({ sourceId, slot }: { sourceId: string; slot: number }): R
           <Text font="semibold" maxFontSizeMultiplier={CONSOLE_FONT_SCALE}>
             {slot}
           </Text>
-          <Text allowFontScaling={false} classes="px-2 text-center text-xs text-muted">
-            {t('ndi.ptz.holdToStore')}
+          <Text numberOfLines={1} maxFontSizeMultiplier={1} classes="text-xs text-muted">
+            {t(isCompact ? 'ndi.ptz.hold' : 'ndi.ptz.holdToStore')}
           </Text>
         </>
       )}
@@ -69,14 +79,14 @@ function PresetButton({ sourceId, slot }: { sourceId: string; slot: number }): R
 }
 
 /** A slot without a thumbnail is recalled too, because the camera may have been set up elsewhere. */
-export function PresetGrid({ sourceId }: { sourceId: string }): ReactElement {
+export function PresetGrid(props: PresetGridProps): ReactElement {
   const { tw } = useTheme();
   return (
     <View style={tw('flex-1 justify-center gap-1.5')}>
       {SLOT_ROWS.map((slots) => (
-        <View key={slots[0]} style={tw('max-h-24 min-h-11 flex-1 flex-row gap-1.5')}>
+        <View key={slots[0]} style={tw('max-h-18 min-h-11 flex-1 flex-row gap-1.5')}>
           {slots.map((slot) => (
-            <PresetButton key={slot} sourceId={sourceId} slot={slot} />
+            <PresetButton key={slot} {...props} slot={slot} />
           ))}
         </View>
       ))}

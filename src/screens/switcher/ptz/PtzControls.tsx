@@ -80,7 +80,11 @@ function CompactLayout({ camera, size, isOnAir }: LayoutProps): ReactElement {
             onPress={() => setShowsPresets(!showsPresets)}
           />
         </View>
-        {showsPresets ? <PresetGrid sourceId={camera.id} /> : <LensControls isOnAir={isOnAir} />}
+        {showsPresets ? (
+          <PresetGrid isCompact sourceId={camera.id} />
+        ) : (
+          <LensControls isOnAir={isOnAir} />
+        )}
       </View>
     </View>
   );

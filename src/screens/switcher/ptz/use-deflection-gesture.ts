@@ -35,7 +35,7 @@ export function useDeflectionGesture({
     [ptz, action],
   );
 
-  function followFinger(position: Point): void {
+  function updateDeflection(position: Point): void {
     const nextDeflection = getDeflection(position);
     isTouched.current = true;
     setDeflection(nextDeflection);
@@ -46,8 +46,8 @@ export function useDeflectionGesture({
     .runOnJS(true)
     .enabled(!isLocked)
     .minDistance(0)
-    .onBegin(followFinger)
-    .onUpdate(followFinger)
+    .onBegin(updateDeflection)
+    .onUpdate(updateDeflection)
     .onFinalize(() => {
       isTouched.current = false;
       setDeflection(null);

@@ -16,7 +16,7 @@ it('stays on air while a stream reconnects, when Android would refuse a new star
   expect(show.platform.backgroundExecution.onAirChanges).toEqual([true]);
 });
 
-it('goes off air when the last output gives up', async () => {
+it('goes off air when the last output times out', async () => {
   show.reportFailure();
   await jest.advanceTimersByTimeAsync(300_000);
   expect(show.platform.backgroundExecution.onAirChanges).toEqual([true, false]);

@@ -95,6 +95,17 @@ describe('Go live', () => {
     ]);
   });
 
+  it('stops giving offline as the cause once the network returns', async () => {
+    const streamId = await show.addStream();
+    show.platform.network.setOnline(false);
+    await show.outputs.startEnabledOutputs();
+    show.platform.network.setOnline(true);
+    expect(show.getStatus(streamId)).toEqual({
+      state: 'idle',
+      validationMessage: 'It didn’t start earlier. You can start it now.',
+    });
+  });
+
   it('skips an output that is removed while an earlier one starts', async () => {
     const secondRecorder = createRecordOutput('Second');
     show.outputs.saveOutput(secondRecorder);

@@ -111,7 +111,7 @@ it('check 7: reconnects at once when the network returns', async () => {
   expect(show.getStatus(streamId).state).toBe('live');
 });
 
-it('does not give up while the app is in the background, and retries on its return', async () => {
+it('does not time out while the app is in the background, and retries on its return', async () => {
   show.platform.lifecycle.setForeground(false);
   show.reportFailure();
   await failAttempts(400);

@@ -3,13 +3,13 @@ import type { ColorName } from '../../theme/colors';
 
 export type DisplayedTally = Tally | 'offline';
 
-interface TallyLook {
+interface TallyStyle {
   border: string;
   pill: string;
   color: ColorName;
 }
 
-export const TALLY_LOOKS: Record<DisplayedTally, TallyLook> = {
+export const TALLY_STYLES: Record<DisplayedTally, TallyStyle> = {
   program: { border: 'border-program', pill: 'bg-program-fill', color: 'on-fill' },
   preview: { border: 'border-preview', pill: 'bg-preview', color: 'on-key' },
   idle: { border: 'border-transparent', pill: 'bg-control', color: 'on-fill' },
