@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useAppStore } from '../hooks/use-runtime';
 import { Notice } from './Notice';
 import { OpenSettingsButton } from './OpenSettingsButton';
+import { CONSOLE_FONT_SCALE } from './Text';
+import { MaxFontScaleContext } from './text-system';
 
 interface LocalNetworkNoticeProps {
   classes?: ClassValue;
@@ -17,11 +19,13 @@ export function LocalNetworkNotice({ classes }: LocalNetworkNoticeProps): ReactE
     return null;
   }
   return (
-    <Notice
-      tone="warning"
-      message={t('phones.localNetworkDenied')}
-      action={<OpenSettingsButton variant="link" classes="-mr-3" />}
-      classes={classes}
-    />
+    <MaxFontScaleContext value={CONSOLE_FONT_SCALE}>
+      <Notice
+        tone="warning"
+        message={t('phones.localNetworkDenied')}
+        action={<OpenSettingsButton variant="link" classes="-mr-3" />}
+        classes={classes}
+      />
+    </MaxFontScaleContext>
   );
 }
