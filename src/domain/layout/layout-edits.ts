@@ -2,6 +2,8 @@ import { createId } from '../../utils/create-id';
 import type { ShowDocument } from '../document/document-schema';
 import { BLACK_SOURCE_ID } from '../document/fields';
 import { findSource, removeSource } from '../source/source-edits';
+import type { Source } from '../source/source-schema';
+import { isWipeClip } from '../switcher/transition-settings';
 import { MAX_LAYER_COUNT, type Layer, type Layout } from './layout-schema';
 
 export type LayerRectangle = Pick<Layer, 'x' | 'y' | 'w' | 'h'>;
@@ -25,10 +27,21 @@ export function createLayer(sourceId: string, rectangle: LayerRectangle): Layer 
   return { id: createId(), sourceId, ...rectangle, ...NO_CROP, ...PLAIN_STYLE };
 }
 
-/** Returns the show's first source that `layout` does not use yet, or black. */
+/** Lower is better: cameras, then other pictures, then titles and wipe clips. */
+function getLayerRank(source: Source): number {
+  if (source.kind === 'camera' || source.kind === 'ndi') {
+    return 0;
+  }
+  return source.kind === 'title' || isWipeClip(source) ? 2 : 1;
+}
+
+/** Returns the best-ranked source that `layout` does not use yet, or black. */
 export function pickUnusedSourceId(document: ShowDocument, layout: Layout): string {
   const usedIds = [layout.backgroundSourceId, ...layout.layers.map(({ sourceId }) => sourceId)];
-  return document.sources.find(({ id }) => !usedIds.includes(id))?.id ?? BLACK_SOURCE_ID;
+  const [source] = document.sources
+    .filter(({ id }) => !usedIds.includes(id))
+    .sort((first, second) => getLayerRank(first) - getLayerRank(second));
+  return source?.id ?? BLACK_SOURCE_ID;
 }
 
 export function setLayers(layout: Layout, layers: Layer[]): Layout {

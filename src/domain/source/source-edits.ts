@@ -18,13 +18,24 @@ export function findComposition(
   );
 }
 
-/** Mutates `document`. While an output runs, the buses stay as they are. */
+function isOverlayTitle(source: Source): boolean {
+  return source.kind === 'title' && source.content.template !== 'card';
+}
+
+/**
+ * Mutates `document`. The first overlay title fills an empty key, which stays off. While an output
+ * runs, the buses stay as they are.
+ */
 export function addSource(
   document: ShowDocument,
   source: Source,
   { isOutputRunning }: { isOutputRunning: boolean },
 ): void {
   const isFirstSource = document.sources.length === 0;
+  if (!document.dskSourceId && isOverlayTitle(source) && !document.sources.some(isOverlayTitle)) {
+    document.dskSourceId = source.id;
+    document.dskOn = false;
+  }
   document.sources.push(source);
   document.multiview.tiles = fillFreeTile(document.multiview.tiles, source.id);
   assignChannel(document, source, { isOutputRunning });

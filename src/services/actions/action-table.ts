@@ -17,6 +17,11 @@ import {
   isSelectedClipPlaying,
   toggleSelectedClipLoop,
 } from '../source/clip-control';
+import {
+  findMissingMediaReason,
+  findSelectedPage,
+  stepSelectedMedia,
+} from '../source/page-control';
 import type { Action } from './action';
 import { selectTransitionType } from './select-transition';
 
@@ -33,6 +38,21 @@ function findMissingClipReason(stores: Stores): string | undefined {
   return findSelectedClip(stores)
     ? undefined
     : i18n.t(`switcher.media.noClip.${stores.selection.getState().bus}`);
+}
+
+function createStepAction(id: 'stepBackward' | 'stepForward', offset: 1 | -1): Action {
+  const labels = createLabels(id);
+  return {
+    ...labels,
+    getShortLabel: (stores) =>
+      findSelectedPage(stores)
+        ? i18n.t(offset > 0 ? 'graphics.web.next' : 'graphics.web.previous')
+        : labels.getShortLabel(stores),
+    findDisabledReason: findMissingMediaReason,
+    // A held key would skip slides.
+    isRepeatable: (stores) => findSelectedClip(stores) !== undefined,
+    run: (context) => stepSelectedMedia(context, offset),
+  };
 }
 
 function previewAdjacentTile({ stores }: ServiceContext, offset: 1 | -1): void {
@@ -135,18 +155,8 @@ export const ACTIONS: Record<ActionId, Action> = {
     findDisabledReason: findMissingClipReason,
     run: (context) => controlSelectedClip(context, { action: 'seek', positionUs: 0 }),
   },
-  stepBackward: {
-    ...createLabels('stepBackward'),
-    shortcut: { key: 'Left' },
-    findDisabledReason: findMissingClipReason,
-    run: (context) => controlSelectedClip(context, { action: 'step', frameCount: -1 }),
-  },
-  stepForward: {
-    ...createLabels('stepForward'),
-    shortcut: { key: 'Right' },
-    findDisabledReason: findMissingClipReason,
-    run: (context) => controlSelectedClip(context, { action: 'step', frameCount: 1 }),
-  },
+  stepBackward: { ...createStepAction('stepBackward', -1), shortcut: { key: 'Left' } },
+  stepForward: { ...createStepAction('stepForward', 1), shortcut: { key: 'Right' } },
   toggleControlledBus: {
     ...createLabels('toggleControlledBus'),
     getShortLabel: (stores) => i18n.t(`common.${stores.selection.getState().bus}`),

@@ -12,6 +12,8 @@ export interface Action {
   getShortLabel(stores: Stores): string;
   /** Returns text for the operator while the action cannot run. */
   findDisabledReason?(stores: Stores): string | undefined;
+  /** Whether a held key repeats. Otherwise it acts once, so a held Space cannot flicker. */
+  isRepeatable?(stores: Stores): boolean;
   isActive?(stores: Stores): boolean;
   /** Whether the active state changes what is on air, which marks it red. */
   isOnAirWhenActive?: boolean;

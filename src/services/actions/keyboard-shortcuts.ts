@@ -15,9 +15,6 @@ export const KEY_BINDINGS = Object.entries(ACTIONS).flatMap(
 const LOCK_BINDINGS = KEY_BINDINGS.filter(({ actionId }) => ACTIONS[actionId].isAllowedWhileLocked);
 const NO_BINDINGS: KeyBinding[] = [];
 
-/** Holding any other key acts once, so a held Space cannot flicker between two cameras. */
-const REPEATING_ACTION_IDS: readonly ActionId[] = ['stepBackward', 'stepForward'];
-
 /** Runs the action table's shortcuts while a show is open. */
 export function startKeyboardShortcuts(context: ServiceContext): void {
   const { platform, stores } = context;
@@ -45,7 +42,7 @@ export function startKeyboardShortcuts(context: ServiceContext): void {
         const actionId = bindings.find(
           ({ shortcut }) => shortcut.key === key && shortcut.modifier === modifier,
         )?.actionId;
-        if (actionId && (!isRepeat || REPEATING_ACTION_IDS.includes(actionId))) {
+        if (actionId && (!isRepeat || ACTIONS[actionId].isRepeatable?.(stores))) {
           runAction(context, actionId);
         }
       },

@@ -1,6 +1,6 @@
 import { createUniqueName } from '../../domain/document/fields';
 import { findLayout, removeLayout, saveLayout } from '../../domain/layout/layout-edits';
-import { createLayout, findPreset } from '../../domain/layout/layout-presets';
+import { createLayout, findPreset, type PresetName } from '../../domain/layout/layout-presets';
 import { MAX_LAYOUT_COUNT, type Layout } from '../../domain/layout/layout-schema';
 import { i18n } from '../../i18n';
 import { createId } from '../../utils/create-id';
@@ -12,6 +12,8 @@ import { UserError } from '../user-error';
 export interface LayoutService {
   /** Opens the editor on a layout that is not in the show yet. */
   startNewLayout(): void;
+  /** Adds a layout of the show's sources and puts it on Preview. */
+  addPresetLayout(presetName: PresetName): void;
   /** Saves the editor's draft, which is on air at once if its layout is, and closes the editor. */
   saveDraft(): void;
   /** Adds the layout or replaces the one with its id. Makes the name unique within the show. */
@@ -44,6 +46,14 @@ export function createLayoutService({ stores }: ServiceContext): LayoutService {
       if (document) {
         checkLayoutLimit(document.layouts);
         stores.layoutEditor.getState().openEditor(createLayout(document, 'sideBySide', ''));
+      }
+    },
+    addPresetLayout(presetName) {
+      const document = getEditableDocument();
+      if (document) {
+        const layout = createLayout(document, presetName, '');
+        service.saveLayout(layout);
+        stores.switcher.getState().selectPreview(layout.id);
       }
     },
     saveDraft() {

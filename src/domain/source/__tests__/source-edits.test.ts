@@ -1,4 +1,5 @@
 import { createColorSource, createMediaSource, createShow } from '../../../../test/factories';
+import { createTitleSource } from '../../../../test/graphics-factories';
 import { BLACK_SOURCE_ID } from '../../document/fields';
 import { addSource, removeSource } from '../source-edits';
 
@@ -44,4 +45,24 @@ it('leaves no reference to a removed source', () => {
   document.outputs[0].matrixSource = clip.id;
   removeSource(document, clip.id);
   expect(JSON.stringify(document)).not.toContain(clip.id);
+});
+
+describe('the key of a show that gets a title', () => {
+  it('takes the first title that is not a full card, and stays off', () => {
+    const sources = [createTitleSource({ template: 'card' }), createTitleSource()];
+    expect(createShow(sources)).toMatchObject({ dskSourceId: sources[1].id, dskOn: false });
+  });
+
+  it('keeps a source that the operator chose', () => {
+    const logo = createColorSource();
+    const document = createShow([logo], { dskSourceId: logo.id, dskOn: true });
+    addSource(document, createTitleSource(), { isOutputRunning: false });
+    expect(document).toMatchObject({ dskSourceId: logo.id, dskOn: true });
+  });
+
+  it('stays empty if the operator cleared it after the first title', () => {
+    const document = createShow([createTitleSource()], { dskSourceId: null });
+    addSource(document, createTitleSource(), { isOutputRunning: false });
+    expect(document.dskSourceId).toBeNull();
+  });
 });

@@ -6,18 +6,25 @@ import { Icon } from '../../../components/Icon';
 import { useLayoutActions } from '../../../components/layout/use-layout-actions';
 import { SectionLabel, Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import type { PresetName } from '../../../domain/layout/layout-presets';
+import type { Layout } from '../../../domain/layout/layout-schema';
 import { useMeasuredSize } from '../../../hooks/use-measured-size';
 import { useShow } from '../../../hooks/use-runtime';
 import { useScreenClass } from '../../../hooks/use-screen-class';
 import { useTheme } from '../../../theme/theme';
 import { LayerBar } from './LayerBar';
 import { LayoutButton } from './LayoutButton';
+import { PresetButton } from './PresetButton';
 import { usePreviewLayout } from './use-preview-layout';
 
 const MIN_GRID_CELL_WIDTH = 96;
 const MIN_PHONE_GRID_HEIGHT = 120;
 const STRIP_CELL_WIDTH = 98;
 const MIN_CAPTIONED_STRIP_HEIGHT = 74;
+/** Offered until the show has a layout. */
+const STARTER_PRESET_NAMES: PresetName[] = ['sideBySide', 'pictureInPicture', 'quad'];
+
+type Cell = Layout | PresetName | 'new';
 
 function NewLayoutButton(): ReactElement {
   const { t } = useTranslation();
@@ -36,6 +43,17 @@ function NewLayoutButton(): ReactElement {
   );
 }
 
+function CellButton({ cell, hasCaption }: { cell: Cell; hasCaption: boolean }): ReactElement {
+  if (cell === 'new') {
+    return <NewLayoutButton />;
+  }
+  return typeof cell === 'string' ? (
+    <PresetButton presetName={cell} hasCaption={hasCaption} />
+  ) : (
+    <LayoutButton layout={cell} hasCaption={hasCaption} />
+  );
+}
+
 /** Fills the Switch panel's free space: a grid, or one row on a phone that has no room for two. */
 export function LayoutButtons(): ReactElement {
   const { t } = useTranslation();
@@ -47,6 +65,7 @@ export function LayoutButtons(): ReactElement {
   const isStrip = isPhone && height < MIN_PHONE_GRID_HEIGHT;
   const hasCaptions = !isStrip || height >= MIN_CAPTIONED_STRIP_HEIGHT;
   const columnCount = isStrip ? 1 : Math.max(2, Math.floor(width / MIN_GRID_CELL_WIDTH));
+  const cells: Cell[] = [...(layouts.length > 0 ? layouts : STARTER_PRESET_NAMES), 'new'];
 
   return (
     <View style={tw('flex-1 gap-2')}>
@@ -61,20 +80,16 @@ export function LayoutButtons(): ReactElement {
           windowSize={3}
           initialNumToRender={isStrip ? 5 : 3}
           showsHorizontalScrollIndicator={false}
-          data={[...layouts, null]}
-          keyExtractor={(layout) => layout?.id ?? 'new'}
-          renderItem={({ item: layout }) => (
+          data={cells}
+          keyExtractor={(cell) => (typeof cell === 'string' ? cell : cell.id)}
+          renderItem={({ item: cell }) => (
             <View
               style={[
                 tw('px-1', !isStrip && 'pb-1.5'),
                 { width: isStrip ? STRIP_CELL_WIDTH : `${100 / columnCount}%` },
               ]}
             >
-              {layout ? (
-                <LayoutButton layout={layout} hasCaption={hasCaptions} />
-              ) : (
-                <NewLayoutButton />
-              )}
+              <CellButton cell={cell} hasCaption={hasCaptions} />
             </View>
           )}
           ListFooterComponent={

@@ -8,6 +8,7 @@ import { useMeasuredSize } from '../../../hooks/use-measured-size';
 import { useRuntime } from '../../../hooks/use-runtime';
 import { useScreenClass } from '../../../hooks/use-screen-class';
 import { findSelectedClip } from '../../../services/source/clip-control';
+import { findSelectedPage } from '../../../services/source/page-control';
 import { useTheme } from '../../../theme/theme';
 import { ActionButton } from '../ActionButton';
 import { BusSelector } from '../panels/BusSelector';
@@ -15,7 +16,8 @@ import { PanelHeader } from '../panels/PanelHeader';
 import { JogDial } from '../wheel/clip-target';
 import { DialDiameterContext } from '../wheel/WheelDial';
 import { ClipReadout } from './ClipReadout';
-import { NoClip } from './NoClip';
+import { NoMedia } from './NoMedia';
+import { PageControls } from './PageControls';
 import { ScrubBar } from './ScrubBar';
 
 const TRANSPORT_ACTION_IDS = [
@@ -56,14 +58,18 @@ export function MediaPanel(): ReactElement {
   const { isPhone } = useScreenClass();
   const { selectChannel } = useRuntime().stores.selection.getState();
   const clip = useConsoleState(findSelectedClip);
+  const page = useConsoleState(findSelectedPage);
   // Opening the panel takes the control wheel back from a mixer channel.
   useFocusEffect(useCallback(() => selectChannel(null), [selectChannel]));
 
+  if (page) {
+    return <PageControls page={page} />;
+  }
   if (!clip) {
     return (
       <View style={tw('flex-1 gap-1.5')}>
-        <PanelHeader title={t('switcher.media.noClipTitle')} />
-        <NoClip />
+        <PanelHeader title={t('switcher.media.noMediaTitle')} />
+        <NoMedia />
       </View>
     );
   }

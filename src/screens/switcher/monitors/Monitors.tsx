@@ -8,6 +8,7 @@ import { useAppStore } from '../../../hooks/use-runtime';
 import { useTheme } from '../../../theme/theme';
 import { ButtonContent } from '../ButtonContent';
 import { PreviewLayers } from '../layouts/PreviewLayers';
+import { ClipCountdown } from './ClipCountdown';
 import { SafeAreaGuides } from './SafeAreaGuides';
 import { SourceFaultBadge } from './SourceFaultBadge';
 
@@ -38,6 +39,7 @@ export function ProgramMonitor({ isCompact, classes }: MonitorProps): ReactEleme
     <BusMonitor bus="program" isCompact={isCompact} classes={classes}>
       <SafeAreaGuides />
       <SourceFaultBadge bus="program" />
+      <ClipCountdown />
       {isFadedToBlack && (
         <View style={tw('absolute inset-0 items-center justify-center')}>
           <View style={tw('flex-row items-center gap-2 rounded-badge bg-scrim px-2.5 py-1.5')}>
