@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { formatDecibels } from '../../domain/audio/decibels';
 import { getFaderLevel, getFaderPosition, stepFaderLevel } from '../../domain/audio/fader-taper';
@@ -9,11 +9,9 @@ import { useMeasuredSize } from '../../hooks/use-measured-size';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
 import { getAdjustableProps } from '../adjustable';
-import { Text } from '../Text';
+import { FaderMarks } from './FaderMarks';
 
 const CAP_LENGTHS = { vertical: 40, horizontal: 24 };
-const MARK_LEVELS_DB = [10, 5, 0, -5, -10, -20, -30, -50];
-const SCALE_LINE_HEIGHT = 12;
 
 interface FaderProps {
   /** Whose fader it is, such as "Channel 1". */
@@ -56,18 +54,6 @@ export function Fader({
     onMove: (nextPosition) => onChange(getFaderLevel(nextPosition)),
   });
 
-  function getMarkOffset(markDb: number): number {
-    return capLength / 2 + getFaderPosition(markDb) * travel;
-  }
-
-  function getMarkStyle(markDb: number): ViewStyle {
-    const offset = getMarkOffset(markDb);
-    const length = markDb === 0 ? 26 : 14;
-    return isVertical
-      ? { bottom: offset, width: length, height: 1 }
-      : { left: offset, width: 1, height: length };
-  }
-
   const capStyle = isVertical
     ? { bottom: 0, width: 28, height: capLength, transform: [{ translateY: -position * travel }] }
     : { left: 0, width: capLength, height: 28, transform: [{ translateX: position * travel }] };
@@ -90,30 +76,12 @@ export function Fader({
         )}
       >
         <View style={tw(isVertical ? 'w-7 items-center' : 'h-7 justify-center')}>
-          {MARK_LEVELS_DB.map((markDb) => (
-            <View
-              key={markDb}
-              style={[
-                tw('absolute bg-muted', markDb === 0 ? 'opacity-60' : 'opacity-20'),
-                getMarkStyle(markDb),
-              ]}
-            />
-          ))}
-          {hasScale &&
-            MARK_LEVELS_DB.map((markDb) => (
-              <Text
-                key={markDb}
-                font="mono"
-                allowFontScaling={false}
-                classes="absolute right-7.5 w-6 text-right text-[10px] text-muted"
-                style={{
-                  bottom: getMarkOffset(markDb) - SCALE_LINE_HEIGHT / 2,
-                  lineHeight: SCALE_LINE_HEIGHT,
-                }}
-              >
-                {formatDecibels(markDb).replace('.0', '')}
-              </Text>
-            ))}
+          <FaderMarks
+            isVertical={isVertical}
+            hasLabels={hasScale}
+            startOffset={capLength / 2}
+            travel={travel}
+          />
           <View style={tw('rounded-full bg-inset', isVertical ? 'w-1 flex-1' : 'h-1')} />
           <View
             style={[

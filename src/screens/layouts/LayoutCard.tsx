@@ -12,11 +12,14 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { Layout } from '../../domain/layout/layout-schema';
 import { useRuntime, useShow } from '../../hooks/use-runtime';
+import { useScreenClass } from '../../hooks/use-screen-class';
 import { useTheme } from '../../theme/theme';
 
+/** On a phone, the name needs the width, so only the menu moves the layout. */
 export function LayoutCard({ layout }: { layout: Layout }): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const { isPhone } = useScreenClass();
   const { moveLayout } = useRuntime().services.layouts;
   const { editLayout, openLayoutMenu } = useLayoutActions();
   const { id, name, layers, is3d } = layout;
@@ -37,14 +40,14 @@ export function LayoutCard({ layout }: { layout: Layout }): ReactElement {
             {t(is3d ? 'layouts.layerCount3d' : 'layouts.layerCount', { count: layers.length })}
           </Text>
         </View>
-        {!isFirst && (
+        {!isPhone && !isFirst && (
           <IconButton
             icon={ArrowLeft}
             label={t('layouts.moveNamedEarlier', { name })}
             onPress={() => moveLayout(id, -1)}
           />
         )}
-        {!isLast && (
+        {!isPhone && !isLast && (
           <IconButton
             icon={ArrowRight}
             label={t('layouts.moveNamedLater', { name })}

@@ -37,7 +37,7 @@ export function LoudnessReadout({
     ),
   );
   return (
-    <Text font="mono" numberOfLines={1} classes={classes}>
+    <Text font="mono" numberOfLines={1} allowFontScaling={false} classes={classes}>
       {hasUnit ? t('mixer.loudness.value', { level }) : level}
     </Text>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ErrorText } from '../../../components/ErrorText';
 import { SectionLabel, Text } from '../../../components/Text';
+import { useFontScale } from '../../../components/text-system';
 import { Touchable } from '../../../components/Touchable';
 import type { LayerField } from '../../../domain/layout/layer-fields';
 import { NO_CROP, PLAIN_STYLE } from '../../../domain/layout/layout-edits';
@@ -16,6 +17,7 @@ import { useLayerInput } from './use-layer-input';
 const BOX_FIELDS = ['x', 'y', 'w', 'h'] as const;
 const CROP_FIELDS = ['cropL', 'cropR', 'cropT', 'cropB'] as const;
 const STYLE_FIELDS = ['opacity', 'rotX', 'rotY'] as const;
+const SLIDER_LABEL_WIDTH = 60;
 
 interface SectionProps {
   title: string;
@@ -107,6 +109,7 @@ export function StyleSection({ layer }: { layer: Layer }): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { getFieldProps, errorMessage } = useLayerInput(layer);
+  const labelWidth = SLIDER_LABEL_WIDTH * useFontScale();
   return (
     <Section
       title={t('layouts.editor.opacityAndRotation')}
@@ -116,7 +119,7 @@ export function StyleSection({ layer }: { layer: Layer }): ReactElement {
     >
       {STYLE_FIELDS.map((field) => (
         <View key={field} style={tw('flex-row items-center gap-2')}>
-          <Text classes="w-16">{t(`layouts.fields.${field}`)}</Text>
+          <Text style={{ width: labelWidth }}>{t(`layouts.fields.${field}`)}</Text>
           <FieldSlider layer={layer} field={field} />
           <NumberField {...getFieldProps(field)} classes="w-19" />
         </View>

@@ -55,7 +55,7 @@ export function NumberField({
           onBlur();
         }}
         style={[
-          tw('h-[42px] w-full py-0 pl-2.5 pr-5 text-[15px] text-text'),
+          tw('h-11 w-full py-0 pl-2.5 pr-5 text-[15px] text-text'),
           { fontFamily: FONT_FAMILIES.mono, outlineWidth: 0, outlineStyle: 'solid' },
         ]}
       />

@@ -87,7 +87,7 @@ export function PresetPicker({ draft }: { draft: Layout }): ReactElement {
             ]}
           >
             <PresetDiagram name={name} isSelected={isSelected} />
-            <Text font="medium" numberOfLines={1} classes={isSelected && 'text-accent'}>
+            <Text font="medium" classes={['text-center', isSelected && 'text-accent']}>
               {t(`layouts.presets.${name}`)}
             </Text>
           </Touchable>

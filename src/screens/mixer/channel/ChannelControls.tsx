@@ -43,6 +43,7 @@ export function ChannelBar({
   const { mixer } = useRuntime().services;
   const { channel, name, isFree, isSoloed } = useChannel(index);
   const icon = useShow((document) => getInputIcon(document, channel.inputRef));
+  const color = isFree ? 'on-fill' : 'text';
   return (
     <View style={tw('flex-row gap-2')}>
       <Touchable
@@ -54,11 +55,11 @@ export function ChannelBar({
           isFree ? 'bg-accent-fill' : 'bg-control',
         ]}
       >
-        <Icon icon={isFree ? Plus : icon} />
-        <Text font="semibold" numberOfLines={1} classes="flex-1">
+        <Icon icon={isFree ? Plus : icon} color={color} />
+        <Text font="semibold" numberOfLines={1} classes={`flex-1 text-${color}`}>
           {isFree ? t('mixer.inputs.choose') : name}
         </Text>
-        <Icon icon={accessoryIcon} />
+        <Icon icon={accessoryIcon} color={color} />
       </Touchable>
       <IconButton
         role="switch"

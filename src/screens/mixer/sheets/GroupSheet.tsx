@@ -14,6 +14,7 @@ import { useForm } from '../../../components/overlay/use-form';
 import { Text } from '../../../components/Text';
 import type { AudioGroup } from '../../../domain/audio/audio-schema';
 import { useRuntime, useShow } from '../../../hooks/use-runtime';
+import { useScreenClass } from '../../../hooks/use-screen-class';
 import { useTheme } from '../../../theme/theme';
 import { createId } from '../../../utils/create-id';
 
@@ -27,6 +28,7 @@ interface GroupSheetProps {
 export function GroupSheet({ group, firstChannelIndex }: GroupSheetProps): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
+  const { isPhone, isLandscape } = useScreenClass();
   const openOverlay = useOpenOverlay();
   const { closeOverlay } = useOverlayControls();
   const { mixer } = useRuntime().services;
@@ -87,14 +89,14 @@ export function GroupSheet({ group, firstChannelIndex }: GroupSheetProps): React
         </Text>
         <View style={tw('-m-1 flex-row flex-wrap')}>
           {channels.map(({ index, inputRef }) => (
-            <View key={index} style={tw('w-1/3 p-1')}>
+            <View key={index} style={tw('p-1', isPhone && !isLandscape ? 'w-1/2' : 'w-1/3')}>
               <Button
                 role="checkbox"
                 aria-checked={channelIndices.includes(index)}
                 label={t('mixer.numberedName', { index, name: getInputName(document, inputRef) })}
                 variant={channelIndices.includes(index) ? 'selected' : 'secondary'}
                 onPress={() => toggleChannel(index)}
-                classes="px-2"
+                classes="grow px-2"
               />
             </View>
           ))}

@@ -63,6 +63,8 @@ export function Panels({ tabPosition, children }: PanelsProps): ReactElement {
 
   return (
     <Tabs.Navigator
+      // By default, Android's Back would change the panel, even under the lock.
+      backBehavior="none"
       screenOptions={{
         headerShown: false,
         tabBarPosition: tabPosition,
