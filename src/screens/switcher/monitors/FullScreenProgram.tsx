@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../../components/Button';
 import { useOverlayControls } from '../../../components/overlay/overlay-context';
 import { OutputSummary } from '../../../components/show/OutputSummary';
+import { CONSOLE_FONT_SCALE } from '../../../components/Text';
+import { MaxFontScaleContext } from '../../../components/text-system';
 import { FRAME_ASPECT_RATIO } from '../../../domain/document/video-settings';
 import { useMeasuredSize } from '../../../hooks/use-measured-size';
 import { useTheme } from '../../../theme/theme';
@@ -35,7 +37,9 @@ export function FullScreenProgram(): ReactElement {
               label={t('switcher.exitFullScreen')}
               onPress={closeOverlay}
             />
-            <OutputSummary />
+            <MaxFontScaleContext value={CONSOLE_FONT_SCALE}>
+              <OutputSummary />
+            </MaxFontScaleContext>
           </View>
         </View>
       </View>

@@ -10,12 +10,12 @@ import { Touchable } from '../../../components/Touchable';
 import { PictureGrid } from '../../../components/video/PictureGrid';
 import { SourcePicture } from '../../../components/video/SourcePicture';
 import { TallyMark } from '../../../components/video/TallyMark';
-import { VideoLabel } from '../../../components/video/VideoLabel';
 import { BLACK_SOURCE_ID } from '../../../domain/document/fields';
 import { useCompositionName, useTally } from '../../../hooks/use-composition';
 import { useRuntime, useShow } from '../../../hooks/use-runtime';
 import { useTheme } from '../../../theme/theme';
 import { AddSourceSheet } from '../../sources/AddSourceSheet';
+import { SourceLabel } from './SourceLabel';
 
 function SourceOption({ compositionId }: { compositionId: string }): ReactElement {
   const { t } = useTranslation();
@@ -38,7 +38,7 @@ function SourceOption({ compositionId }: { compositionId: string }): ReactElemen
       >
         <SourcePicture sourceId={compositionId} isCompact>
           <TallyMark tally={tally} />
-          <VideoLabel isCompact label={name} />
+          <SourceLabel sourceId={compositionId} isCompact label={name} />
         </SourcePicture>
       </Touchable>
       <Button

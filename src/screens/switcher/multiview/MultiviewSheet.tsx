@@ -12,7 +12,6 @@ import { SwitchRow } from '../../../components/SwitchRow';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { VideoFrame } from '../../../components/video/VideoFrame';
-import { VideoLabel } from '../../../components/video/VideoLabel';
 import { BLACK_SOURCE_ID } from '../../../domain/document/fields';
 import { assignTile, changeTileCount } from '../../../domain/switcher/multiview';
 import { TILE_COUNTS } from '../../../domain/switcher/switcher-schema';
@@ -21,6 +20,7 @@ import { useCompositionName } from '../../../hooks/use-composition';
 import { useRuntime, useShow } from '../../../hooks/use-runtime';
 import { useTheme } from '../../../theme/theme';
 import { FullScreenProgram } from '../monitors/FullScreenProgram';
+import { SourceLabel } from './SourceLabel';
 
 function TileSlot({ index, sourceId }: { index: number; sourceId: string }): ReactElement {
   const { t } = useTranslation();
@@ -45,11 +45,11 @@ function TileSlot({ index, sourceId }: { index: number; sourceId: string }): Rea
   return (
     <Touchable aria-label={`${title}: ${name}`} onPress={() => openOverlay(picker)}>
       <VideoFrame feed={sourceId}>
-        <VideoLabel isCompact label={name}>
+        <SourceLabel sourceId={sourceId} isCompact label={name}>
           <Text font="medium" allowFontScaling={false} classes="text-xs text-video-muted">
             {index + 1}
           </Text>
-        </VideoLabel>
+        </SourceLabel>
       </VideoFrame>
     </Touchable>
   );

@@ -7,12 +7,12 @@ import { Text } from '../../../components/Text';
 import { SOURCE_ICONS } from '../../../components/video/source-icons';
 import { SourcePicture } from '../../../components/video/SourcePicture';
 import { TallyMark } from '../../../components/video/TallyMark';
-import { VideoLabel } from '../../../components/video/VideoLabel';
 import { findSource } from '../../../domain/source/source-edits';
 import { useCompositionName, useTally } from '../../../hooks/use-composition';
 import { useShow } from '../../../hooks/use-runtime';
 import { getChannelPeak, type LevelState } from '../../../stores/level-store';
 import { useSwitchOnTap } from '../use-switch-on-tap';
+import { SourceLabel } from './SourceLabel';
 
 interface SourceTileProps {
   sourceId: string;
@@ -48,7 +48,7 @@ export function SourceTile({ sourceId, number, variant }: SourceTileProps): Reac
       <SourcePicture sourceId={sourceId} isCompact={isCompact}>
         <TallyMark tally={tally} />
         {variant !== 'captioned' && (
-          <VideoLabel label={name} side={kind === 'title' ? 'right' : 'left'} isCompact={isCompact}>
+          <SourceLabel sourceId={sourceId} label={name} isCompact={isCompact}>
             {!isCompact && kind && (
               <>
                 <Text font="medium" classes="text-xs text-video-muted">
@@ -57,7 +57,7 @@ export function SourceTile({ sourceId, number, variant }: SourceTileProps): Reac
                 <Icon icon={SOURCE_ICONS[kind]} color="on-fill" size={12} />
               </>
             )}
-          </VideoLabel>
+          </SourceLabel>
         )}
         {!isCompact && channelIndex !== undefined && (
           <LevelMeter selectPeak={selectPeak} classes="absolute inset-y-2.5 right-2" />
