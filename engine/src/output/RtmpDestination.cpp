@@ -12,6 +12,8 @@ namespace {
 constexpr int kDefaultRtmpPort = 1935;
 constexpr int kDefaultRtmpsPort = 443;
 constexpr unsigned kFirstAvformatWithOpensslHostCheck = 62;
+/** RTMP sends the key's length in 16 bits. */
+constexpr size_t kMaxStreamKeyLength = 65'535;
 
 /** Servers accept `publish` with any key, and disconnect after inspecting up to 2 s of media. */
 constexpr int64_t kConfirmationDurationUs = 3 * kMicrosecondsPerSecond;
@@ -51,6 +53,7 @@ bool canVerifyHost(const ServerAddress& address, std::string_view ffmpegConfigur
 
 FfmpegPtr<AVIOContext> RtmpDestination::open(const AVIOInterruptCB& interruptCallback) {
   const auto address = parseRtmpAddress(settings_.url);
+  validateText(settings_.streamKey, "streamKey", kMaxStreamKeyLength);
   if (address.scheme == "rtmps" &&
       !canVerifyHost(address, avformat_configuration(), AV_VERSION_MAJOR(avformat_version()))) {
     throw EngineError("certificateUnverifiable", "This FFmpeg cannot verify the host of url");

@@ -6,6 +6,7 @@
 #include <algorithm>
 #include <array>
 #include <cctype>
+#include <string_view>
 
 #include "core/EngineError.h"
 #include "core/Ffmpeg.h"
@@ -29,6 +30,19 @@ bool resolveHost(const std::string& host, int flags) {
   return true;
 }
 
+/** Returns the text between the scheme or the credentials and the path. */
+std::string_view findAuthority(std::string_view url) {
+  const size_t schemeEnd = url.find("://");
+  if (schemeEnd == std::string_view::npos) {
+    return {};
+  }
+  auto authority = url.substr(schemeEnd + 3);
+  authority = authority.substr(0, authority.find_first_of("/?#"));
+  const size_t credentialsEnd = authority.rfind('@');
+  return credentialsEnd == std::string_view::npos ? authority
+                                                  : authority.substr(credentialsEnd + 1);
+}
+
 }  // namespace
 
 bool ServerAddress::isIpAddress() const {
@@ -41,10 +55,18 @@ bool ServerAddress::isResolvable() const {
 
 std::string ServerAddress::formatAuthority() const {
   const bool isIpv6 = host.find(':') != std::string::npos;
-  return (isIpv6 ? "[" + host + "]" : host) + ":" + std::to_string(port);
+  return (isIpv6 ? "[" + host + "]" : host) + (port < 0 ? "" : ":" + std::to_string(port));
+}
+
+void validateText(const std::string& text, const std::string& name, size_t maxByteCount) {
+  if (text.size() > maxByteCount || text.find('\0') != std::string::npos) {
+    throw EngineError("invalidDestination", name + " must have at most " +
+                                                std::to_string(maxByteCount) + " bytes and no NUL");
+  }
 }
 
 ServerAddress parseServerAddress(const std::string& url) {
+  validateText(url, "url", kMaxUrlLength);
   std::array<char, kMaxUrlLength + 1> scheme{};
   std::array<char, kMaxUrlLength + 1> credentials{};
   std::array<char, kMaxUrlLength + 1> host{};
@@ -53,7 +75,9 @@ ServerAddress parseServerAddress(const std::string& url) {
   av_url_split(scheme.data(), scheme.size(), credentials.data(), credentials.size(), host.data(),
                host.size(), &port, path.data(), path.size(), url.c_str());
   ServerAddress address{scheme.data(), host.data(), port, path.data(), credentials[0] != '\0'};
-  if (url.size() > kMaxUrlLength || address.host.empty() || port == 0 || port > kMaxPort) {
+  // FFmpeg ignores text after the digits of a port, and lets a large number overflow.
+  if (address.host.empty() || port == 0 || port > kMaxPort ||
+      findAuthority(url) != address.formatAuthority()) {
     throw EngineError("invalidDestination", "url needs a host and a port between 1 and 65535");
   }
   std::ranges::transform(address.scheme, address.scheme.begin(),

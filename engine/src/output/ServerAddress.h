@@ -20,11 +20,16 @@ struct ServerAddress {
   bool isIpAddress() const;
   /** Blocks on the system's resolver. */
   bool isResolvable() const;
-  /** Returns "host:port", with brackets around an IPv6 address. */
+  /** Returns "host:port", or the host alone without a port, with brackets around an IPv6 address.
+   */
   std::string formatAuthority() const;
 };
 
-/** Throws `invalidDestination` if `url` has no host or its port is out of range. */
+/** Throws `invalidDestination` if `text` is too long, or has a NUL, at which FFmpeg would cut it.
+ */
+void validateText(const std::string& text, const std::string& name, size_t maxByteCount);
+
+/** Throws `invalidDestination` if `url` has no host or a malformed port. */
 ServerAddress parseServerAddress(const std::string& url);
 
 }  // namespace takedeck

@@ -30,11 +30,9 @@ constexpr int kSendBufferMarginMs = 500;
 
 void SrtDestination::validateSecrets() const {
   if (!settings_.passphrase.empty() && !isValidSrtPassphrase(settings_.passphrase)) {
-    throw EngineError("invalidDestination", "passphrase must have 10 to 79 bytes");
+    throw EngineError("invalidDestination", "passphrase must have 10 to 79 bytes and no NUL");
   }
-  if (settings_.streamId.size() > kMaxStreamIdLength) {
-    throw EngineError("invalidDestination", "streamId must have at most 512 bytes");
-  }
+  validateText(settings_.streamId, "streamId", kMaxStreamIdLength);
 }
 
 /** A small buffer makes writes block on a slow link, so that the queue drops whole frames. */

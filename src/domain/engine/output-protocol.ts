@@ -19,7 +19,7 @@ export type Destination =
   | { kind: 'file'; path: string };
 
 export type OutputErrorCode =
-  /** The URL, the passphrase or the stream id is outside the limits of `Destination`. */
+  /** The URL is malformed, or a text has a NUL or is outside the limits of `Destination`. */
   | 'invalidDestination'
   | 'hostNotFound'
   /** There is no route to the host. */
@@ -45,6 +45,7 @@ export type OutputErrorCode =
   | 'writeFailed'
   /** iOS moved the app to the background. The recording's file is complete. */
   | 'interrupted'
+  /** The encoder did not open, reported an error, or gave no packet for 10 s. */
   | 'encoderFailed';
 
 /**

@@ -18,7 +18,7 @@ export type EngineCommand =
 
 /** Sent once a second. */
 export interface EngineStats {
-  /** Since the engine started. In a late frame the outputs repeat their previous picture. */
+  /** Since the engine started. In a late frame an output repeats or skips a picture. */
   frameCount: number;
   lateFrameCount: number;
   /** The share of the last second's frames that were late, 0 to 1. Above 0, viewers see it. */

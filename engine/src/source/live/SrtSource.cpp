@@ -26,8 +26,7 @@ SrtListenerSettings parseSettings(const Json& descriptor) {
       readString(descriptor, "passphrase"),
       readNumber(descriptor, "latencyMs", kMinSrtLatencyMs, kMaxSrtLatencyMs)};
   if (!isValidSrtPassphrase(settings.passphrase)) {
-    throw std::invalid_argument("passphrase must have 10 to 79 bytes, received " +
-                                std::to_string(settings.passphrase.size()));
+    throw std::invalid_argument("passphrase must have 10 to 79 bytes and no NUL");
   }
   return settings;
 }
