@@ -110,6 +110,12 @@ describe('the video', () => {
     expect(phone.platform.engine.getCommands('stopOutput')).toEqual([]);
   });
 
+  it('continues when the camera repeats its status with another picture size', async () => {
+    const phone = await startAcceptedPhone();
+    phone.setCameraStatus('live');
+    expect(phone.platform.engine.getCommands('stopOutput')).toEqual([]);
+  });
+
   it('stops when the camera delivers no pictures', async () => {
     const phone = await startAcceptedPhone();
     phone.setCameraStatus('lost');
