@@ -27,14 +27,17 @@ export function OutputRow({ output }: { output: Output }): ReactElement {
   const { tw } = useTheme();
   const { status, label, tone, message } = useOutputCondition(output);
   const sourceName = useShow((document) => getMatrixSourceName(document, output.matrixSource));
-  const bitrateKbps = useAppStore('outputs', ({ health }) => health[output.id]?.bitrateKbps);
+  const bitrateKbps = useAppStore(
+    'outputs',
+    ({ health }) => health[output.id]?.bitrateKbps ?? null,
+  );
   const seconds = useRetryCountdown(status.state === 'reconnecting' ? status.retryAtMs : null);
 
   function getDetail(): string {
     if (seconds !== null) {
       return t('outputs.retryCountdown', { seconds });
     }
-    return status.state === 'live' && bitrateKbps !== undefined
+    return status.state === 'live' && bitrateKbps !== null
       ? formatBitrate(bitrateKbps)
       : sourceName;
   }

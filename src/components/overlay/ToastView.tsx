@@ -1,19 +1,26 @@
-import { useEffect, type ReactElement } from 'react';
-import { Animated } from 'react-native';
+import { use, useEffect, type ReactElement } from 'react';
+import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntrance } from '../../hooks/use-entrance';
 import { useAppStore } from '../../hooks/use-runtime';
+import { useScreenClass } from '../../hooks/use-screen-class';
 import type { Toast } from '../../stores/toast-store';
 import { ThemeProvider, useTheme } from '../../theme/theme';
 import { Notice } from '../Notice';
+import { CONSOLE_FONT_SCALE } from '../Text';
+import { MaxFontScaleContext } from '../text-system';
+import { getToastPosition } from './toast-position';
 
 const VISIBLE_DURATION_MS = 5000;
 
-/** Takes no touches and sits at the top, so that it never blocks a live control. */
+/** Takes no touches, so that it never blocks a live control. */
 function VisibleToast({ toast }: { toast: Toast }): ReactElement {
   const { tw } = useTheme();
   const { top, left, right } = useSafeAreaInsets();
-  const entranceStyle = useEntrance(-8);
+  const screenClass = useScreenClass();
+  const maxFontScale = use(MaxFontScaleContext);
+  const isShowOpen = useAppStore('document', ({ document }) => document !== null);
+  const entranceStyle = useEntrance(8);
   const dismissToast = useAppStore('toasts', (state) => state.dismissToast);
 
   useEffect(() => {
@@ -23,17 +30,17 @@ function VisibleToast({ toast }: { toast: Toast }): ReactElement {
 
   return (
     <Animated.View
-      style={[
-        tw('absolute items-center px-3'),
-        { top: top + 8, left, right, pointerEvents: 'none' },
-        entranceStyle,
-      ]}
+      style={[tw('absolute px-2.5'), { top, left, right, pointerEvents: 'none' }, entranceStyle]}
     >
-      <Notice
-        tone={toast.tone}
-        message={toast.message}
-        classes={`max-w-full border border-${toast.tone}`}
-      />
+      <View testID="toast" style={getToastPosition(isShowOpen, screenClass)}>
+        <MaxFontScaleContext value={isShowOpen ? CONSOLE_FONT_SCALE : maxFontScale}>
+          <Notice
+            tone={toast.tone}
+            message={toast.message}
+            classes={`border border-${toast.tone}`}
+          />
+        </MaxFontScaleContext>
+      </View>
     </Animated.View>
   );
 }

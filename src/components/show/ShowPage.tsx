@@ -20,6 +20,7 @@ import { MaxFontScaleContext } from '../text-system';
 import { OutputSummary } from './OutputSummary';
 import { ShowNavigation } from './ShowNavigation';
 import { ShowTitle } from './ShowTitle';
+import { getTopBarHeight } from './top-bar-height';
 import { useLeaveShow } from './use-leave-show';
 
 interface ShowPageProps {
@@ -44,7 +45,10 @@ export function ShowPage({ title, children }: ShowPageProps): ReactElement {
       <LockContext value={isLocked ? 'locked' : 'unlocked'}>
         <MaxFontScaleContext value={CONSOLE_FONT_SCALE}>
           <View
-            style={tw('flex-row items-center', isPhone ? 'h-13 gap-1.5 px-2.5' : 'h-15 gap-2 px-3')}
+            style={[
+              tw('flex-row items-center', isPhone ? 'gap-1.5 px-2.5' : 'gap-2 px-3'),
+              { height: getTopBarHeight(isPhone) },
+            ]}
           >
             <IconButton
               icon={ChevronLeft}

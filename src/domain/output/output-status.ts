@@ -11,7 +11,9 @@ export type OutputStatus =
   | { state: 'error'; message: string };
 
 /** The latest statistics of an active output. `droppedFrameCount` includes its earlier runs. */
-export interface OutputHealth extends OutputStats {
+export interface OutputHealth extends Omit<OutputStats, 'bitrateKbps'> {
+  /** Null until the current connection has reported its own. */
+  bitrateKbps: number | null;
   /** One value a second, oldest first. */
   bitrateHistoryKbps: number[];
 }
@@ -22,6 +24,11 @@ const CONGESTION_THRESHOLD = 0.3;
 export function appendStats(health: OutputHealth | undefined, stats: OutputStats): OutputHealth {
   const history = [...(health?.bitrateHistoryKbps ?? []), stats.bitrateKbps];
   return { ...stats, bitrateHistoryKbps: history.slice(-BITRATE_HISTORY_LENGTH) };
+}
+
+/** Forgets what described the previous connection, and keeps the totals and the history. */
+export function resetLinkStats(health: OutputHealth): OutputHealth {
+  return { ...health, bitrateKbps: null, congestion: 0 };
 }
 
 export function isCongested(congestion: number): boolean {

@@ -3,59 +3,28 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, IconButton } from '../../components/Button';
+import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon, IconBox } from '../../components/Icon';
-import { Notice } from '../../components/Notice';
 import { OUTPUT_ICONS } from '../../components/outputs/output-icons';
 import { StartStopButton } from '../../components/outputs/OutputButtons';
 import { useOutputCondition } from '../../components/outputs/use-output-condition';
-import { useRetryCountdown } from '../../components/outputs/use-retry-countdown';
 import { useOpenOverlay } from '../../components/overlay/overlay-context';
 import { StatusPill } from '../../components/StatusPill';
 import { CONSOLE_FONT_SCALE, Text } from '../../components/Text';
 import { useFontScale } from '../../components/text-system';
 import { Touchable } from '../../components/Touchable';
-import { isStreamOutput, type Output } from '../../domain/output/output-schema';
+import type { Output } from '../../domain/output/output-schema';
 import { useAppStore, useRuntime } from '../../hooks/use-runtime';
-import { useScreenClass } from '../../hooks/use-screen-class';
 import { getNdiOutputMode } from '../../stores/ndi-store';
 import { useTheme } from '../../theme/theme';
 import { MatrixButton } from './MatrixButton';
-import { describeDestination, useOpenEditor } from './output-editors';
-import { OutputHealthView } from './OutputHealthView';
+import { describeDestination } from './output-editors';
 import { OutputMenu } from './OutputMenu';
+import { OutputStatusArea } from './OutputStatusArea';
 
 interface OutputCardProps {
   output: Output;
-}
-
-/** The cause of a refusal, drop or error, with the next step. */
-function OutputMessage({ output }: OutputCardProps): ReactElement | null {
-  const { t } = useTranslation();
-  const { outputs } = useRuntime().services;
-  const openEditor = useOpenEditor();
-  const { status, message, unavailableReason } = useOutputCondition(output);
-  const seconds = useRetryCountdown(status.state === 'reconnecting' ? status.retryAtMs : null);
-
-  if (!message) {
-    return unavailableReason && !isStreamOutput(output) ? (
-      <Text classes="px-1 text-muted">{unavailableReason}</Text>
-    ) : null;
-  }
-  const isReconnecting = status.state === 'reconnecting';
-  const action = isReconnecting
-    ? { label: t('outputs.retryNow'), onPress: () => outputs.retryOutput(output.id) }
-    : { label: t('common.edit'), onPress: () => openEditor(output) };
-  const hasAction = isStreamOutput(output) && !unavailableReason;
-  return (
-    <Notice
-      tone={isReconnecting ? 'warning' : 'danger'}
-      message={seconds === null ? message : t('outputs.retryMessage', { message, seconds })}
-      classes={hasAction && 'pr-0'}
-      action={hasAction && <Button {...action} classes="shrink-0 bg-transparent px-3" />}
-    />
-  );
 }
 
 function GoLiveCheckbox({ output: { id, isEnabled } }: OutputCardProps): ReactElement {
@@ -87,9 +56,8 @@ export function OutputCard({ output }: OutputCardProps): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const openOverlay = useOpenOverlay();
-  const { isPhone } = useScreenClass();
   const hasLargeText = useFontScale() > CONSOLE_FONT_SCALE;
-  const { label, tone, isActive } = useOutputCondition(output);
+  const { label, tone } = useOutputCondition(output);
   const ndiMode = useAppStore('ndi', getNdiOutputMode);
 
   return (
@@ -113,8 +81,7 @@ export function OutputCard({ output }: OutputCardProps): ReactElement {
         />
       </View>
       <MatrixButton output={output} />
-      {(isActive || !isPhone) && <OutputHealthView output={output} />}
-      <OutputMessage output={output} />
+      <OutputStatusArea output={output} />
       <View style={tw('mt-auto flex-row items-center gap-2')}>
         <GoLiveCheckbox output={output} />
         <StartStopButton output={output} classes="min-w-30" />

@@ -26,10 +26,13 @@ function Metric({ label, value, isWarning = false }: MetricProps): ReactElement 
   const { t } = useTranslation();
   const { tw } = useTheme();
   return (
-    <View accessible style={tw('min-w-12 grow gap-0.5')}>
-      <Text classes="text-xs text-muted">{label}</Text>
+    <View accessible style={tw('shrink grow gap-0.5')}>
+      <Text numberOfLines={1} classes="text-xs text-muted">
+        {label}
+      </Text>
       <Text
         font="mono"
+        numberOfLines={1}
         classes={[value === undefined && 'text-muted', isWarning && 'text-warning']}
       >
         {value ?? t('outputs.health.none')}
@@ -56,14 +59,15 @@ export function OutputHealthView({ output }: { output: Output }): ReactElement {
   const status = useAppStore('outputs', (state) => getOutputStatus(state, output.id));
   const lastHealth = useAppStore('outputs', (state) => state.health[output.id]);
   const health = isOutputActive(status) ? lastHealth : undefined;
-  const liveHealth = status.state === 'live' ? health : undefined;
-  const isSlow = isCongested(liveHealth?.congestion ?? 0);
+  const bitrateKbps = status.state === 'live' ? (health?.bitrateKbps ?? null) : null;
+  const hasLinkStats = bitrateKbps !== null;
+  const isSlow = hasLinkStats && isCongested(health?.congestion ?? 0);
   const linkColor = isSlow ? 'warning' : 'success';
   const isEncoded = isEncodedOutput(output);
 
   return (
     <View style={tw('gap-1.5 rounded-control bg-inset px-3 py-2.5')}>
-      <View style={tw('flex-row flex-wrap gap-x-3 gap-y-1')}>
+      <View style={tw('flex-row gap-2')}>
         {'startedAtMs' in status ? (
           <ElapsedTime startedAtMs={status.startedAtMs} />
         ) : (
@@ -73,7 +77,7 @@ export function OutputHealthView({ output }: { output: Output }): ReactElement {
           <>
             <Metric
               label={t('outputs.health.bitrate')}
-              value={liveHealth && formatBitrate(liveHealth.bitrateKbps)}
+              value={hasLinkStats ? formatBitrate(bitrateKbps) : undefined}
             />
             <Metric
               label={t('outputs.health.dropped')}
@@ -87,7 +91,7 @@ export function OutputHealthView({ output }: { output: Output }): ReactElement {
         {isStreamOutput(output) && (
           <Metric
             label={t('outputs.health.link')}
-            value={liveHealth && t(isSlow ? 'outputs.health.congested' : 'outputs.health.good')}
+            value={hasLinkStats ? t(`outputs.health.${isSlow ? 'congested' : 'good'}`) : undefined}
             isWarning={isSlow}
           />
         )}
@@ -103,7 +107,7 @@ export function OutputHealthView({ output }: { output: Output }): ReactElement {
           label={t('outputs.health.chart')}
           values={health?.bitrateHistoryKbps ?? []}
           targetValue={getTargetBitrateKbps(output, videoSettings)}
-          color={liveHealth ? linkColor : 'muted'}
+          color={hasLinkStats ? linkColor : 'muted'}
         />
       )}
     </View>

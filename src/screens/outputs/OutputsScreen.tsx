@@ -5,50 +5,41 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { CardGrid } from '../../components/CardGrid';
 import { Notice } from '../../components/Notice';
-import { HealthNotices } from '../../components/outputs/HealthNotices';
 import { useOpenOverlay } from '../../components/overlay/overlay-context';
 import { ShowPage } from '../../components/show/ShowPage';
 import { useFontScale } from '../../components/text-system';
-import { Text } from '../../components/Text';
 import { getShowEntitlement } from '../../domain/entitlement/gates';
 import { isStreamOutput } from '../../domain/output/output-schema';
 import { useAppStore, useRuntime, useShow } from '../../hooks/use-runtime';
 import { offerSubscription } from '../../services/account/gate-checks';
-import { getActiveOutputIds } from '../../stores/output-store';
 import { useTheme } from '../../theme/theme';
 import { AddOutputSheet } from './AddOutputSheet';
 import { FirstStreamCard } from './FirstStreamCard';
 import { OutputCard } from './OutputCard';
+import { OutputsHeadline } from './OutputsHeadline';
 import { RecordingList } from './RecordingList';
 
 const FIRST_STREAM_ITEM = { id: 'firstStream' } as const;
 
-function OutputNotices(): ReactElement {
+function WatermarkNotice(): ReactElement | null {
   const { t } = useTranslation();
   const { stores } = useRuntime();
-  const isOffline = useAppStore('outputs', (state) => Boolean(state.unavailableReasons.rtmp));
   const isFree = useAppStore('account', getShowEntitlement) === 'free';
-  return (
-    <>
-      {isOffline && <Notice tone="warning" message={t('outputs.offlineNotice')} />}
-      <HealthNotices />
-      {isFree && (
-        <Notice
-          tone="accent"
-          message={t('outputs.watermarkNotice')}
-          classes="pr-0"
-          action={
-            <Button
-              variant="selected"
-              label={t('outputs.watermarkAction')}
-              onPress={() => offerSubscription(stores, 'watermark')}
-              classes="border-0"
-            />
-          }
+  return isFree ? (
+    <Notice
+      tone="accent"
+      message={t('outputs.watermarkNotice')}
+      classes="pr-0"
+      action={
+        <Button
+          variant="selected"
+          label={t('outputs.watermarkAction')}
+          onPress={() => offerSubscription(stores, 'watermark')}
+          classes="border-0"
         />
-      )}
-    </>
-  );
+      }
+    />
+  ) : null;
 }
 
 export function OutputsScreen(): ReactElement {
@@ -57,7 +48,6 @@ export function OutputsScreen(): ReactElement {
   const fontScale = useFontScale();
   const openOverlay = useOpenOverlay();
   const outputs = useShow((document) => document.outputs);
-  const activeCount = useAppStore('outputs', (state) => getActiveOutputIds(state).length);
 
   return (
     <ShowPage title={t('outputs.title')}>
@@ -70,9 +60,7 @@ export function OutputsScreen(): ReactElement {
         ListHeaderComponent={
           <View style={tw('gap-2 p-1.5')}>
             <View style={tw('flex-row items-center gap-2')}>
-              <Text classes="flex-1 pl-1 text-muted">
-                {t('outputs.runningCount', { activeCount, outputCount: outputs.length })}
-              </Text>
+              <OutputsHeadline />
               <Button
                 variant="outline"
                 icon={Plus}
@@ -80,7 +68,7 @@ export function OutputsScreen(): ReactElement {
                 onPress={() => openOverlay(<AddOutputSheet />)}
               />
             </View>
-            <OutputNotices />
+            <WatermarkNotice />
           </View>
         }
         ListFooterComponent={<RecordingList />}

@@ -2,7 +2,7 @@ import type { ShowDocument } from '../../domain/document/document-schema';
 import { getShowVideoSettings } from '../../domain/entitlement/gates';
 import { getVideoBitrateKbps } from '../../domain/output/bitrate';
 import type { Output } from '../../domain/output/output-schema';
-import { appendStats, type OutputStatus } from '../../domain/output/output-status';
+import { appendStats, resetLinkStats, type OutputStatus } from '../../domain/output/output-status';
 import { i18n } from '../../i18n';
 import type { Stores } from '../../stores/create-stores';
 import { getOutputStatus } from '../../stores/output-store';
@@ -140,6 +140,13 @@ export class OutputRunner {
   private handleLive(runId: string): void {
     const status = this.getStatus();
     const startedAtMs = status.state === 'reconnecting' ? status.startedAtMs : Date.now();
+    const { health } = this.stores.outputs.getState();
+    const previousHealth = health[this.output.id];
+    if (previousHealth) {
+      this.stores.outputs.setState({
+        health: { ...health, [this.output.id]: resetLinkStats(previousHealth) },
+      });
+    }
     this.timers.cancelAll();
     this.setStatus({ state: 'live', runId, startedAtMs });
   }

@@ -13,6 +13,7 @@ import type { ServiceContext } from '../service-context';
 import { UserError } from '../user-error';
 import { startDeviceWarnings } from './device-warnings';
 import { createDrivers } from './drivers/create-drivers';
+import { findGoLiveWarning } from './go-live-warning';
 import { trackRunningOutputs } from './interrupted-show';
 import { startOutputAlerts } from './output-alerts';
 import { createOutputSupervisor } from './output-supervisor';
@@ -175,8 +176,9 @@ export function createOutputService(context: ServiceContext): OutputService {
         return;
       }
       const enabledOutputs = document.outputs.filter(({ isEnabled }) => isEnabled);
-      if (enabledOutputs.length === 0) {
-        showToast({ tone: 'warning', message: i18n.t('outputs.alerts.nothingEnabled') });
+      const warning = findGoLiveWarning(document.outputs, stores.outputs.getState());
+      if (warning) {
+        showToast({ tone: 'warning', message: i18n.t(`outputs.alerts.${warning}`) });
       }
       await startOutputs(enabledOutputs.map(({ id }) => id));
     },

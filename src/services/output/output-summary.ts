@@ -134,7 +134,7 @@ export function summarizeOutputs(
     ),
     isRecording: hasState(getStatuses(['record']), 'live'),
     canStartMore: canStartMoreOutputs(outputs, state),
-    bitrateKbps: streamHealth.reduce((sum, { bitrateKbps }) => sum + bitrateKbps, 0),
+    bitrateKbps: streamHealth.reduce((sum, { bitrateKbps }) => sum + (bitrateKbps ?? 0), 0),
     congestion: Math.max(0, ...streamHealth.map(({ congestion }) => congestion)),
   };
 }

@@ -5,7 +5,7 @@ import type { OutputRun, RunListener, RunSettings } from './output-driver';
 
 interface EngineRunListener extends RunListener {
   /** Called once the engine has closed the connection or file, after a stop or a failure. */
-  onClosed?(): void;
+  onClosed?(status: 'stopped' | 'failed'): void;
 }
 
 /** Has the engine encode a feed and write it to `destination`. */
@@ -31,7 +31,7 @@ export function startEngineRun(
     // A `stopped` that the app did not ask for is a failure too.
     const errorCode = event.status === 'failed' ? event.errorCode : 'interrupted';
     listener.onFailure(i18n.t(`outputs.errors.${errorCode}`));
-    listener.onClosed?.();
+    listener.onClosed?.(event.status);
   });
   engine.sendCommand({ type: 'startOutput', destination, ...settings });
 

@@ -2,6 +2,7 @@ import { getFreeSpaceLevel } from '../../../domain/output/free-space';
 import type { RecordOutput } from '../../../domain/output/output-schema';
 import { buildRecordingName } from '../../../domain/output/recording-name';
 import { i18n } from '../../../i18n';
+import { getOutputStatus } from '../../../stores/output-store';
 import type { ServiceContext } from '../../service-context';
 import { UserError } from '../../user-error';
 import { getMatrixSourceName } from '../matrix-source-name';
@@ -19,7 +20,16 @@ export function createRecordDriver(
     }
   }
 
+  /** The app also stops a run that has failed, which leaves its output in error and not idle. */
+  function announceSavedFile(outputId: string): void {
+    if (getOutputStatus(stores.outputs.getState(), outputId).state === 'idle') {
+      const message = i18n.t('outputs.alerts.recordingSaved');
+      stores.toasts.getState().showToast({ tone: 'success', message });
+    }
+  }
+
   function startRecording(
+    outputId: string,
     fileName: string,
     settings: RunSettings,
     listener: RunListener,
@@ -28,17 +38,26 @@ export function createRecordDriver(
       openRecordingNames: [...openRecordingNames, fileName],
     }));
     const path = platform.fileSystem.resolvePath(getRecordingPath(fileName));
+    let hasContent = false;
     return startEngineRun(platform.engine, { kind: 'file', path }, settings, {
       ...listener,
+      onLive() {
+        hasContent = true;
+        listener.onLive();
+      },
       // The engine's reports pace the check, because Android stops timers in the background.
       onStats(stats) {
         listener.onStats(stats);
         checkFreeSpace(listener).catch(console.warn);
       },
-      onClosed: () =>
+      onClosed(status) {
         stores.outputs.setState(({ openRecordingNames }) => ({
           openRecordingNames: openRecordingNames.filter((name) => name !== fileName),
-        })),
+        }));
+        if (status === 'stopped' && hasContent) {
+          announceSavedFile(outputId);
+        }
+      },
     });
   }
 
@@ -56,7 +75,7 @@ export function createRecordDriver(
           { show: document.name, source, startedAt: new Date() },
           [...existingNames, ...stores.outputs.getState().openRecordingNames],
         );
-        return startRecording(fileName, settings, listener);
+        return startRecording(output.id, fileName, settings, listener);
       };
     },
   };

@@ -1,0 +1,3 @@
+export function getTopBarHeight(isPhone: boolean): number {
+  return isPhone ? 52 : 60;
+}
