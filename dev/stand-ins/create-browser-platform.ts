@@ -35,6 +35,7 @@ export async function createBrowserPlatform(): Promise<PlatformServices> {
     billing: browserBilling,
     camera: simulatedCamera,
     deviceClass: Math.min(screen.width, screen.height) < 600 ? 'phone' : 'tablet',
+    deviceName: 'Browser',
     fileSystem: browserFileSystem,
     keepAwake: browserKeepAwake,
     keyboard: browserKeyboard,

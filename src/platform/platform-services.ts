@@ -31,6 +31,8 @@ export interface PlatformServices {
   billing: Billing;
   camera: CameraComponents;
   deviceClass: DeviceClass;
+  /** The name or model by which its owner knows the device. */
+  deviceName: string;
   engine: MediaEngine;
   externalDisplay: ExternalDisplay;
   fileSharing: FileSharing;

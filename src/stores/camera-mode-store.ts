@@ -13,6 +13,8 @@ export type CameraModeFailure = SessionEndReason | 'declined' | 'publicAddress';
 export interface CameraModeState {
   /** Until the operator accepts this phone, which sets `settings`. */
   pairingStep: 'connecting' | 'awaitingAcceptance' | null;
+  /** What the switcher shows beside this phone's request. Null until the server has it. */
+  joinNumber: number | null;
   /** Null outside camera mode. */
   settings: CameraSettings | null;
   /** Why the last pairing or session ended, unless the user ended it. */
@@ -28,6 +30,7 @@ export interface CameraModeState {
 export function createCameraModeStore(): StoreApi<CameraModeState> {
   return createStore<CameraModeState>()(() => ({
     pairingStep: null,
+    joinNumber: null,
     settings: null,
     failure: null,
     tally: 'idle',

@@ -29,6 +29,7 @@ export function createFakePlatform() {
     billing: createFakeBilling(createMemoryStorage()),
     camera: createFakeCamera(),
     deviceClass: 'tablet' as PlatformServices['deviceClass'],
+    deviceName: 'Pixel 8',
     engine: createFakeEngine(),
     externalDisplay: createFakeExternalDisplay(),
     fileSharing: createFakeFileSharing(),

@@ -18,6 +18,7 @@ import { deviceKeyboard } from './device-keyboard';
 import { getLanguageTag } from './device-language';
 import { deviceLifecycle } from './device-lifecycle';
 import { deviceMediaPicker } from './device-media-picker';
+import { getDeviceName } from './device-name';
 import { createDeviceNetwork } from './device-network';
 import { devicePermissions } from './device-permissions';
 import { deviceRasterizer } from './device-rasterizer';
@@ -37,6 +38,7 @@ export function createDevicePlatform(): PlatformServices {
     billing: createDeviceBilling(NativeBilling, proProductId),
     camera: { CameraView: DeviceCameraView, QrScanner: DeviceQrScanner },
     deviceClass: getDeviceClass(),
+    deviceName: getDeviceName(),
     engine: createDeviceEngine(),
     externalDisplay: deviceExternalDisplay,
     fileSharing: deviceFileSharing,

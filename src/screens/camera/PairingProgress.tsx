@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { Button } from '../../components/Button';
-import { useRuntime } from '../../hooks/use-runtime';
+import { JoinNumber } from '../../components/JoinNumber';
+import { useAppStore, useRuntime } from '../../hooks/use-runtime';
 import type { CameraModeState } from '../../stores/camera-mode-store';
 import { useTheme } from '../../theme/theme';
 import { useCameraName } from './use-camera-name';
@@ -17,9 +18,16 @@ export function PairingProgress({ step }: PairingProgressProps): ReactElement {
   const { colors } = useTheme();
   const { cameraMode } = useRuntime().services;
   const name = useCameraName();
+  const joinNumber = useAppStore('cameraMode', (state) => state.joinNumber);
   return (
     <ViewfinderMessage
-      symbol={<ActivityIndicator size="large" color={colors['on-fill']} />}
+      symbol={
+        joinNumber === null ? (
+          <ActivityIndicator size="large" color={colors['on-fill']} />
+        ) : (
+          <JoinNumber isLarge joinNumber={joinNumber} />
+        )
+      }
       title={t(`camera.join.${step}`)}
       message={t(`camera.join.${step}Hint`, { name })}
     >

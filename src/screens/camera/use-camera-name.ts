@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-import { useAppStore } from '../../hooks/use-runtime';
+import { getCameraName } from '../../domain/camera/camera-identity';
+import { useAppStore, useRuntime } from '../../hooks/use-runtime';
 
-/** Returns the name under which this device asks to join. */
 export function useCameraName(): string {
-  const { t } = useTranslation();
-  return useAppStore('preferences', ({ cameraName }) => cameraName) ?? t('sources.kinds.camera');
+  const { deviceName } = useRuntime().platform;
+  return useAppStore('preferences', ({ cameraName }) => getCameraName(cameraName, deviceName));
 }

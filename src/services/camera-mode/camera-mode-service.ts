@@ -1,7 +1,7 @@
+import { getCameraName, getJoinNumber } from '../../domain/camera/camera-identity';
 import { isPrivateAddress } from '../../domain/camera/camera-link';
 import type { SessionEndReason } from '../../domain/camera/camera-session';
 import type { Invitation } from '../../domain/camera/pairing-link';
-import { i18n } from '../../i18n';
 import type { CameraModeFailure } from '../../stores/camera-mode-store';
 import type { ApiSchemas } from '../api/api-client';
 import {
@@ -77,7 +77,7 @@ export function createCameraModeService(
   function handleEvent(serverUrl: string, event: CameraEvent): void {
     switch (event.type) {
       case 'pending':
-        setState({ pairingStep: 'awaitingAcceptance' });
+        setState({ pairingStep: 'awaitingAcceptance', joinNumber: getJoinNumber(event.cameraId) });
         break;
       case 'accept':
         handleAcceptance(serverUrl, event);
@@ -152,7 +152,7 @@ export function createCameraModeService(
       setState({ pairingStep: 'connecting', failure: null });
       await requestPermissions();
       if (canConnect() && getState().pairingStep) {
-        connect(serverUrl, { code, name: cameraName ?? i18n.t('sources.kinds.camera') });
+        connect(serverUrl, { code, name: getCameraName(cameraName, platform.deviceName) });
       }
     },
     leaveSession: () => leaveSession(null),

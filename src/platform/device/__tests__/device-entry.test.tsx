@@ -10,7 +10,10 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('@sayem314/react-native-keep-awake', () => ({}));
-jest.mock('react-native-device-info', () => ({}));
+jest.mock('react-native-device-info', () => ({
+  getDeviceNameSync: () => 'Name',
+  getModel: () => 'Model',
+}));
 jest.mock('react-native-fs', () => ({
   DocumentDirectoryPath: '/Documents',
   mkdir: async () => undefined,

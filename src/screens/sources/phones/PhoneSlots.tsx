@@ -5,11 +5,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../../components/Button';
-import { Icon, IconBox } from '../../../components/Icon';
+import { Icon } from '../../../components/Icon';
+import { JoinNumber } from '../../../components/JoinNumber';
 import { CONSOLE_FONT_SCALE, Text } from '../../../components/Text';
-import { useFontScale } from '../../../components/text-system';
+import { MaxFontScaleContext } from '../../../components/text-system';
 import { Touchable } from '../../../components/Touchable';
 import { VideoFrame } from '../../../components/video/VideoFrame';
+import { getJoinNumber } from '../../../domain/camera/camera-identity';
 import type { SessionCamera } from '../../../domain/camera/camera-session';
 import { useTally } from '../../../hooks/use-composition';
 import { useAppStore, useRuntime } from '../../../hooks/use-runtime';
@@ -74,29 +76,30 @@ export function WaitingSlot({
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { phones } = useRuntime().services;
-  const hasLargeText = useFontScale() > CONSOLE_FONT_SCALE;
   const runTask = useToastOnError();
   return (
-    <View style={tw(SLOT_CLASSES, 'border-accent bg-accent-soft')}>
-      {!hasLargeText && <IconBox icon={Smartphone} />}
-      <SlotText name={name}>
-        <Text role="status" numberOfLines={1} classes="text-video-muted">
-          {t('phones.pairing.wantsToJoin')}
-        </Text>
-      </SlotText>
-      <IconButton
-        icon={X}
-        label={t('phones.pairing.declinePhone', { name })}
-        onPress={() => phones.disconnectPhone(cameraId)}
-        classes="-mx-1.5"
-      />
-      <Button
-        variant="primary"
-        label={t('phones.pairing.accept')}
-        aria-label={t('phones.pairing.acceptPhone', { name })}
-        onPress={() => runTask(() => onAccept(cameraId))}
-      />
-    </View>
+    <MaxFontScaleContext value={CONSOLE_FONT_SCALE}>
+      <View style={tw(SLOT_CLASSES, 'border-accent bg-accent-soft')}>
+        <JoinNumber joinNumber={getJoinNumber(cameraId)} />
+        <SlotText name={name}>
+          <Text role="status" numberOfLines={1} classes="text-video-muted">
+            {t('phones.pairing.wantsToJoin')}
+          </Text>
+        </SlotText>
+        <IconButton
+          icon={X}
+          label={t('phones.pairing.declinePhone', { name })}
+          onPress={() => phones.disconnectPhone(cameraId)}
+          classes="-mx-1.5"
+        />
+        <Button
+          variant="primary"
+          label={t('phones.pairing.accept')}
+          aria-label={t('phones.pairing.acceptPhone', { name })}
+          onPress={() => runTask(() => onAccept(cameraId))}
+        />
+      </View>
+    </MaxFontScaleContext>
   );
 }
 
