@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import { PresetDiagram } from '../../../components/layout/PresetDiagram';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import {
   applyPreset,
   findPreset,
   PRESET_NAMES,
-  PRESETS,
   type PresetName,
 } from '../../../domain/layout/layout-presets';
 import type { Layout } from '../../../domain/layout/layout-schema';
@@ -16,45 +15,12 @@ import { useRuntime } from '../../../hooks/use-runtime';
 import { useScreenClass } from '../../../hooks/use-screen-class';
 import { useTheme } from '../../../theme/theme';
 
-const WIDTH = 112;
-const HEIGHT = 63;
-const PADDING = 3;
-
-interface PresetDiagramProps {
-  name: PresetName;
-  isSelected: boolean;
-}
-
-function PresetDiagram({ name, isSelected }: PresetDiagramProps): ReactElement {
-  const { colors } = useTheme();
-  const { isPhone, isLandscape } = useScreenClass();
-  const scale = isPhone && isLandscape ? 0.75 : 1;
-  const [frameWidth, frameHeight] = [WIDTH - 2 * PADDING, HEIGHT - 2 * PADDING];
-  return (
-    <Svg viewBox={`0 0 ${WIDTH} ${HEIGHT}`} width={WIDTH * scale} height={HEIGHT * scale}>
-      <Rect width={WIDTH} height={HEIGHT} rx={8} fill={colors.inset} />
-      {PRESETS[name].map(({ x, y, w, h }, index) => (
-        <Rect
-          key={index}
-          x={PADDING + x * frameWidth}
-          y={PADDING + y * frameHeight}
-          width={w * frameWidth}
-          height={h * frameHeight}
-          rx={6}
-          fill={isSelected ? colors.accent : colors.muted}
-          fillOpacity={index === 1 || index === 2 ? 0.9 : 0.45}
-          stroke={colors.inset}
-          strokeWidth={2}
-        />
-      ))}
-    </Svg>
-  );
-}
+const DIAGRAM_WIDTHS = { regular: 112, phoneLandscape: 84 };
 
 export function PresetPicker({ draft }: { draft: Layout }): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
-  const { isPhone } = useScreenClass();
+  const { isPhone, isLandscape } = useScreenClass();
   const { stores } = useRuntime();
   const currentName = findPreset(draft);
 
@@ -86,7 +52,11 @@ export function PresetPicker({ draft }: { draft: Layout }): ReactElement {
               isSelected ? 'border-accent bg-accent-soft' : 'border-transparent bg-control',
             ]}
           >
-            <PresetDiagram name={name} isSelected={isSelected} />
+            <PresetDiagram
+              name={name}
+              color={isSelected ? 'accent' : 'muted'}
+              width={DIAGRAM_WIDTHS[isPhone && isLandscape ? 'phoneLandscape' : 'regular']}
+            />
             <Text font="medium" classes={['text-center', isSelected && 'text-accent']}>
               {t(`layouts.presets.${name}`)}
             </Text>

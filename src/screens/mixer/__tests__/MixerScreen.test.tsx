@@ -105,6 +105,14 @@ it('starts a new group with the channel whose tag was tapped', async () => {
   ]);
 });
 
+it('creates a group under a default name', async () => {
+  const { getDocument } = await renderMixer();
+  await press('Group of channel 1');
+  await press('New group');
+  await press('Create');
+  expect(getDocument().audio.groups).toMatchObject([{ name: 'Group' }]);
+});
+
 it('deletes a group after a confirmation', async () => {
   const document = createMixedShow({ groupId: 'speech' });
   document.audio.groups = [{ id: 'speech', name: 'Speech', faderDb: 0 }];

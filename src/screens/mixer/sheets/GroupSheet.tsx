@@ -13,6 +13,7 @@ import { useOpenOverlay, useOverlayControls } from '../../../components/overlay/
 import { useForm } from '../../../components/overlay/use-form';
 import { Text } from '../../../components/Text';
 import type { AudioGroup } from '../../../domain/audio/audio-schema';
+import { createUniqueName } from '../../../domain/document/fields';
 import { useRuntime, useShow } from '../../../hooks/use-runtime';
 import { useScreenClass } from '../../../hooks/use-screen-class';
 import { useTheme } from '../../../theme/theme';
@@ -36,7 +37,7 @@ export function GroupSheet({ group, firstChannelIndex }: GroupSheetProps): React
   const channels = document.audio.channels.filter(({ inputRef }) => inputRef !== null);
   const form = useForm({
     initialValues: {
-      name: group?.name ?? '',
+      name: group?.name ?? createUniqueName(t('mixer.groups.defaultName'), document.audio.groups),
       channelIndices: channels
         .filter(({ index, groupId }) => groupId === group?.id || index === firstChannelIndex)
         .map(({ index }) => index),
@@ -78,7 +79,7 @@ export function GroupSheet({ group, firstChannelIndex }: GroupSheetProps): React
         autoFocus={!group}
         returnKeyType="done"
         label={t('common.name')}
-        placeholder={t('mixer.groups.placeholder')}
+        selectTextOnFocus
         value={form.values.name}
         errorMessage={form.errors.name}
         onChangeText={(name) => form.setValues({ name })}
