@@ -27,6 +27,7 @@ test('faults move no Stop button', async ({ page }) => {
   await addStream(page, 'YouTube', { 'Stream key': 'key' });
   await getButton(page, 'Go live').click();
   await getButton(page, /^Output status: LIVE/).waitFor();
+  await captureScreen(page, 'outputs-streaming');
   const expectedBox = await getStopButtonBox(page);
 
   await runDevAction(page, 'Overload engine');

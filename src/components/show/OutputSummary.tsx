@@ -96,7 +96,8 @@ export function OutputSummary(): ReactElement {
       )}
       {items.includes('actionLabel') && phase === 'error' && <GoLiveButton />}
       {items.includes('action') && phase !== 'error' && (
-        <StopAllButton isIconOnly={!items.includes('actionLabel')} />
+        // At the far end, where the pills that come and go do not move it.
+        <StopAllButton isIconOnly={!items.includes('actionLabel')} classes="ml-auto" />
       )}
     </View>
   );
