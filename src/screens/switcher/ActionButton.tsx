@@ -45,7 +45,7 @@ export function ActionButton({ actionId, classes, style }: ActionButtonProps): R
       classes={['min-h-11 justify-center rounded-control', `bg-${colors.fill}`, classes]}
       style={style}
     >
-      <View style={tw('items-center gap-0.5', action.disabledReason && 'opacity-50')}>
+      <View style={tw('items-center gap-0.5', action.disabledReason && 'opacity-40')}>
         <Icon icon={icon} color={colors.icon} />
         <Text
           font="medium"
