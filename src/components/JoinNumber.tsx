@@ -20,7 +20,7 @@ export function JoinNumber({ joinNumber, isLarge = false }: JoinNumberProps): Re
       aria-label={t('phones.joinNumber', { joinNumber })}
       style={tw(
         'items-center justify-center rounded-control bg-key',
-        isLarge ? 'h-14 w-22' : 'h-11 w-11',
+        isLarge ? 'h-11 w-22' : 'h-11 w-11',
       )}
     >
       <Text

@@ -6,7 +6,7 @@ import {
   test,
 } from '../e2e/support/app-page';
 import { startSlideServer } from '../e2e/support/slide-server';
-import { openPanel, openSampleShow } from '../e2e/support/switcher-page';
+import { openFullScreenProgram, openPanel, openSampleShow } from '../e2e/support/switcher-page';
 import { captureScreen } from './capture-screen';
 
 test('slides and layout presets', async ({ page }) => {
@@ -32,4 +32,12 @@ test('the countdown of a clip', async ({ page }) => {
   await getButton(page, 'CUT').click();
   await page.getByText(/^−\d\d:\d\d$/).waitFor();
   await captureScreen(page, 'console-countdown');
+});
+
+test('the countdown on full-screen Program', async ({ page }) => {
+  await openSampleShow(page);
+  await getButton(page, /^Intro/).click();
+  await getButton(page, 'CUT').click();
+  await openFullScreenProgram(page);
+  await captureScreen(page, 'console-countdown-full-screen');
 });

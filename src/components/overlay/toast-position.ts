@@ -3,7 +3,7 @@ import type { ScreenClass } from '../../hooks/use-screen-class';
 import { getTopBarHeight } from '../show/top-bar-height';
 
 /** A phone in landscape has its T-bar to the right of the monitors. */
-const MAX_SHOW_WIDTHS = { tablet: 520, phoneLandscape: 340 };
+const MAX_SHOW_WIDTHS = { tablet: 520, phoneLandscape: 300 };
 
 /**
  * Returns a toast's style within the safe area. In a show it lies over the top of the monitors,

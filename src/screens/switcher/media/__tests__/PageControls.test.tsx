@@ -42,7 +42,7 @@ it('leaves the page alone after it is taken to Program', async () => {
 it('says how to control the page on Program', async () => {
   await renderPagePanel();
   activate('CUT');
-  expect(screen.getByText(/^To control “Slides”, choose Program/)).toBeOnTheScreen();
+  expect(screen.getByText(/^“Slides” is on air.*choose Program/)).toBeOnTheScreen();
 });
 
 it('steps the page on Program once that bus is chosen', async () => {
