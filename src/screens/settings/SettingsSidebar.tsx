@@ -14,7 +14,7 @@ interface SettingsSidebarProps extends Pick<BottomTabBarProps, 'state' | 'naviga
 export function SettingsSidebar({ tabs, state, navigation }: SettingsSidebarProps): ReactElement {
   const { tw } = useTheme();
   return (
-    <View role="tablist" style={tw('w-44 gap-1 pt-3')}>
+    <View role="tablist" style={tw('min-w-44 gap-1 pt-3')}>
       {tabs.map(({ name, label, icon }) => {
         const isSelected = name === state.routes[state.index]?.name;
         return (
