@@ -13,7 +13,7 @@ export const CAMERA_SETTINGS: CameraSettings = {
   srt: { host: '127.0.0.1', port: 20_000, passphrase: 'camera-passphrase', latencyMs: 120 },
 };
 
-export function createSessionCamera(fields: Partial<SessionCamera> = {}): SessionCamera {
+function createSessionCamera(fields: Partial<SessionCamera> = {}): SessionCamera {
   return {
     cameraId: createId(),
     name: 'Stage',

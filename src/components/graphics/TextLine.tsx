@@ -32,7 +32,9 @@ export function TextLine({ shape }: { shape: TextShape }): ReactElement {
       fontFamily={FONT_FAMILIES[shape.font]}
       fontSize={shape.fontSize}
     >
-      <TSpan inlineSize={boxWidth}>{isComplex ? isolateText(shape) : shape.text}</TSpan>
+      <TSpan {...(boxWidth !== undefined && { inlineSize: boxWidth })}>
+        {isComplex ? isolateText(shape) : shape.text}
+      </TSpan>
     </Text>
   );
 }

@@ -8,6 +8,7 @@ import type { Point } from '../../domain/layout/layer-transform';
 import type { Layer } from '../../domain/layout/layout-schema';
 import { buildSnapLines, findAlignedLines, type SnapLines } from '../../domain/layout/snapping';
 import { useRuntime } from '../../hooks/use-runtime';
+import { getPictureInfo } from '../../stores/source-store';
 import { createId } from '../../utils/create-id';
 import { convertToFramePoint, type FrameArea } from './canvas-geometry';
 
@@ -46,8 +47,7 @@ export function useLayerGesture(
 
   /** A source that reports no size, such as a colour, has the frame's shape. */
   function getSourceAspectRatio(sourceId: string): number {
-    const status = stores.sources.getState().statuses[sourceId];
-    const info = status && 'info' in status ? status.info : null;
+    const info = getPictureInfo(stores.sources.getState(), sourceId);
     return info ? info.width / info.height : FRAME_ASPECT_RATIO;
   }
 
