@@ -111,7 +111,7 @@ test('a live show with faults', async ({ page }) => {
   await openShowScreen(page, 'Outputs');
   await addStream(page, 'YouTube', { 'Stream key': 'key' });
   await getButton(page, 'Back to Switcher').click();
-  await getButton(page, /^Intro/).click();
+  await getButton(page, 'Interview').click();
   await getButton(page, 'Go live').click();
   await getButton(page, 'Output status: LIVE').waitFor();
   await captureScreen(page, 'console-live');

@@ -17,7 +17,7 @@ import { LayoutButton } from './LayoutButton';
 import { PresetButton } from './PresetButton';
 import { usePreviewLayout } from './use-preview-layout';
 
-const MIN_GRID_CELL_WIDTH = 96;
+const MIN_GRID_CELL_WIDTHS = { phone: 96, tablet: 108 };
 const MIN_PHONE_GRID_HEIGHT = 120;
 const STRIP_CELL_WIDTH = 98;
 const MIN_CAPTIONED_STRIP_HEIGHT = 74;
@@ -64,7 +64,8 @@ export function LayoutButtons(): ReactElement {
   const [{ width, height }, onLayout] = useMeasuredSize();
   const isStrip = isPhone && height < MIN_PHONE_GRID_HEIGHT;
   const hasCaptions = !isStrip || height >= MIN_CAPTIONED_STRIP_HEIGHT;
-  const columnCount = isStrip ? 1 : Math.max(2, Math.floor(width / MIN_GRID_CELL_WIDTH));
+  const minCellWidth = MIN_GRID_CELL_WIDTHS[isPhone ? 'phone' : 'tablet'];
+  const columnCount = isStrip ? 1 : Math.max(2, Math.floor(width / minCellWidth));
   const cells: Cell[] = [...(layouts.length > 0 ? layouts : STARTER_PRESET_NAMES), 'new'];
 
   return (
