@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { IconButton } from '../../../components/Button';
-import { Icon } from '../../../components/Icon';
 import { CropToggle } from '../../../components/layout/CropToggle';
 import { useLayerSourcePicker } from '../../../components/layout/use-layer-source-picker';
 import { useLayoutActions } from '../../../components/layout/use-layout-actions';
@@ -17,10 +16,10 @@ import { useTheme } from '../../../theme/theme';
 import { useLayerSelection } from './use-layer-selection';
 
 interface LayerChipProps {
-  /** From 1. The background has none. */
-  number?: number;
+  /** From 1. */
+  number: number;
   sourceId: string;
-  isSelected?: boolean;
+  isSelected: boolean;
   onPress(): void;
 }
 
@@ -29,11 +28,7 @@ function LayerChip({ number, sourceId, isSelected, onPress }: LayerChipProps): R
   const name = useCompositionName(sourceId);
   return (
     <Touchable
-      aria-label={
-        number
-          ? t('layouts.layerSource', { number, name })
-          : t('layouts.backgroundSource', { name })
-      }
+      aria-label={t('layouts.layerSource', { number, name })}
       aria-selected={isSelected}
       onPress={onPress}
       classes={[
@@ -41,13 +36,9 @@ function LayerChip({ number, sourceId, isSelected, onPress }: LayerChipProps): R
         isSelected ? 'border-accent bg-accent-soft' : 'border-border',
       ]}
     >
-      {number ? (
-        <Text font="mono" classes="text-accent">
-          {number}
-        </Text>
-      ) : (
-        <Icon icon={Wallpaper} color="accent" size={14} />
-      )}
+      <Text font="mono" classes="text-accent">
+        {number}
+      </Text>
       <Text font="medium" numberOfLines={1} classes="shrink">
         {name}
       </Text>
@@ -76,7 +67,9 @@ interface LayerBarProps {
 
 /** A button for each layer of the layout on Preview, which cuts that layer to another source. */
 export function LayerBar({ layout, hasMenu = false }: LayerBarProps): ReactElement {
+  const { t } = useTranslation();
   const { tw } = useTheme();
+  const backgroundName = useCompositionName(layout.backgroundSourceId);
   const { updateLayout } = useRuntime().services.layouts;
   const [selectedLayer, selectLayer] = useLayerSelection(layout);
   const pickSource = useLayerSourcePicker(layout, (edit) => updateLayout(layout.id, edit));
@@ -101,7 +94,12 @@ export function LayerBar({ layout, hasMenu = false }: LayerBarProps): ReactEleme
             }}
           />
         ))}
-        <LayerChip sourceId={layout.backgroundSourceId} onPress={() => pickSource(null)} />
+        <IconButton
+          variant="outline"
+          icon={Wallpaper}
+          label={t('layouts.backgroundSource', { name: backgroundName })}
+          onPress={() => pickSource(null)}
+        />
       </ScrollView>
       <CropToggle />
       {hasMenu && <LayoutMenuButton layout={layout} />}
