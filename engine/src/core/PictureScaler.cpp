@@ -34,9 +34,12 @@ bool isFullRange(const AVFrame& picture) {
   return picture.color_range == AVCOL_RANGE_JPEG;
 }
 
+bool hasHdrTransfer(const AVFrame& picture) {
+  return picture.color_trc == AVCOL_TRC_ARIB_STD_B67 || picture.color_trc == AVCOL_TRC_SMPTE2084;
+}
+
 bool isHdr(const AVFrame& picture) {
-  return picture.format == AV_PIX_FMT_YUV420P &&
-         (picture.color_trc == AVCOL_TRC_ARIB_STD_B67 || picture.color_trc == AVCOL_TRC_SMPTE2084);
+  return picture.format == AV_PIX_FMT_YUV420P && hasHdrTransfer(picture);
 }
 
 FfmpegPtr<AVFrame> PictureScaler::convert(const AVFrame& picture, AVPixelFormat pixelFormat,

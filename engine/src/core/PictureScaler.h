@@ -9,7 +9,10 @@ AVColorSpace getColorSpace(const AVFrame& picture);
 
 bool isFullRange(const AVFrame& picture);
 
-/** Whether the picture is YUV420P with the HLG or PQ transfer function, and so is tone-mapped. */
+/** Whether the transfer function is HLG or PQ. */
+bool hasHdrTransfer(const AVFrame& picture);
+
+/** Whether the picture is YUV420P with an HDR transfer function, and so is tone-mapped. */
 bool isHdr(const AVFrame& picture);
 
 /** Converts pictures with libswscale. Owned by one thread. */

@@ -107,8 +107,10 @@ void FrameConverter::convertAlphaPicture(const AVFrame& picture, VideoFrame& fra
 FfmpegPtr<AVFrame> FrameConverter::convertOpaquePicture(FfmpegPtr<AVFrame> picture) {
   relabelJpegFormat(*picture);
   const Size size = limitSize(*picture);
-  if (size == Size{picture->width, picture->height} && picture->linesize[0] > 0 &&
-      (picture->format == AV_PIX_FMT_YUV420P || picture->format == AV_PIX_FMT_NV12)) {
+  // Hardware decoders return NV12, and the tone-mapping shader reads only YUV420P.
+  const bool isDrawable = picture->format == AV_PIX_FMT_YUV420P ||
+                          (picture->format == AV_PIX_FMT_NV12 && !hasHdrTransfer(*picture));
+  if (isDrawable && size == Size{picture->width, picture->height} && picture->linesize[0] > 0) {
     return picture;
   }
   const auto& descriptor = getDescriptor(*picture);

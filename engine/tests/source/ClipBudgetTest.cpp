@@ -44,8 +44,8 @@ class ClipBudgetTest : public testing::Test {
 TEST_F(ClipBudgetTest, KeepsTheThreadsOfAFewPausedClipsOnly) {
   stepEveryClip(5);
   engine.getContext().backgroundTasks.waitUntilIdle();
-  // Seven clips, each with two readers and two decoder threads.
-  EXPECT_LE(getThreadCount() - initialThreadCount, 7 * 4);
+  // Seven clips, each with two readers. A picture this small has no decoder threads.
+  EXPECT_LE(getThreadCount() - initialThreadCount, 7 * 2);
 }
 
 TEST_F(ClipBudgetTest, ResumesAClosedClipFromItsFrame) {

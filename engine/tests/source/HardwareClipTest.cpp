@@ -103,6 +103,16 @@ TEST_F(HardwareClipTest, DecodesOnlyReferenceFramesOnTheWayToASeekTarget) {
   EXPECT_LT(pictureCount, 230);
 }
 
+TEST(HardwareDecoderTest, KeepsTheHdrOfItsPixelFormats) {
+  for (const auto pixelFormat : {AV_PIX_FMT_NV12, AV_PIX_FMT_P010}) {
+    auto picture = allocatePicture(pixelFormat, {64, 36});
+    std::fill_n(picture->buf[0]->data, picture->buf[0]->size, 128);
+    picture->color_trc = AVCOL_TRC_ARIB_STD_B67;
+    EXPECT_TRUE(isHdr(*FrameConverter().convert(std::move(picture), AVStream{})->picture))
+        << av_get_pix_fmt_name(pixelFormat);
+  }
+}
+
 TEST(HardwareDecoderTest, IsUnavailableOnLinux) {
   const TestMedia media;
   const StreamDecoder decoder(media.generateFile("clip.mp4", "-f lavfi -i testsrc2=64x36:d=0.1"),
