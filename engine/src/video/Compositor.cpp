@@ -56,6 +56,11 @@ PlaneSampling chooseSampling(AVPixelFormat pixelFormat, const glm::mat4& colorMa
   return needsLuma ? PlaneSampling::Yuv420 : PlaneSampling::Yuv420Chroma;
 }
 
+bool readsOnlyLumaOrChroma(PlaneSampling sampling) {
+  return sampling == PlaneSampling::Luma || sampling == PlaneSampling::Nv12Chroma ||
+         sampling == PlaneSampling::Yuv420Chroma;
+}
+
 }  // namespace
 
 bool Compositor::Layer::canCrossFadeTo(const Layer& other) const {
@@ -72,12 +77,15 @@ bool Compositor::Layer::needsBlending() const {
   return call.opacity < 1 || mask || !call.isAxisAligned() || (call.frame && call.frame->hasAlpha);
 }
 
-Effect Compositor::Layer::getEffect() const {
+Effect Compositor::Layer::getEffect(PlaneSampling sampling) const {
   if (crossFadePicture != nullptr) {
     return Effect::CrossFade;
   }
   if (mask) {
     return Effect::Mask;
+  }
+  if (readsOnlyLumaOrChroma(sampling) && picture->isBt709LimitedRange() && !needsBlending()) {
+    return Effect::Copy;
   }
   return call.isAxisAligned() ? Effect::None : Effect::AntialiasedEdges;
 }
@@ -86,9 +94,11 @@ Compositor::Compositor() {
   // Every shader is compiled now, so that none is compiled on air.
   for (const auto& [sampling, componentCount] : kShaderInputsAndOutputs) {
     for (const auto effect :
-         {Effect::None, Effect::AntialiasedEdges, Effect::Mask, Effect::CrossFade}) {
-      const ShaderVariant variant{sampling, componentCount, effect};
-      shaders_.emplace(variant, variant);
+         {Effect::None, Effect::AntialiasedEdges, Effect::Mask, Effect::CrossFade, Effect::Copy}) {
+      if (effect != Effect::Copy || readsOnlyLumaOrChroma(sampling)) {
+        const ShaderVariant variant{sampling, componentCount, effect};
+        shaders_.emplace(variant, variant);
+      }
     }
   }
   glBlendFunc(GL_ONE, GL_ONE_MINUS_SRC_ALPHA);
@@ -209,7 +219,7 @@ void Compositor::drawLayer(const Layer& layer, const TargetPlane& plane) const {
   } else {
     glDisable(GL_BLEND);
   }
-  ShaderVariant variant{sampling, plane.componentCount, layer.getEffect()};
+  ShaderVariant variant{sampling, plane.componentCount, layer.getEffect(sampling)};
   variant.componentCount = shaders_.contains(variant) ? plane.componentCount : 3;
   shaders_.at(variant).drawQuad(uniforms);
 }

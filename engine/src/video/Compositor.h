@@ -48,7 +48,7 @@ class Compositor {
     /** Whether both fill the frame and are read and converted in the same way. */
     bool canCrossFadeTo(const Layer& other) const;
     bool needsBlending() const;
-    Effect getEffect() const;
+    Effect getEffect(PlaneSampling sampling) const;
   };
 
   GlPicture& uploadRows(const DrawCall& call, PixelRange rows);

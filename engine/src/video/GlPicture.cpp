@@ -8,6 +8,14 @@
 
 namespace takedeck {
 
+namespace {
+
+glm::mat4 getYuvToRgbMatrix(AVColorSpace colorSpace, AVColorRange colorRange) {
+  return glm::inverse(getRgbToYuvMatrix(colorSpace, colorRange));
+}
+
+}  // namespace
+
 GlPicture::GlPicture(AVPixelFormat pixelFormat, Size size)
     : pixelFormat_(pixelFormat), visibleColumns_{0, size.width}, visibleRows_{0, size.height} {
   if (pixelFormat == AV_PIX_FMT_RGBA) {
@@ -22,7 +30,11 @@ GlPicture::GlPicture(AVPixelFormat pixelFormat, Size size)
     planes_.emplace_back(chromaSize, 1);
     planes_.emplace_back(chromaSize, 1);
   }
-  toRgb_ = glm::inverse(getRgbToYuvMatrix(AVCOL_SPC_BT709, AVCOL_RANGE_MPEG));
+  toRgb_ = getYuvToRgbMatrix(AVCOL_SPC_BT709, AVCOL_RANGE_MPEG);
+}
+
+bool GlPicture::isBt709LimitedRange() const {
+  return toRgb_ == getYuvToRgbMatrix(AVCOL_SPC_BT709, AVCOL_RANGE_MPEG);
 }
 
 /** A premultiplied pixel is transparent when all its bytes are 0. */
@@ -57,7 +69,7 @@ void GlPicture::upload(const AVFrame& picture, PixelRange rows) {
     findVisiblePixels(picture);
     rows = visibleRows_.merge(previousRows);
   } else {
-    toRgb_ = glm::inverse(getRgbToYuvMatrix(getColorSpace(picture), picture.color_range));
+    toRgb_ = getYuvToRgbMatrix(getColorSpace(picture), picture.color_range);
   }
   for (size_t index = 0; index < planes_.size(); ++index) {
     planes_[index].upload(picture.data[index], picture.linesize[index], rows.convertToPlane(index));

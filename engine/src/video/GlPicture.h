@@ -31,6 +31,7 @@ class GlPicture {
   AVPixelFormat getPixelFormat() const { return pixelFormat_; }
   Size getSize() const { return planes_.front().getSize(); }
   const glm::mat4& getToRgbMatrix() const { return toRgb_; }
+  bool isBt709LimitedRange() const;
 
   /** The bounding box of the pixels of the last upload that are not transparent. */
   PixelRange getVisibleColumns() const { return visibleColumns_; }

@@ -101,6 +101,7 @@ const char* getCoverageSource(Effect effect) {
   switch (effect) {
     case Effect::None:
     case Effect::CrossFade:
+    case Effect::Copy:
       return "float getCoverage() { return 1.0; }";
     case Effect::AntialiasedEdges:
       return R"(
@@ -135,14 +136,18 @@ std::string getColorMatrixSource(ShaderVariant variant) {
 }
 
 /** Leaves out the arithmetic for components that the target does not store. */
-std::string getMainSource(int componentCount) {
+std::string getMainSource(ShaderVariant variant) {
+  if (variant.effect == Effect::Copy) {
+    return variant.componentCount == 1 ? "void main() { color = readSample(); }"
+                                       : "void main() { color = vec4(readSample().gb, 0.0, 1.0); }";
+  }
   constexpr std::array kComponents{"mapped.r, 0.0, 0.0", "mapped.rg, 0.0", "mapped.rgb"};
   return std::string(R"(
 void main() {
   vec4 source = readSample();
   vec4 mapped = colorMatrix * source;
   color = opacity * getCoverage() * vec4()") +
-         kComponents.at(componentCount - 1) + ", source.a);\n}";
+         kComponents.at(variant.componentCount - 1) + ", source.a);\n}";
 }
 
 void attachShader(GLuint program, GLenum stage, const std::string& body) {
@@ -163,7 +168,7 @@ PictureShader::PictureShader(ShaderVariant variant)
   attachShader(program, GL_FRAGMENT_SHADER,
                std::string(kFragmentDeclarations) + getReadSource(variant.effect) +
                    getSampleSource(variant.sampling) + getCoverageSource(variant.effect) +
-                   getColorMatrixSource(variant) + getMainSource(variant.componentCount));
+                   getColorMatrixSource(variant) + getMainSource(variant));
   glLinkProgram(program);
 
   GLint linkStatus = GL_FALSE;

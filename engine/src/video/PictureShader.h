@@ -14,8 +14,11 @@ namespace takedeck {
 /** Which planes of a picture a draw reads. `Hdr` reads YUV420P and tone-maps it to BT.709 RGB. */
 enum class PlaneSampling { None, Rgba, Luma, Nv12, Nv12Chroma, Yuv420, Yuv420Chroma, Hdr };
 
-/** `CrossFade` blends with a second picture of the same format, so that a mix is one pass. */
-enum class Effect { None, AntialiasedEdges, Mask, CrossFade };
+/**
+ * `CrossFade` blends with a second picture of the same format, so that a mix is one pass. `Copy` is
+ * for opaque Y or UV values that need no conversion.
+ */
+enum class Effect { None, AntialiasedEdges, Mask, CrossFade, Copy };
 
 /** The texture unit of the first plane of a cross-fade's second picture. */
 constexpr int kCrossFadeTextureUnit = 3;
