@@ -68,3 +68,14 @@ test('the sample show’s sources', async ({ page }) => {
   await page.getByText('Signal lost').last().waitFor();
   await captureScreen(page, 'sources-lost-and-pro');
 });
+
+test('the most sources', async ({ page }) => {
+  await runDevAction(page, 'Pro');
+  await runDevAction(page, 'Load sample show');
+  await runDevAction(page, 'Fill show to its limits');
+  await openShowScreen(page, 'Sources');
+  await captureScreen(page, 'sources-limit');
+  await getButton(page, 'Add source').click();
+  await page.getByText(/up to 64 sources/).waitFor();
+  await captureScreen(page, 'sources-limit-add');
+});

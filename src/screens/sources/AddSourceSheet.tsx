@@ -9,8 +9,8 @@ import { Sheet } from '../../components/overlay/Sheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { SOURCE_ICONS } from '../../components/video/source-icons';
-import type { FileSource } from '../../domain/source/source-schema';
-import { useRuntime } from '../../hooks/use-runtime';
+import { MAX_SOURCE_COUNT, type FileSource } from '../../domain/source/source-schema';
+import { useRuntime, useShow } from '../../hooks/use-runtime';
 import { useScreenClass } from '../../hooks/use-screen-class';
 import { checkInputGate } from '../../services/account/gate-checks';
 import { useTheme } from '../../theme/theme';
@@ -36,6 +36,7 @@ export function AddSourceSheet(): ReactElement {
   const openOverlay = useOpenOverlay();
   const { closeOverlay } = useOverlayControls();
   const { pickAndImport, isBusy, notice } = useFileImport();
+  const isFull = useShow(({ sources }) => sources.length >= MAX_SOURCE_COUNT);
 
   function addFile(kind: FileSource['kind'], origin: 'files' | 'photos'): void {
     pickAndImport([kind, origin], (file) => services.sources.addFileSource(kind, file));
@@ -99,6 +100,9 @@ export function AddSourceSheet(): ReactElement {
 
   return (
     <Sheet title={t('sources.add')} width="wide">
+      {isFull && (
+        <Notice tone="warning" message={t('errors.sourceLimit', { limit: MAX_SOURCE_COUNT })} />
+      )}
       {notice && <Notice {...notice} />}
       <View style={tw('-m-1 flex-row flex-wrap')}>
         {options.map(({ title, hint, icon, onSelect }) => (
@@ -106,7 +110,7 @@ export function AddSourceSheet(): ReactElement {
             <Touchable
               aria-label={title}
               accessibilityHint={hint}
-              disabled={isBusy}
+              disabled={isBusy || isFull}
               onPress={onSelect}
               classes="grow flex-row items-center gap-3 rounded-card border border-border p-2.5"
             >

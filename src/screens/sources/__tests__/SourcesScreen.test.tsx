@@ -29,6 +29,14 @@ it('reports an import that fails after its sheet was closed', async () => {
   expect(stores.toasts.getState().toast?.message).toMatch(/^“Intro.mp4” couldn’t be copied/);
 });
 
+it('refuses a 65th source before its form is filled in', async () => {
+  const sources = Array.from({ length: 64 }, () => createColorSource());
+  await renderApp(await openTestShow(createShow(sources)));
+  await press('Sources');
+  await press('Add source');
+  expect(screen.getByRole('button', { name: 'Title' })).toBeDisabled();
+});
+
 it('refuses a colour that is not hex', async () => {
   const { getDocument } = await renderSources();
   await press('Add source');
