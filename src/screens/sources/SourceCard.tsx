@@ -45,7 +45,9 @@ export function SourceCard({ source }: SourceCardProps): ReactElement {
       >
         <SourcePicture sourceId={source.id}>
           {tally !== 'idle' && <VideoLabel edge="top" tone={tally} label={t(`common.${tally}`)} />}
-          {format && source.kind !== 'title' && <VideoLabel font="mono" label={format} />}
+          {format && !condition.faultIcon && source.kind !== 'title' && (
+            <VideoLabel font="mono" label={format} />
+          )}
         </SourcePicture>
         <View style={tw('gap-1 px-2 pb-1 pt-2.5')}>
           <View style={tw('flex-row items-center gap-2')}>

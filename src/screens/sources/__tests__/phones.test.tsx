@@ -32,6 +32,15 @@ it('shows the format that a live source sends', async () => {
   expect(screen.getByText('1080×1920 · 29.97 fps')).toBeOnTheScreen();
 });
 
+it('shows no format for an input that Free has closed', async () => {
+  const { platform, stores, phones } = await openSourcesWithPhones(3);
+  const info = { width: 1280, height: 720, frameRate: 30 };
+  const sourceId = phones[2].source.id;
+  act(() => platform.engine.emitEvent({ type: 'liveStatus', sourceId, status: 'live', info }));
+  act(() => stores.account.setState({ entitlement: 'free' }));
+  expect(screen.queryByText(/1280×720/)).toBeNull();
+});
+
 it('shows no format once the signal is lost', async () => {
   const { setStatus } = await openSourcesWithPhones(1);
   setStatus('lost');
