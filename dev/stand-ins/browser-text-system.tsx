@@ -14,8 +14,8 @@ export function createBrowserTextSystem(): TextSystem {
   function scaleStyle(
     props: Pick<TextProps, 'style' | 'allowFontScaling' | 'maxFontSizeMultiplier'>,
   ): TextStyle {
-    const { allowFontScaling = true, maxFontSizeMultiplier = Infinity } = props;
-    const scale = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier) : 1;
+    const { allowFontScaling = true, maxFontSizeMultiplier } = props;
+    const scale = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier ?? Infinity) : 1;
     const style = StyleSheet.flatten(props.style) ?? {};
     return {
       ...YOGA_STYLE,

@@ -70,13 +70,13 @@ export function probePackets(filePath: string, streamType: 'video' | 'audio'): P
   return JSON.parse(output.toString()).packets.map((packet: Record<string, string>) => ({
     timeSeconds: Number(packet.pts_time),
     byteCount: Number(packet.size),
-    isKeyframe: packet.flags.startsWith('K'),
+    isKeyframe: String(packet.flags).startsWith('K'),
   }));
 }
 
 /** Returns the time from each packet to the next, in seconds. */
 export function getPacketIntervals(packets: PacketInfo[]) {
-  return packets.slice(1).map((packet, index) => packet.timeSeconds - packets[index].timeSeconds);
+  return packets.slice(1).map((packet, index) => packet.timeSeconds - packets[index]!.timeSeconds);
 }
 
 /** Decodes the whole file, and returns the decoder's error messages. */
