@@ -1,7 +1,8 @@
-if(TAKEDECK_SANITIZERS)
+if(CMAKE_UNITY_BUILD AND CMAKE_CXX_COMPILER_ID STREQUAL GNU)
   # In a unity build GCC takes each test file for a header.
   add_compile_options(-Wno-subobject-linkage)
-else()
+endif()
+if(NOT TAKEDECK_SANITIZERS)
   add_compile_options(-O1)
 endif()
 

@@ -55,7 +55,8 @@ bool ServerAddress::isResolvable() const {
 
 std::string ServerAddress::formatAuthority() const {
   const bool isIpv6 = host.find(':') != std::string::npos;
-  return (isIpv6 ? "[" + host + "]" : host) + (port < 0 ? "" : ":" + std::to_string(port));
+  const std::string urlHost = isIpv6 ? "[" + host + "]" : host;
+  return port < 0 ? urlHost : urlHost + ":" + std::to_string(port);
 }
 
 void validateText(const std::string& text, const std::string& name, size_t maxByteCount) {
