@@ -1,5 +1,5 @@
 import { useContext, useEffect, useRef, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform, TextInput, type Text as NativeText } from 'react-native';
+import { AccessibilityInfo, TextInput, type Text as NativeText } from 'react-native';
 import { MOTION_DURATION_MS } from '../../theme/theme';
 import { Text } from '../Text';
 import { IsTopOverlayContext } from './overlay-context';
@@ -13,7 +13,7 @@ export function SheetTitle({ title }: { title: string }): ReactElement {
   const isTopOverlay = useContext(IsTopOverlayContext);
 
   useEffect(() => {
-    if (!isTopOverlay || Platform.OS === 'web') {
+    if (!isTopOverlay) {
       return undefined;
     }
     const timer = setTimeout(() => {
